@@ -1,0 +1,51 @@
+use axum::extract::FromRequestParts;
+use axum::http::header::AUTHORIZATION;
+use axum::http::request::Parts;
+use chrono::Utc;
+use uuid::Uuid;
+
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
+
+/// A device whose bearer token is valid and that is still its account's active device.
+#[derive(Clone, Copy)]
+pub struct AuthenticatedDevice {
+    pub account_id: Uuid,
+    pub device_id: Uuid,
+}
+
+/// Checks expiry last, so a device that was away for months still learns of its revocation.
+pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<AuthenticatedDevice> {
+    let claims = state.token_keys.decode_claims(token)?;
+    let device = sqlx::query!(
+        "SELECT revoked_at FROM devices WHERE id = $1 AND account_id = $2",
+        claims.device_id,
+        claims.account_id
+    )
+    .fetch_optional(&state.pool)
+    .await?
+    .ok_or(ApiError::AccountDeleted)?;
+    if device.revoked_at.is_some() {
+        return Err(ApiError::DeviceRevoked);
+    }
+    if claims.expires_at <= Utc::now().timestamp() {
+        return Err(ApiError::TokenExpired);
+    }
+    Ok(AuthenticatedDevice {
+        account_id: claims.account_id,
+        device_id: claims.device_id,
+    })
+}
+
+impl FromRequestParts<AppState> for AuthenticatedDevice {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let token = parts
+            .headers
+            .get(AUTHORIZATION)
+            .and_then(|value| value.to_str().ok()?.strip_prefix("Bearer "))
+            .ok_or(ApiError::Unauthorized)?;
+        authenticate_token(state, token).await
+    }
+}

@@ -1,0 +1,63 @@
+use std::time::Duration;
+
+use anyhow::Context;
+use lettre::message::Mailbox;
+use lettre::message::header::ContentType;
+use lettre::{Address, AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
+
+use crate::config::Config;
+use crate::error::{ApiError, ApiResult};
+use crate::limits;
+
+/// Shorter than the app's 15 s request timeout, so the user sees the real cause.
+const SMTP_TIMEOUT: Duration = Duration::from_secs(10);
+
+pub struct Mailer {
+    transport: AsyncSmtpTransport<Tokio1Executor>,
+    sender: Mailbox,
+}
+
+impl Mailer {
+    pub fn new(config: &Config) -> anyhow::Result<Self> {
+        let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(&config.smtp_url)
+            .context("SMTP_URL is invalid")?
+            .timeout(Some(SMTP_TIMEOUT))
+            .build();
+        Ok(Self {
+            transport,
+            sender: config.mail_from.clone(),
+        })
+    }
+
+    pub async fn send_code(&self, recipient: Address, code: &str) -> ApiResult<()> {
+        let minutes = limits::CODE_LIFETIME.num_minutes();
+        let message = Message::builder()
+            .from(self.sender.clone())
+            .to(recipient.into())
+            .subject("Your Lanyard sign-in code")
+            .message_id(None)
+            .header(ContentType::TEXT_PLAIN)
+            .body(format!(
+                "Your Lanyard code is {code}. It works for {minutes} minutes.\n\n\
+                 If you didn't ask for it, you can ignore this email.\n"
+            ))
+            .map_err(|_| ApiError::InvalidEmail)?;
+        self.transport
+            .send(message)
+            .await
+            .map(drop)
+            .map_err(|error| {
+                // The text of an SMTP reply can quote the recipient, so only its status is logged.
+                let status = error.status().map(u16::from);
+                tracing::warn!(
+                    status,
+                    is_timeout = error.is_timeout(),
+                    "SMTP delivery failed"
+                );
+                match status {
+                    Some(501 | 550 | 553) => ApiError::InvalidEmail,
+                    _ => ApiError::Unavailable("mail server"),
+                }
+            })
+    }
+}

@@ -1,0 +1,41 @@
+//! Single-use proof that an email code was verified. Only its hash is stored.
+
+use base64::Engine;
+use base64::engine::general_purpose::URL_SAFE_NO_PAD;
+use chrono::Utc;
+use sha2::{Digest, Sha256};
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use crate::error::{ApiError, ApiResult};
+use crate::limits;
+
+pub async fn issue_registration_token(
+    connection: &mut PgConnection,
+    account_id: Uuid,
+) -> ApiResult<String> {
+    let token = URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>());
+    sqlx::query!(
+        "INSERT INTO registration_tokens (token_hash, account_id, expires_at) VALUES ($1, $2, $3)",
+        Sha256::digest(&token).to_vec(),
+        account_id,
+        Utc::now() + limits::REGISTRATION_TOKEN_LIFETIME,
+    )
+    .execute(connection)
+    .await?;
+    Ok(token)
+}
+
+/// Returns the id of the account that the token was issued for.
+pub async fn consume_registration_token(
+    connection: &mut PgConnection,
+    token: &str,
+) -> ApiResult<Uuid> {
+    sqlx::query_scalar!(
+        "DELETE FROM registration_tokens WHERE token_hash = $1 AND expires_at > now() RETURNING account_id",
+        Sha256::digest(token).to_vec(),
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or(ApiError::CodeExpired)
+}

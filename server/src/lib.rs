@@ -1,0 +1,21 @@
+//! Lanyard's server: sign-in, the public key directory and the relay for encrypted envelopes.
+
+mod account;
+mod auth;
+mod binary;
+mod certificate;
+mod client_address;
+pub mod config;
+mod devices;
+mod directory;
+mod error;
+mod extract;
+mod health;
+mod ice;
+pub mod limits;
+mod prekeys;
+mod relay;
+pub mod router;
+pub mod server;
+mod state;
+mod text;

@@ -1,0 +1,84 @@
+//! Every limit that the server enforces.
+
+use std::net::IpAddr;
+use std::num::NonZeroU32;
+use std::time::Duration;
+
+use chrono::TimeDelta;
+use governor::{DefaultKeyedRateLimiter, Quota, RateLimiter};
+use uuid::Uuid;
+
+use crate::error::{ApiError, ApiResult};
+
+// Requests
+pub const MAX_JSON_BODY_BYTES: usize = 256 * 1024;
+pub const MAX_DISPLAY_NAME_GRAPHEMES: usize = 40;
+/// A grapheme can hold any number of combining marks. The longest emoji has 35 bytes.
+pub const MAX_BYTES_PER_GRAPHEME: usize = 36;
+/// One lookup or claim covers a full group.
+pub const MAX_IDS_PER_REQUEST: usize = 256;
+pub const DATABASE_ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+
+// Sign-in
+pub const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
+pub const REGISTRATION_TOKEN_LIFETIME: TimeDelta = TimeDelta::minutes(10);
+pub const BEARER_TOKEN_LIFETIME: TimeDelta = TimeDelta::days(90);
+pub const MAX_ATTEMPTS_PER_CHALLENGE: i32 = 5;
+pub const MAX_FAILURES_PER_EMAIL_PER_DAY: i64 = 10;
+pub const MAX_CODES_PER_EMAIL_PER_HOUR: i64 = 5;
+/// Generous, because a campus or a mobile carrier puts many people behind one address.
+pub const CODES_PER_IP_PER_HOUR: NonZeroU32 = NonZeroU32::new(300).unwrap();
+
+// Prekeys
+pub const MAX_ONE_TIME_PREKEYS_PER_UPLOAD: usize = 100;
+pub const MAX_STORED_ONE_TIME_PREKEYS: i64 = 200;
+pub const PREKEY_CLAIMS_PER_PAIR_PER_HOUR: NonZeroU32 = NonZeroU32::new(10).unwrap();
+
+// Relay
+pub const MAX_ENVELOPE_BYTES: usize = 128 * 1024;
+pub const MAX_WEBSOCKET_MESSAGE_BYTES: usize = 1024 * 1024;
+pub const MAX_ENVELOPES_PER_FRAME: usize = 512;
+pub const MAX_ENVELOPES_PER_PAIR: i64 = 20_000;
+pub const MAX_BYTES_PER_PAIR: i64 = 64 * 1024 * 1024;
+pub const MAX_BYTES_PER_MAILBOX: i64 = 1024 * 1024 * 1024;
+/// A full mailbox still accepts senders that hold no more than this, so a flood cannot silence contacts.
+pub const RESERVED_BYTES_PER_SENDER: i64 = 1024 * 1024;
+pub const ENVELOPE_BURST: NonZeroU32 = NonZeroU32::new(10_000).unwrap();
+pub const ENVELOPES_PER_SECOND: NonZeroU32 = NonZeroU32::new(500).unwrap();
+/// Envelopes that a connection may hold without acknowledging them.
+pub const DELIVERY_WINDOW: usize = 256;
+pub const FIRST_FRAME_TIMEOUT: Duration = Duration::from_secs(10);
+/// Clients send a heartbeat every 25 s.
+pub const IDLE_TIMEOUT: Duration = Duration::from_secs(75);
+pub const SOCKET_WRITE_TIMEOUT: Duration = Duration::from_secs(30);
+
+/// In-memory, so each node counts separately.
+pub(crate) struct RateLimiters {
+    pub codes_by_ip: DefaultKeyedRateLimiter<IpAddr>,
+    /// Keyed by requesting account and target device.
+    pub prekey_claims: DefaultKeyedRateLimiter<(Uuid, Uuid)>,
+    /// Counts signals too.
+    pub envelopes_by_device: DefaultKeyedRateLimiter<Uuid>,
+}
+
+impl Default for RateLimiters {
+    fn default() -> Self {
+        Self {
+            codes_by_ip: RateLimiter::keyed(Quota::per_hour(CODES_PER_IP_PER_HOUR)),
+            prekey_claims: RateLimiter::keyed(Quota::per_hour(PREKEY_CLAIMS_PER_PAIR_PER_HOUR)),
+            envelopes_by_device: RateLimiter::keyed(
+                Quota::per_second(ENVELOPES_PER_SECOND).allow_burst(ENVELOPE_BURST),
+            ),
+        }
+    }
+}
+
+pub(crate) fn require_max_items<T>(field: &str, items: &[T], max_count: usize) -> ApiResult<()> {
+    if items.len() <= max_count {
+        return Ok(());
+    }
+    Err(ApiError::InvalidRequest(format!(
+        "{field} has {} items; the limit is {max_count}",
+        items.len()
+    )))
+}

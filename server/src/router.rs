@@ -1,0 +1,57 @@
+use axum::Router;
+use axum::extract::DefaultBodyLimit;
+use tower_http::cors::{AllowHeaders, Any, CorsLayer};
+use utoipa::OpenApi;
+use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::error::{ApiError, ErrorBody};
+use crate::relay::{ClientEvent, ServerEvent};
+use crate::state::AppState;
+use crate::{account, auth, devices, directory, health, ice, limits, prekeys, relay};
+
+#[derive(OpenApi)]
+#[openapi(
+    info(title = "Lanyard", description = "Every error response is an `ErrorBody`."),
+    components(schemas(ErrorBody, ClientEvent, ServerEvent)),
+    security(("bearer" = []))
+)]
+struct ApiDocument;
+
+fn collect_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .merge(account::router())
+        .merge(auth::router())
+        .merge(devices::router())
+        .merge(directory::router())
+        .merge(health::router())
+        .merge(ice::router())
+        .merge(prekeys::router())
+        .merge(relay::router())
+}
+
+pub fn build_openapi() -> utoipa::openapi::OpenApi {
+    let mut document = collect_routes().into_openapi();
+    document.info.license = None;
+    document
+        .components
+        .get_or_insert_default()
+        .add_security_scheme(
+            "bearer",
+            SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
+        );
+    document
+}
+
+pub(crate) fn build_router(state: AppState) -> Router {
+    let cors = CorsLayer::new()
+        .allow_origin(state.config.cors_origins.clone())
+        .allow_methods(Any)
+        .allow_headers(AllowHeaders::mirror_request());
+    Router::from(collect_routes())
+        .fallback(async || ApiError::NotFound("route"))
+        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
+        .layer(DefaultBodyLimit::max(limits::MAX_JSON_BODY_BYTES))
+        .layer(cors)
+        .with_state(state)
+}

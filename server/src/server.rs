@@ -1,0 +1,42 @@
+use std::net::SocketAddr;
+
+use anyhow::Context;
+use axum::serve::ListenerExt;
+use sqlx::PgPool;
+use sqlx::postgres::PgPoolOptions;
+use tokio::net::TcpListener;
+
+use crate::config::Config;
+use crate::limits;
+use crate::router::build_router;
+use crate::state::AppState;
+
+pub async fn run_server(config: Config) -> anyhow::Result<()> {
+    config.validate_secrets()?;
+    let pool = PgPoolOptions::new()
+        .acquire_timeout(limits::DATABASE_ACQUIRE_TIMEOUT)
+        .connect(&config.database_url)
+        .await
+        .context("cannot connect to DATABASE_URL")?;
+    sqlx::migrate!().run(&pool).await?;
+    let listener = TcpListener::bind(config.bind_address)
+        .await
+        .with_context(|| format!("cannot bind BIND_ADDRESS {}", config.bind_address))?;
+    serve_api(config, pool, listener).await
+}
+
+pub async fn serve_api(config: Config, pool: PgPool, listener: TcpListener) -> anyhow::Result<()> {
+    let router = build_router(AppState::new(config, pool)?);
+    tracing::info!("listening on {}", listener.local_addr()?);
+    let listener = listener.tap_io(|stream| {
+        if let Err(error) = stream.set_nodelay(true) {
+            tracing::warn!(%error, "cannot set TCP_NODELAY");
+        }
+    });
+    axum::serve(
+        listener,
+        router.into_make_service_with_connect_info::<SocketAddr>(),
+    )
+    .await?;
+    Ok(())
+}
