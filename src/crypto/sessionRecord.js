@@ -1,0 +1,112 @@
+// Session policy for one remote device: send on the session most recently
+// created or used to decrypt. That also settles simultaneous initiation.
+import {isSameCertificate} from './certificate';
+import {CryptoError} from './CryptoError';
+import {acceptSession, initiateSession} from './handshake';
+import {decryptWithSession, encryptWithSession} from './sessionCipher';
+
+export const MAX_ARCHIVED_SESSIONS = 10;
+/** Far more handshakes than one device makes while a signed prekey is kept. */
+const MAX_ACCEPTED_BASE_KEYS = 1000;
+
+export const EMPTY_SESSION_RECORD = {
+  current: null,
+  archived: [],
+  acceptedBaseKeys: [],
+};
+
+const listSessions = record =>
+  record.current ? [record.current, ...record.archived] : record.archived;
+
+const setCurrentSession = (record, session) => ({
+  ...record,
+  current: session,
+  archived: listSessions(record)
+    .filter(other => other.baseKey !== session?.baseKey)
+    .slice(0, MAX_ARCHIVED_SESSIONS),
+});
+
+/** Makes the next send start a new session. */
+export const archiveCurrentSession = record => setCurrentSession(record, null);
+
+export const startSession = (
+  sodium,
+  record,
+  {localDevice, remoteCertificate, bundle},
+) =>
+  setCurrentSession(
+    record,
+    initiateSession(sodium, {localDevice, remoteCertificate, bundle}),
+  );
+
+export const encryptMessage = (sodium, record, plaintext) => {
+  const {session, ciphertext} = encryptWithSession(
+    sodium,
+    record.current,
+    plaintext,
+  );
+  return {record: {...record, current: session}, ciphertext};
+};
+
+const decryptWithAnySession = (sodium, record, sessions, message) => {
+  let firstError;
+  for (const candidate of sessions) {
+    try {
+      const {session, plaintext} = decryptWithSession(
+        sodium,
+        candidate,
+        message,
+      );
+      return {record: setCurrentSession(record, session), plaintext};
+    } catch (error) {
+      if (!(error instanceof CryptoError)) {
+        throw error;
+      }
+      firstError ??= error;
+    }
+  }
+  throw (
+    firstError ?? new CryptoError('missing_session', 'record holds no session')
+  );
+};
+
+/**
+ * Decrypts a result of `parseMessage`. `prekeys` holds the private prekeys that
+ * the message's handshake names. Returns the new record and the plaintext.
+ */
+export const decryptMessage = (
+  sodium,
+  record,
+  {message, localDevice, remoteCertificate, prekeys},
+) => {
+  const {handshake} = message;
+  if (!handshake) {
+    return decryptWithAnySession(sodium, record, listSessions(record), message);
+  }
+  if (!isSameCertificate(handshake.certificate, remoteCertificate)) {
+    throw new CryptoError(
+      'certificate_mismatch',
+      'handshake certificate differs from remoteCertificate',
+    );
+  }
+  const existing = listSessions(record).find(
+    session => session.baseKey === handshake.baseKey,
+  );
+  if (existing) {
+    return decryptWithAnySession(sodium, record, [existing], message);
+  }
+  if (record.acceptedBaseKeys.includes(handshake.baseKey)) {
+    throw new CryptoError('replayed_handshake', 'baseKey was accepted before');
+  }
+  const acceptedBaseKeys = [
+    ...record.acceptedBaseKeys,
+    handshake.baseKey,
+  ].slice(-MAX_ACCEPTED_BASE_KEYS);
+  const session = acceptSession(sodium, {localDevice, handshake, prekeys});
+  return decryptWithAnySession(
+    sodium,
+    {...record, acceptedBaseKeys},
+    [session],
+    message,
+  );
+};
