@@ -7,3 +7,6 @@ export const MAX_POST_LENGTH = 2000;
 export const MAX_POST_IMAGES = 4;
 export const MAX_ATTACHMENT_BYTES = 100 * 1024 * 1024;
 export const MAX_VOICE_SECONDS = 10 * 60;
+
+/** A grapheme can hold any number of combining marks. The longest emoji has 35 bytes. */
+export const MAX_BYTES_PER_GRAPHEME = 36;

@@ -1,0 +1,79 @@
+import {openCollection} from './collection';
+
+/**
+ * @typedef {object} Contact Any peer that this phone knows.
+ * @property {string} id The peer's identityId.
+ * @property {string} displayName
+ * @property {?string} nickname
+ * @property {'accepted'|'request'|'none'} relation `none` is a peer known only
+ *   from a group or the feed, or a deleted contact.
+ * @property {boolean} blocked
+ * @property {?import('../crypto/certificate').DeviceCertificate} certificate The pin.
+ * @property {?('link'|'directory')} pinSource
+ * @property {?import('../crypto/certificate').DeviceCertificate} previousCertificate
+ *   Decrypts envelopes that the relay stored before the peer's device changed.
+ * @property {boolean} verified
+ * @property {?number} keyChangedAt
+ * @property {boolean} keyChangePending True until Accept or Verify.
+ * @property {?string} lanAddress
+ * @property {?('lan'|'direct'|'relay')} lastSeenRoute
+ */
+
+const DEFAULTS = {
+  displayName: '',
+  nickname: null,
+  relation: 'none',
+  blocked: false,
+  certificate: null,
+  pinSource: null,
+  previousCertificate: null,
+  verified: false,
+  keyChangedAt: null,
+  keyChangePending: false,
+  lanAddress: null,
+  lastSeenRoute: null,
+};
+
+/** Only such a contact gets presence, read receipts, links and calls. */
+export const isActiveContact = contact =>
+  contact?.relation === 'accepted' && !contact.blocked;
+
+export const openContactRepository = async store => {
+  const contacts = await openCollection(store, 'contacts');
+  return {
+    ...contacts,
+    upsert: (transaction, id, changes) =>
+      contacts.put(transaction, {
+        ...DEFAULTS,
+        ...contacts.get(id, transaction),
+        ...changes,
+        id,
+      }),
+
+    /**
+     * Returns `{contact, certificate}` for a pinned or previously pinned device.
+     * A link can claim any deviceId, so a pin from the directory takes precedence.
+     */
+    findDevice: (deviceId, transaction) => {
+      const matches = contacts
+        .list(transaction)
+        .filter(
+          ({certificate, previousCertificate}) =>
+            certificate?.deviceId === deviceId ||
+            previousCertificate?.deviceId === deviceId,
+        );
+      const contact =
+        matches.find(match => match.pinSource === 'directory') ?? matches[0];
+      if (!contact) {
+        return null;
+      }
+      const isCurrent = contact.certificate.deviceId === deviceId;
+      return {
+        contact,
+        certificate: isCurrent
+          ? contact.certificate
+          : contact.previousCertificate,
+      };
+    },
+  };
+};

@@ -1,0 +1,31 @@
+// One-line descriptions of messages, for Chats, quotes and notifications.
+import {getFirstName} from './names';
+
+// Each takes the event and `{getName(identityId), selfId}`, and returns `{icon, text, isAlert}`.
+const EVENT_DESCRIBERS = {
+  keyChanged: ({contactId}, {getName}) => ({
+    icon: 'key-alert-outline',
+    text: `Your safety number with ${getFirstName(getName(contactId))} changed`,
+  }),
+  unsupportedPayload: () => ({
+    icon: 'update',
+    text: 'This message needs a newer version of Lanyard',
+  }),
+};
+
+const KIND_SUMMARIES = {
+  text: {},
+  image: {icon: 'image', label: 'Photo'},
+  video: {icon: 'video', label: 'Video'},
+  file: {icon: 'file-document', label: 'File'},
+  voice: {icon: 'microphone', label: 'Voice message'},
+};
+
+/** Returns `{icon, text, isAlert}` for a message or a quote. */
+export const summarizeMessage = (message, people) => {
+  if (message.kind === 'system') {
+    return EVENT_DESCRIBERS[message.event.type](message.event, people);
+  }
+  const {icon, label} = KIND_SUMMARIES[message.kind];
+  return {icon, text: message.body ?? label};
+};
