@@ -1,0 +1,151 @@
+import {ignoreTransientError} from '../../api/createApi';
+import {groupItems, splitIntoBatches} from '../../arrays';
+import {createSerialQueue} from '../../async/serialQueue';
+import {isSameCertificate} from '../../crypto/certificate';
+import {ignoreCryptoError} from '../../crypto/CryptoError';
+import {parseMessage} from '../../crypto/messageFormat';
+import {SECOND_MS} from '../../durations';
+import {createPayloadDispatch} from './payloadDispatch';
+import {createReceipts} from './receipts';
+import {createSessionRecovery} from './sessionRecovery';
+
+const HELD_BATCH_LENGTH = 32;
+const HELD_RETRY_INTERVAL_MS = 15 * SECOND_MS;
+
+/** Decrypts incoming envelopes, and commits all that they change in one transaction. */
+export const createInbox = dependencies => {
+  const {platform, scope, storage, sessions, relay, refreshPins} = dependencies;
+  const {contacts, heldEnvelopes, receivedIds} = storage;
+  const dispatchPayload = createPayloadDispatch(dependencies);
+  const receipts = createReceipts(dependencies);
+  const recovery = createSessionRecovery(dependencies);
+  const runSerially = createSerialQueue();
+
+  const tryParseMessage = ciphertext => {
+    try {
+      return parseMessage(platform.sodium, ciphertext);
+    } catch (error) {
+      return ignoreCryptoError(error);
+    }
+  };
+
+  const updateLastSeenRoute = (transaction, contact, route) =>
+    contact.lastSeenRoute === route || contact.blocked
+      ? contact
+      : contacts.update(transaction, contact.id, {lastSeenRoute: route});
+
+  /** Resolves with `{senderId, receipt}` or `{senderId, undecryptableId}`, or with null if there is nobody to answer. */
+  const openEnvelope = async (transaction, envelope, canHold) => {
+    const {id, fromDeviceId, ciphertext, route} = envelope;
+    const device = contacts.findDevice(fromDeviceId, transaction);
+    const message = tryParseMessage(ciphertext);
+    const claimed = message?.handshake?.certificate;
+    if (
+      claimed?.deviceId === fromDeviceId &&
+      !(device && isSameCertificate(device.certificate, claimed)) &&
+      canHold
+    ) {
+      heldEnvelopes.put(transaction, {
+        id: `${fromDeviceId}/${id}`,
+        identityId: claimed.identityId,
+        envelope,
+      });
+      return null;
+    }
+    if (!device) {
+      return null;
+    }
+
+    const senderId = device.contact.id;
+    const receivedId = `envelope/${fromDeviceId}/${id}`;
+    const earlierReceipt = await receivedIds.get(transaction, receivedId);
+    if (earlierReceipt !== undefined) {
+      return {senderId, receipt: earlierReceipt};
+    }
+    const plaintext =
+      message &&
+      (await sessions
+        .decrypt(transaction, device.certificate, message)
+        .catch(ignoreCryptoError));
+    if (plaintext === null) {
+      return {senderId, undecryptableId: id};
+    }
+    const sender = updateLastSeenRoute(transaction, device.contact, route);
+    const receipt = await dispatchPayload(transaction, {
+      sender,
+      route,
+      plaintext,
+    });
+    await receivedIds.add(transaction, receivedId, receipt);
+    return {senderId, receipt};
+  };
+
+  const openEnvelopes = async (transaction, envelopes, canHold) => {
+    const outcomes = [];
+    for (const envelope of envelopes) {
+      outcomes.push(await openEnvelope(transaction, envelope, canHold));
+    }
+    const answerable = outcomes.filter(
+      outcome =>
+        outcome && !contacts.get(outcome.senderId, transaction).blocked,
+    );
+    receipts.enqueue(
+      transaction,
+      answerable
+        .filter(({receipt}) => receipt)
+        .map(({senderId, receipt}) => ({senderId, ...receipt})),
+    );
+    const failures = answerable.filter(({undecryptableId}) => undecryptableId);
+    for (const [senderId, group] of groupItems(
+      failures,
+      failure => failure.senderId,
+    )) {
+      await recovery.requestAgain(
+        transaction,
+        contacts.get(senderId, transaction),
+        group.map(({undecryptableId}) => undecryptableId),
+      );
+    }
+  };
+
+  /** Asks the directory about each unpinned certificate. An envelope whose certificate it does not confirm is dropped. */
+  const resolveHeldEnvelopes = () =>
+    runSerially(async () => {
+      const held = heldEnvelopes.list();
+      await refreshPins(held.map(({identityId}) => identityId));
+      for (const batch of splitIntoBatches(held, HELD_BATCH_LENGTH)) {
+        await storage.transact(async transaction => {
+          batch.forEach(({id}) => heldEnvelopes.remove(transaction, id));
+          await openEnvelopes(
+            transaction,
+            batch.map(({envelope}) => envelope),
+            false,
+          );
+        });
+      }
+    }).catch(ignoreTransientError);
+
+  relay.onConnected(resolveHeldEnvelopes);
+  scope.setInterval(
+    () => relay.isConnected() && resolveHeldEnvelopes(),
+    HELD_RETRY_INTERVAL_MS,
+  );
+
+  return {
+    /** Resolves after the commit, and only then may the caller acknowledge. */
+    receive: (route, envelopes) =>
+      storage.transact(transaction =>
+        openEnvelopes(
+          transaction,
+          envelopes.map(({id, fromDeviceId, ciphertext}) => ({
+            id,
+            fromDeviceId,
+            ciphertext,
+            route,
+          })),
+          true,
+        ),
+      ),
+    resolveHeldEnvelopes,
+  };
+};

@@ -1,0 +1,179 @@
+import {AppError} from '../../AppError';
+import {splitIntoBatches} from '../../arrays';
+import {SECOND_MS} from '../../durations';
+import {
+  MAX_ENVELOPES_PER_FRAME,
+  MAX_FRAME_BYTES,
+  RESPONSE_TYPES,
+  decodeFrame,
+  encodeFrame,
+} from './frames';
+
+/**
+ * @typedef {object} Channel An authenticated, encrypted and ordered message
+ *   stream to one contact: TCP on LAN, or a data channel.
+ * @property {(bytes: Uint8Array) => Promise<void>} send Resolves when the channel can take more.
+ * @property {(listener: (bytes: Uint8Array) => void) => void} onMessage
+ * @property {(listener: () => void) => void} onClose
+ * @property {() => void} close
+ */
+
+export const ACK_TIMEOUT_MS = 3 * SECOND_MS;
+export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
+const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS;
+
+const splitIntoFrames = envelopes =>
+  splitIntoBatches(envelopes, MAX_ENVELOPES_PER_FRAME).flatMap(batch =>
+    splitIntoBatches(
+      batch,
+      MAX_FRAME_BYTES / 2,
+      ({ciphertext}) => ciphertext.length,
+    ),
+  );
+
+/**
+ * Speaks peer link frames over `channel`, as a Transport that lives as long as
+ * `scope`. `handleFrame(link, frame)` returns the fields of the response.
+ */
+export const createPeerLink = ({
+  platform: {clock, sodium},
+  scope,
+  channel,
+  route,
+  contact,
+  handleFrame,
+  onChange,
+}) => {
+  const pendingRequests = new Map();
+  // Two queues, so that text never waits behind file chunks.
+  const controlFrames = [];
+  const chunkFrames = [];
+  let isWriting = false;
+  let lastRequestId = 0;
+  let lastFrameAt = clock.now();
+  let lastActivityAt = clock.now();
+  // False before the first frame, and from a missed acknowledgement to the next frame.
+  let isResponsive = false;
+
+  const setResponsive = value => {
+    if (isResponsive !== value) {
+      isResponsive = value;
+      onChange(link);
+    }
+  };
+
+  const writeQueuedFrames = async () => {
+    isWriting = true;
+    while (controlFrames.length + chunkFrames.length > 0 && !scope.isClosed()) {
+      await channel.send(
+        encodeFrame(controlFrames.shift() ?? chunkFrames.shift()),
+      );
+    }
+    isWriting = false;
+  };
+
+  const sendFrame = frame => {
+    (frame.type === 'chunk' ? chunkFrames : controlFrames).push(frame);
+    if (!isWriting) {
+      writeQueuedFrames().catch(scope.close);
+    }
+  };
+
+  const sendRequest = (frame, timeoutMs = ACK_TIMEOUT_MS) => {
+    const requestScope = scope.createChild();
+    lastRequestId += 1;
+    const requestId = lastRequestId;
+    return new Promise((resolve, reject) => {
+      pendingRequests.set(requestId, {
+        resolve,
+        responseType: RESPONSE_TYPES[frame.type],
+      });
+      requestScope.addCleanup(() => {
+        pendingRequests.delete(requestId);
+        reject(new AppError('offline', `${route} link closed`));
+      });
+      requestScope.setTimeout(() => {
+        setResponsive(false);
+        reject(
+          new AppError(
+            'timeout',
+            `${frame.type} got no response in ${timeoutMs} ms`,
+          ),
+        );
+      }, timeoutMs);
+      sendFrame({...frame, requestId});
+    }).finally(requestScope.close);
+  };
+
+  const link = {
+    route,
+    contactId: contact.id,
+    certificate: contact.certificate,
+    isResponsive: () => isResponsive,
+    getLastFrameAt: () => lastFrameAt,
+    /** The arrival of the last frame that was not a heartbeat. */
+    getLastActivityAt: () => lastActivityAt,
+    close: scope.close,
+    sendRequest,
+    sendEnvelopes: async envelopes => {
+      for (const batch of splitIntoFrames(envelopes)) {
+        await sendRequest({
+          type: 'envelope',
+          envelopes: batch.map(({id, ciphertext}) => ({id, ciphertext})),
+        });
+      }
+      return [];
+    },
+    sendSignal: ({ciphertext}) => sendFrame({type: 'signal', ciphertext}),
+    claimBundles: async () => ({
+      bundles: [(await sendRequest({type: 'prekeyRequest'})).bundle],
+      refusals: [],
+    }),
+  };
+
+  const receiveFrame = async frame => {
+    lastFrameAt = clock.now();
+    setResponsive(true);
+    if (frame.type === 'heartbeat') {
+      return;
+    }
+    lastActivityAt = lastFrameAt;
+    const request = pendingRequests.get(frame.requestId);
+    if (request?.responseType === frame.type) {
+      request.resolve(frame);
+      return;
+    }
+    const fields = await handleFrame(link, frame);
+    if (frame.type in RESPONSE_TYPES) {
+      sendFrame({
+        ...fields,
+        type: RESPONSE_TYPES[frame.type],
+        requestId: frame.requestId,
+      });
+    }
+  };
+
+  const receiveBytes = bytes => {
+    let frame;
+    try {
+      frame = decodeFrame(sodium, bytes);
+    } catch {
+      scope.close();
+      return;
+    }
+    scope.runTask(() => receiveFrame(frame));
+  };
+
+  scope.addCleanup(() => channel.close());
+  channel.onClose(scope.close);
+  channel.onMessage(receiveBytes);
+  scope.setInterval(() => {
+    if (clock.now() - lastFrameAt >= SILENCE_TIMEOUT_MS) {
+      scope.close();
+    } else {
+      sendFrame({type: 'heartbeat'});
+    }
+  }, HEARTBEAT_INTERVAL_MS);
+  sendFrame({type: 'heartbeat'});
+  return link;
+};

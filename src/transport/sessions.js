@@ -1,0 +1,128 @@
+import {CryptoError} from '../crypto/CryptoError';
+import {
+  archiveCurrentSession,
+  decryptMessage,
+  encryptMessage,
+  startSession,
+} from '../crypto/sessionRecord';
+import {
+  readSessionRecord,
+  readSessionRecords,
+  writeSessionRecord,
+} from '../storage/sessionRepository';
+
+/** Connects the pure session functions to the stored records and prekeys. */
+export const createSessions = ({platform: {sodium}, storage, localDevice}) => {
+  const startFromBundle = async (remoteCertificate, bundle) => {
+    try {
+      await storage.transact(async transaction => {
+        const record = await readSessionRecord(transaction, remoteCertificate);
+        if (!record.current) {
+          writeSessionRecord(
+            transaction,
+            remoteCertificate,
+            startSession(sodium, record, {
+              localDevice,
+              remoteCertificate,
+              bundle,
+            }),
+          );
+        }
+      });
+      return true;
+    } catch (error) {
+      if (error instanceof CryptoError) {
+        return false;
+      }
+      throw error;
+    }
+  };
+
+  return {
+    /** Returns those of `certificates` that have no session to send on. */
+    listMissing: async (transaction, certificates) => {
+      const records = await readSessionRecords(transaction, certificates);
+      return certificates.filter((_, index) => !records[index].current);
+    },
+
+    /**
+     * Claims bundles in one request and starts the sessions, each in its own
+     * transaction so that the thread stays responsive. Returns `[{certificate,
+     * code}]` for those that failed.
+     */
+    establish: async (transport, certificates) => {
+      const {bundles, refusals} = await transport.claimBundles(
+        certificates.map(({deviceId}) => deviceId),
+      );
+      const failures = [];
+      for (const certificate of certificates) {
+        const isForDevice = ({deviceId}) => deviceId === certificate.deviceId;
+        const bundle = bundles.find(isForDevice);
+        if (!bundle || !(await startFromBundle(certificate, bundle))) {
+          failures.push({
+            certificate,
+            code: refusals.find(isForDevice)?.code ?? 'unavailable',
+          });
+        }
+      }
+      return failures;
+    },
+
+    /** Returns this device's bundle for a peer link, with a new one-time prekey. */
+    createBundle: () =>
+      storage.transact(async transaction => ({
+        deviceId: localDevice.certificate.deviceId,
+        ...(await storage.prekeys.getSignedPrekeys(transaction, localDevice)),
+        oneTimePrekey: (
+          await storage.prekeys.addOneTimePrekeys(transaction, 1)
+        )[0],
+      })),
+
+    /** Returns null when there is no session to send on. */
+    encrypt: async (transaction, certificate, plaintext) => {
+      const previous = await readSessionRecord(transaction, certificate);
+      if (!previous.current) {
+        return null;
+      }
+      const {record, ciphertext} = encryptMessage(sodium, previous, plaintext);
+      writeSessionRecord(transaction, certificate, record);
+      return ciphertext;
+    },
+
+    /** Decrypts a result of `parseMessage`. A CryptoError leaves every record unchanged. */
+    decrypt: async (transaction, remoteCertificate, message) => {
+      const prekeys =
+        message.handshake &&
+        (await storage.prekeys.findForHandshake(
+          transaction,
+          message.handshake,
+        ));
+      const previous = await readSessionRecord(transaction, remoteCertificate);
+      const {record, plaintext} = decryptMessage(sodium, previous, {
+        message,
+        localDevice,
+        remoteCertificate,
+        prekeys,
+      });
+      writeSessionRecord(transaction, remoteCertificate, record);
+      const isNewSession =
+        record.acceptedBaseKeys !== previous.acceptedBaseKeys;
+      if (isNewSession && prekeys.oneTimePrekey) {
+        await storage.prekeys.removeOneTimePrekey(
+          transaction,
+          prekeys.oneTimePrekey.id,
+        );
+      }
+      return plaintext;
+    },
+
+    archive: async (transaction, certificate) =>
+      writeSessionRecord(
+        transaction,
+        certificate,
+        archiveCurrentSession(
+          await readSessionRecord(transaction, certificate),
+        ),
+      ),
+  };
+};
