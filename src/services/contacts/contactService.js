@@ -1,0 +1,181 @@
+import {AppError} from '../../AppError';
+import {isSameCertificate} from '../../crypto/certificate';
+import {encodeContactLink, parseContactLink} from '../../crypto/contactLink';
+import {isActiveContact} from '../../storage/contactRepository';
+import {displayNameSchema} from '../../text/schemas';
+
+export const createContactService = ({
+  platform: {sodium},
+  storage,
+  localDevice,
+  selfId,
+  outbox,
+  pins,
+  timeline,
+  conversations,
+  profile,
+}) => {
+  const {contacts} = storage;
+
+  const updateContact = (id, changes) =>
+    storage.transact(transaction => contacts.update(transaction, id, changes));
+
+  /** `status` is `new`, `existing`, `blocked` or `replacesKey`. */
+  const previewLink = text => {
+    const {certificate, displayName: claimedName} = parseContactLink(
+      sodium,
+      text,
+    );
+    if (certificate.identityId === selfId) {
+      throw new AppError('link_own', 'contact link holds the local identityId');
+    }
+    const name = displayNameSchema.safeParse(claimedName);
+    const deviceOwnerId =
+      contacts.findDevice(certificate.deviceId)?.contact.id ??
+      certificate.identityId;
+    if (!name.success || deviceOwnerId !== certificate.identityId) {
+      throw new AppError(
+        'link_invalid',
+        "contact link has an invalid displayName or another peer's deviceId",
+      );
+    }
+    const preview = {
+      id: certificate.identityId,
+      certificate,
+      displayName: name.data,
+    };
+    const contact = contacts.get(preview.id);
+    if (
+      contact?.certificate &&
+      !isSameCertificate(contact.certificate, certificate)
+    ) {
+      return {...preview, status: 'replacesKey'};
+    }
+    if (contact?.blocked) {
+      return {...preview, status: 'blocked'};
+    }
+    return {
+      ...preview,
+      status: contact?.relation === 'accepted' ? 'existing' : 'new',
+    };
+  };
+
+  const acceptContact = async (transaction, id) => {
+    contacts.upsert(transaction, id, {relation: 'accepted', blocked: false});
+    conversations.ensureDirectChat(transaction, id);
+    await profile.sendContactRequest(transaction, id);
+  };
+
+  /** Stops all but group payloads, which the peer gets as a member and not as a contact. */
+  const stopSending = async (transaction, id, failureReason) => {
+    const entries = outbox
+      .listEntries(id, transaction)
+      .filter(entry => !entry.payload.body.group);
+    outbox.remove(
+      transaction,
+      entries.filter(({state}) => state === 'sent'),
+    );
+    await outbox.markFailed(
+      transaction,
+      entries.filter(({state}) => state === 'waiting'),
+      failureReason,
+    );
+  };
+
+  pins.onChanged(async (transaction, contact) => {
+    if (
+      storage.conversations.get(contact.id, transaction) &&
+      !contact.blocked
+    ) {
+      await timeline.addSystemMessage(transaction, contact.id, {
+        type: 'keyChanged',
+        contactId: contact.id,
+      });
+    }
+    // The new device's store may be empty.
+    if (isActiveContact(contact)) {
+      await profile.sendContactRequest(transaction, contact.id);
+    }
+  });
+
+  return {
+    getOwnLink: () =>
+      encodeContactLink(sodium, {
+        certificate: localDevice.certificate,
+        displayName: storage.account.get().displayName,
+      }),
+
+    previewLink,
+
+    /** Works offline. Resolves with the contact's id. */
+    addFromLink: text =>
+      storage.transact(async transaction => {
+        const {id, certificate, displayName, status} = previewLink(text);
+        await pins.set(transaction, {
+          certificate,
+          displayName,
+          pinSource: 'link',
+        });
+        if (status !== 'existing') {
+          await acceptContact(transaction, id);
+        }
+        return id;
+      }),
+
+    /** Adds someone known from a group or the feed. Needs internet. */
+    addFromDirectory: async id => {
+      await pins.refresh([id]);
+      if (!contacts.get(id)?.certificate) {
+        throw new AppError(
+          'unknown_recipient',
+          'directory has no entry for this identityId',
+        );
+      }
+      await storage.transact(transaction => acceptContact(transaction, id));
+    },
+
+    acceptRequest: id =>
+      storage.transact(transaction => acceptContact(transaction, id)),
+
+    /** Deletes the chat too. The pin stays, so a later key change is still noticed. */
+    remove: async id => {
+      await storage.transact(async transaction => {
+        contacts.update(transaction, id, {
+          relation: 'none',
+          nickname: null,
+          verified: false,
+          lanAddress: null,
+        });
+        await stopSending(transaction, id, 'contact_not_accepted');
+      });
+      await conversations.remove(id);
+    },
+
+    /** `displayName` names a peer that this phone does not know yet, such as a public post's author. */
+    block: (id, displayName) =>
+      storage.transact(async transaction => {
+        contacts.upsert(transaction, id, {
+          blocked: true,
+          displayName: contacts.get(id)?.displayName ?? displayName,
+        });
+        await stopSending(transaction, id, 'contact_blocked');
+      }),
+
+    unblock: id => updateContact(id, {blocked: false}),
+
+    /** An empty nickname removes it. */
+    setNickname: async (id, text) =>
+      updateContact(id, {
+        nickname: text.trim() ? displayNameSchema.parse(text) : null,
+      }),
+
+    /** Verifying also settles a pending key change. */
+    setVerified: (id, verified) =>
+      updateContact(
+        id,
+        verified ? {verified, keyChangePending: false} : {verified},
+      ),
+
+    acceptKeyChange: id => updateContact(id, {keyChangePending: false}),
+  };
+};

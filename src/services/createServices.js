@@ -1,0 +1,37 @@
+import {createTransport, startTransport} from '../transport/createTransport';
+import {startKeyMaintenance} from './account/keyMaintenance';
+import {createContactService} from './contacts/contactService';
+import {createProfileService} from './contacts/profileService';
+import {createConversationService} from './conversations/conversationService';
+import {createTimeline} from './conversations/timeline';
+import {createMessagingService} from './messaging/messagingService';
+import {createReadReceiptService} from './messaging/readReceiptService';
+
+// Each factory receives the services above it. A service's optional `start`
+// runs once all of them exist.
+const SERVICE_FACTORIES = {
+  timeline: createTimeline,
+  conversations: createConversationService,
+  profile: createProfileService,
+  contacts: createContactService,
+  messaging: createMessagingService,
+  readReceipts: createReadReceiptService,
+};
+
+/** Builds and starts all that runs while an account is signed in. Closing `base.scope` stops it. */
+export const createServices = async base => {
+  const services = {
+    ...base,
+    selfId: base.localDevice.certificate.identityId,
+    ...createTransport(base),
+  };
+  for (const [name, createService] of Object.entries(SERVICE_FACTORIES)) {
+    services[name] = await createService(services);
+  }
+  startKeyMaintenance(services);
+  startTransport(services);
+  for (const name of Object.keys(SERVICE_FACTORIES)) {
+    services[name].start?.();
+  }
+  return services;
+};

@@ -1,0 +1,66 @@
+import {
+  readDeliveries,
+  removeDeliveries,
+  writeDeliveries,
+} from '../../storage/deliveryRepository';
+import {applyDeliveryUpdate, summarizeDeliveries} from './deliveryStatus';
+
+/** Keeps each outgoing message's status in step with its recipients' copies. */
+export const createDeliveryTracker = ({
+  platform: {clock},
+  outbox,
+  timeline,
+}) => {
+  const findOutboxEntries = async (transaction, message) =>
+    outbox.findEntries(
+      transaction,
+      message.payloadId,
+      Object.keys((await readDeliveries(transaction, message.id)) ?? {}),
+    );
+
+  timeline.onRemoved(async (transaction, message) => {
+    if (message.isOutgoing) {
+      outbox.remove(transaction, await findOutboxEntries(transaction, message));
+      removeDeliveries(transaction, message.id);
+    }
+  });
+
+  return {
+    findOutboxEntries,
+
+    /** Returns the new message's status fields. */
+    startTracking: (transaction, messageId, recipientIds) => {
+      const deliveries = Object.fromEntries(
+        recipientIds.map(id => [id, {status: 'sending'}]),
+      );
+      writeDeliveries(transaction, messageId, deliveries);
+      return summarizeDeliveries(deliveries);
+    },
+
+    /** Ignores an update from someone who is not a recipient of the message. */
+    applyUpdates: async (transaction, {conversationId, messageId}, updates) => {
+      const deliveries = {...(await readDeliveries(transaction, messageId))};
+      const validUpdates = updates.filter(
+        ({recipientId}) => deliveries[recipientId],
+      );
+      for (const update of validUpdates) {
+        deliveries[update.recipientId] = applyDeliveryUpdate(
+          deliveries[update.recipientId],
+          update,
+          clock.now(),
+        );
+      }
+      if (
+        validUpdates.length > 0 &&
+        (await timeline.updateMessage(
+          transaction,
+          conversationId,
+          messageId,
+          summarizeDeliveries(deliveries),
+        ))
+      ) {
+        writeDeliveries(transaction, messageId, deliveries);
+      }
+    },
+  };
+};
