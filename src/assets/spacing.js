@@ -1,0 +1,15 @@
+// Other distances are multiples of 4.
+export const SCREEN_MARGIN = 16;
+export const TOUCH_TARGET = 44;
+
+export const RADII = {
+  sheet: 22,
+  bubble: 18,
+  bubbleTail: 6,
+  card: 16,
+  button: 14,
+  tile: 10,
+  round: 999,
+};
+
+export const TRANSITION_MS = 200;

@@ -1,0 +1,37 @@
+import {getVersion} from 'react-native-device-info';
+import * as sodium from 'react-native-libsodium';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import {createAppState} from './appState';
+import {createClipboard} from './clipboard';
+import {createClock} from './clock';
+import {createFileSystem} from './fileSystem';
+import {createKeychain} from './keychain';
+import {createKeyValueStore} from './keyValueStore';
+import {createLinking} from './linking';
+import {createNetwork} from './network';
+import {createNotifications} from './notifications';
+import {createPermissions} from './permissions';
+import {createShare} from './share';
+
+/** The phone's capabilities. Each is documented in its own file, and holds no product logic. */
+export const createNativePlatform = serverUrl => ({
+  appState: createAppState(),
+  clipboard: createClipboard(),
+  clock: createClock(),
+  config: {serverUrl, appVersion: getVersion()},
+  fileSystem: createFileSystem(),
+  keychain: createKeychain(),
+  keyValueStore: createKeyValueStore(),
+  linking: createLinking(),
+  network: createNetwork(serverUrl),
+  notifications: createNotifications(),
+  permissions: createPermissions(),
+  // Errors reach the phone's own log only; nothing is uploaded.
+  reportError: error => console.error(error),
+  share: createShare(),
+  sodium,
+  views: {
+    SafeAreaProvider,
+  },
+});

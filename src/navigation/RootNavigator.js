@@ -1,0 +1,43 @@
+import {StatusBar, View} from 'react-native';
+import {ErrorBoundary} from 'react-error-boundary';
+import {useSelector} from 'react-redux';
+
+import {selectAccount} from '../redux/accountSlice';
+import {usePlatform} from '../views/hooks/usePlatform';
+import CrashScreen from '../views/startup/CrashScreen';
+import LaunchScreen from '../views/startup/LaunchScreen';
+import UnreadableStoreScreen from '../views/startup/UnreadableStoreScreen';
+import {createThemedStyles} from '../views/theme/themeContext';
+import ContactLinkOpener from './ContactLinkOpener';
+import {SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS} from './screens';
+import ScreenStack from './ScreenStack';
+import {usePendingLink} from './usePendingLink';
+
+const RootNavigator = () => {
+  const {status} = useSelector(selectAccount);
+  const {reportError} = usePlatform();
+  const [link, setLink] = usePendingLink();
+  return (
+    <View style={useStyles().root}>
+      <StatusBar barStyle="light-content" />
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
+        {status === 'loading' && <LaunchScreen />}
+        {status === 'unreadable' && <UnreadableStoreScreen />}
+        {status === 'signedOut' && <ScreenStack screens={SIGNED_OUT_SCREENS} />}
+        {status === 'signedIn' && (
+          <ScreenStack screens={SIGNED_IN_SCREENS}>
+            {link && (
+              <ContactLinkOpener link={link} onOpened={() => setLink(null)} />
+            )}
+          </ScreenStack>
+        )}
+      </ErrorBoundary>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({colors}) => ({
+  root: {flex: 1, backgroundColor: colors.background},
+}));
+
+export default RootNavigator;

@@ -1,0 +1,64 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {View} from 'react-native';
+
+import {selectContactRequests} from '../redux/contactsSlice';
+import {selectUnreadChatCount} from '../redux/conversationsSlice';
+import ChatsScreen from '../views/chats/ChatsScreen';
+import ContactsScreen from '../views/contacts/ContactsScreen';
+import SettingsScreen from '../views/settings/SettingsScreen';
+import {createThemedStyles} from '../views/theme/themeContext';
+import TabButton from './TabButton';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  {
+    name: 'Chats',
+    icon: 'chat',
+    component: ChatsScreen,
+    selectCount: selectUnreadChatCount,
+  },
+  {
+    name: 'Contacts',
+    icon: 'account-multiple',
+    component: ContactsScreen,
+    selectCount: state => selectContactRequests(state).length,
+  },
+  {name: 'Settings', icon: 'cog', component: SettingsScreen},
+];
+
+const Tabs = () => {
+  const styles = useStyles();
+
+  const renderTabBar = ({state, navigation, insets}) => (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {TABS.map((tab, index) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          isSelected={state.index === index}
+          onPress={() => navigation.navigate(tab.name)}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      {TABS.map(({name, component}) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+};
+
+const useStyles = createThemedStyles(({colors}) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));
+
+export default Tabs;

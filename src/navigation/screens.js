@@ -1,0 +1,28 @@
+import NewChatScreen from '../views/chats/NewChatScreen';
+import AddContactScreen from '../views/contacts/AddContactScreen';
+import ContactPreviewScreen from '../views/contacts/ContactPreviewScreen';
+import PasteLinkScreen from '../views/contacts/PasteLinkScreen';
+import ScanContactScreen from '../views/contacts/ScanContactScreen';
+import ConversationScreen from '../views/conversation/ConversationScreen';
+import CodeScreen from '../views/onboarding/CodeScreen';
+import SignInScreen from '../views/onboarding/SignInScreen';
+import WelcomeScreen from '../views/onboarding/WelcomeScreen';
+import Tabs from './Tabs';
+
+// The first screen of each stack is its initial one.
+
+export const SIGNED_OUT_SCREENS = {
+  Welcome: WelcomeScreen,
+  SignIn: SignInScreen,
+  Code: CodeScreen,
+};
+
+export const SIGNED_IN_SCREENS = {
+  Tabs,
+  AddContact: AddContactScreen,
+  ContactPreview: ContactPreviewScreen,
+  Conversation: ConversationScreen,
+  NewChat: NewChatScreen,
+  PasteLink: PasteLinkScreen,
+  ScanContact: ScanContactScreen,
+};

@@ -1,0 +1,58 @@
+import {combineReducers, configureStore} from '@reduxjs/toolkit';
+
+import {accountSlice, clientChanged} from './accountSlice';
+import {connectionSlice} from './connectionSlice';
+import {contactsSlice} from './contactsSlice';
+import {conversationsSlice} from './conversationsSlice';
+import {messagesSlice} from './messagesSlice';
+import {settingsSlice} from './settingsSlice';
+
+const SLICES = [
+  accountSlice,
+  connectionSlice,
+  contactsSlice,
+  conversationsSlice,
+  messagesSlice,
+  settingsSlice,
+];
+
+const reduceSlices = combineReducers(
+  Object.fromEntries(SLICES.map(({name, reducer}) => [name, reducer])),
+);
+
+/** Nothing of an account stays in memory after a sign-out or a wipe. */
+const reduceRoot = (state, action) =>
+  reduceSlices(clientChanged.match(action) ? undefined : state, action);
+
+/** Redux holds what is on screen; storage is the source of truth. */
+export const createStore = client =>
+  configureStore({
+    reducer: reduceRoot,
+    // Both development checks walk the whole state at every action.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: client},
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+
+/** Keeps `store` in step with `client`. Returns the function that disconnects them. */
+export const connectStore = ({dispatch}, client) => {
+  let scope = null;
+  const handleClientState = ({status, signOutReason, storage, services}) => {
+    scope?.close();
+    scope = services?.scope.createChild();
+    const {identityId = null, displayName = ''} = storage?.account.get() ?? {};
+    dispatch(clientChanged({status, signOutReason, identityId, displayName}));
+    if (services) {
+      SLICES.forEach(slice => slice.connect?.({...services, scope}, dispatch));
+    }
+  };
+  handleClientState(client.getState());
+  const unsubscribe = client.subscribe(handleClientState);
+  return () => {
+    unsubscribe();
+    scope?.close();
+  };
+};

@@ -1,0 +1,31 @@
+import {StyleSheet, Text} from 'react-native';
+
+import {useColor, useTheme} from '../theme/themeContext';
+
+const AppText = ({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}) => {
+  const {typography} = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[
+        typography[variant],
+        {color: useColor(color)},
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  centered: {textAlign: 'center'},
+});
+
+export default AppText;

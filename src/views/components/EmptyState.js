@@ -1,0 +1,65 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {RADII} from '../../assets/spacing';
+import {useTheme} from '../theme/themeContext';
+import AppText from './AppText';
+import Button from './Button';
+import Icon from './Icon';
+import Logo from './Logo';
+
+/** An illustration, one sentence and one action (Button props). Also for errors and offline. */
+const EmptyState = ({
+  icon,
+  tone = 'accent',
+  title,
+  message,
+  action,
+  children,
+}) => {
+  const {text, fill} = useTheme().tones[tone];
+  const color = tone === 'accent' ? 'accent' : text;
+  return (
+    <ScrollView
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled">
+      <View style={[styles.illustration, {backgroundColor: fill}]}>
+        {icon ? (
+          <Icon name={icon} size={60} color={color} />
+        ) : (
+          <Logo size={76} color={color} />
+        )}
+      </View>
+      <AppText role="heading" variant="subtitle" isCentered>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" isCentered>
+        {message}
+      </AppText>
+      {action && <Button style={styles.action} {...action} />}
+      {children}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 36,
+    paddingTop: 24,
+    paddingBottom: 56,
+  },
+  illustration: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 136,
+    height: 136,
+    marginBottom: 16,
+    borderRadius: RADII.round,
+  },
+  action: {marginTop: 16},
+});
+
+export default EmptyState;

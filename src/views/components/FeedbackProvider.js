@@ -1,0 +1,59 @@
+import {useEffect, useMemo, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+import {SECOND_MS} from '../../durations';
+import {FeedbackContext} from '../hooks/useFeedback';
+import Dialog from './Dialog';
+import Toast from './Toast';
+
+const TOAST_DURATION_MS = 4 * SECOND_MS;
+
+/** Hosts the toast and the confirmation dialog of `useFeedback`. */
+const FeedbackProvider = ({children}) => {
+  const [toast, setToast] = useState(null);
+  const [question, setQuestion] = useState(null);
+
+  const feedback = useMemo(
+    () => ({
+      showToast: text => {
+        setToast({text});
+        AccessibilityInfo.announceForAccessibility(text);
+      },
+      confirmAction: options =>
+        new Promise(resolve =>
+          setQuestion({...options, resolve, answer: null}),
+        ),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    const timer = toast && setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {toast && <Toast text={toast.text} />}
+      {question && (
+        <Dialog
+          isVisible={question.answer === null}
+          title={question.title}
+          message={question.message}
+          confirm={{
+            label: question.confirmLabel,
+            variant: question.isDestructive ? 'destructive' : 'filled',
+            onPress: () => setQuestion({...question, answer: true}),
+          }}
+          onClose={() =>
+            setQuestion({...question, answer: question.answer ?? false})
+          }
+          onHidden={() => question.resolve(question.answer)}
+        />
+      )}
+    </FeedbackContext>
+  );
+};
+
+export default FeedbackProvider;

@@ -1,0 +1,28 @@
+import {StyleSheet, View} from 'react-native';
+
+import {useTheme} from '../theme/themeContext';
+import Icon from './Icon';
+
+const IconTile = ({icon, tone = 'accent', size = 34}) => {
+  const {text, fill} = useTheme().tones[tone];
+  return (
+    <View
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius: size * 0.3,
+          backgroundColor: fill,
+        },
+      ]}>
+      <Icon name={icon} size={Math.round(size * 0.56)} color={text} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {alignItems: 'center', justifyContent: 'center'},
+});
+
+export default IconTile;

@@ -1,0 +1,9 @@
+import {createContext, useContext} from 'react';
+
+export const FeedbackContext = createContext(null);
+
+/**
+ * Returns `showToast(text)` and `confirmAction({title, message, confirmLabel,
+ * isDestructive})`, which resolves with the user's answer.
+ */
+export const useFeedback = () => useContext(FeedbackContext);

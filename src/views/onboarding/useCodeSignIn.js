@@ -1,0 +1,76 @@
+import {useRef, useState} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {
+  eraseStore,
+  requestCode,
+  signIn,
+  verifyCode,
+} from '../../redux/accountSlice';
+import {useFeedback} from '../hooks/useFeedback';
+import {usePlatform} from '../hooks/usePlatform';
+
+const ERASE_QUESTION = {
+  title: 'Erase the chats on this phone?',
+  message:
+    "They belong to a different account. Signing in erases them, and this can't be undone.",
+  confirmLabel: 'Erase',
+  isDestructive: true,
+};
+
+/** The steps from an emailed code to a signed-in phone. `step` is null while it waits for the user. */
+export const useCodeSignIn = ({displayName, email, challengeId, onCancel}) => {
+  const dispatch = useDispatch();
+  const {clock} = usePlatform();
+  const {confirmAction} = useFeedback();
+  const [challenge, setChallenge] = useState(() => ({
+    id: challengeId,
+    sentAt: clock.now(),
+  }));
+  const [step, setStep] = useState(null);
+  const [error, setError] = useState(null);
+  // A code works once, so a retry continues from its result.
+  const verified = useRef(null);
+
+  const runStep = async (name, task) => {
+    setStep(name);
+    setError(null);
+    await task().catch(setError);
+    setStep(null);
+  };
+
+  const submitCode = code =>
+    runStep('verifying', async () => {
+      verified.current ??= await dispatch(
+        verifyCode({challengeId: challenge.id, code}),
+      );
+      const {verification, requiresErase} = verified.current;
+      if (requiresErase) {
+        if (!(await confirmAction(ERASE_QUESTION))) {
+          onCancel();
+          return;
+        }
+        await dispatch(eraseStore());
+      }
+      setStep('creatingKeys');
+      await dispatch(signIn({verification, displayName}));
+    });
+
+  const resendCode = () =>
+    runStep('resending', async () => {
+      setChallenge({
+        id: await dispatch(requestCode(email)),
+        sentAt: clock.now(),
+      });
+      verified.current = null;
+    });
+
+  return {
+    step,
+    error,
+    sentAt: challenge.sentAt,
+    submitCode,
+    resendCode,
+    clearError: () => setError(null),
+  };
+};
