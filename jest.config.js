@@ -1,3 +1,64 @@
+const nodeBabelOptions = require('./dev/nodeBabelOptions');
+
+// Packages that are published only as ES modules or as untranspiled source.
+const NODE_TRANSFORMED_PACKAGES = ['@noble', 'uuid', 'marked'];
+const NATIVE_TRANSFORMED_PACKAGES = [
+  ...NODE_TRANSFORMED_PACKAGES,
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@flyerhq',
+  '@reduxjs',
+  'react-error-boundary',
+  'immer',
+  'react-redux',
+];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {'\\.js$': ['babel-jest', nodeBabelOptions]},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${NODE_TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/server/'],
+};
+
+const serverProject = {
+  ...nodeProject,
+  globalSetup: '<rootDir>/__tests__/support/buildServer.js',
+};
+
 module.exports = {
-  preset: '@react-native/jest-preset',
+  testTimeout: 90_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: ['/__tests__/(views|native|integration|system)/'],
+    },
+    {
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/__tests__/{views,native}/**/*.test.js'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transform: {
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer',
+      },
+      transformIgnorePatterns: [
+        `node_modules/(?!(${NATIVE_TRANSFORMED_PACKAGES.join('|')})/)`,
+      ],
+      modulePathIgnorePatterns: ['<rootDir>/server/'],
+    },
+    {
+      ...serverProject,
+      displayName: 'integration',
+      testMatch: ['<rootDir>/__tests__/integration/**/*.test.js'],
+    },
+    {
+      ...serverProject,
+      displayName: 'system',
+      testMatch: ['<rootDir>/__tests__/system/**/*.test.js'],
+    },
+  ],
 };

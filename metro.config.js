@@ -1,11 +1,11 @@
+const path = require('node:path');
+
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const matchDirectory = name =>
+  new RegExp(`^${path.join(__dirname, name, path.sep).replace(/\W/g, '\\$&')}`);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Build output holds tens of thousands of files that Metro would crawl and watch.
+  resolver: {blockList: ['server/target', 'build'].map(matchDirectory)},
+});

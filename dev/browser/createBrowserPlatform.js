@@ -1,0 +1,55 @@
+import axios from 'axios';
+
+import {version} from '../../package.json';
+import {createFakeAppState} from '../fakes/appState';
+import {createFakeClock} from '../fakes/clock';
+import {createFakeKeychain} from '../fakes/keychain';
+import {createFakeLinking} from '../fakes/linking';
+import {createFakeNetwork} from '../fakes/network';
+import {createFakeNotifications} from '../fakes/notifications';
+import {createFakePermissions} from '../fakes/permissions';
+import {createFakeSodium} from '../fakes/sodium';
+import {createFakeCamera} from './camera';
+import FakeSafeAreaProvider from './FakeSafeAreaProvider';
+import {createBrowserFileSystem} from './fileSystem';
+import {createIndexedDbStore} from './keyValueStore';
+import {createBrowserShare} from './share';
+
+/** A phone in a browser tab. Each `phoneId` has its own storage. */
+export const createBrowserPlatform = async ({phoneId, serverUrl}) => {
+  const appState = createFakeAppState();
+  const permissions = createFakePermissions({
+    appState,
+    onOpenSettings: () => window.dispatchEvent(new Event('opensettings')),
+  });
+  const network = createFakeNetwork({
+    createWebSocket: url => new WebSocket(url),
+    httpAdapter: axios.getAdapter('xhr'),
+  });
+  const fileSystem = createBrowserFileSystem(phoneId);
+  const camera = createFakeCamera();
+  return {
+    appState,
+    camera,
+    clipboard: {
+      getText: () => navigator.clipboard.readText(),
+      setText: text => navigator.clipboard.writeText(text),
+    },
+    clock: createFakeClock(),
+    config: {serverUrl, appVersion: version},
+    fileSystem,
+    keychain: createFakeKeychain(createIndexedDbStore(`${phoneId}-keychain`)),
+    keyValueStore: createIndexedDbStore(`${phoneId}-store`),
+    linking: createFakeLinking(),
+    network,
+    notifications: createFakeNotifications(),
+    permissions,
+    reportError: console.error,
+    share: createBrowserShare(),
+    sodium: await createFakeSodium(window.libsodium),
+    views: {
+      QrScanner: camera.QrScanner,
+      SafeAreaProvider: FakeSafeAreaProvider,
+    },
+  };
+};

@@ -1,0 +1,3 @@
+export const createBrowserShare = () => ({
+  shareText: text => navigator.clipboard.writeText(text),
+});

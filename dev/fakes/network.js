@@ -1,0 +1,61 @@
+import axios from 'axios';
+
+import {createObservableValue} from './observableValue';
+
+const createRefusedSocket = () => {
+  const socket = {send: () => {}, close: () => {}};
+  setTimeout(() => socket.onclose?.());
+  return socket;
+};
+
+/** Real HTTP and WebSockets behind an internet switch. */
+export const createFakeNetwork = ({
+  createWebSocket,
+  httpAdapter,
+  initialState,
+}) => {
+  const state = createObservableValue({
+    isOnline: true,
+    hasWifi: true,
+    networkId: 'home',
+    ...initialState,
+  });
+  let openSockets = [];
+
+  const assertOnline = config => {
+    if (!state.get().isOnline) {
+      throw new axios.AxiosError('Network Error', 'ERR_NETWORK', config);
+    }
+  };
+
+  const dropSockets = () => {
+    openSockets.forEach(socket => socket.close());
+    openSockets = [];
+  };
+
+  return {
+    getState: state.get,
+    subscribe: state.subscribe,
+    createWebSocket: url => {
+      const socket = state.get().isOnline
+        ? createWebSocket(url)
+        : createRefusedSocket();
+      openSockets.push(socket);
+      return socket;
+    },
+    httpAdapter: async config => {
+      assertOnline(config);
+      const response = await httpAdapter(config);
+      assertOnline(config);
+      return response;
+    },
+
+    dropSockets,
+    setState: changes => {
+      if (changes.isOnline === false) {
+        dropSockets();
+      }
+      state.set({...state.get(), ...changes});
+    },
+  };
+};

@@ -1,0 +1,8 @@
+export const createFakeNotifications = () => {
+  const displayed = new Map();
+  return {
+    cancelAll: async () => displayed.clear(),
+
+    displayed,
+  };
+};

@@ -1,0 +1,49 @@
+import axios from 'axios';
+import WebSocket from 'ws';
+
+import {version} from '../../package.json';
+import {createFakeAppState} from '../fakes/appState';
+import {createFakeClock} from '../fakes/clock';
+import {createFakeKeychain} from '../fakes/keychain';
+import {createMemoryKeyValueStore} from '../fakes/keyValueStore';
+import {createFakeLinking} from '../fakes/linking';
+import {createFakeNetwork} from '../fakes/network';
+import {createFakeNotifications} from '../fakes/notifications';
+import {createFakePermissions} from '../fakes/permissions';
+import {createNodeFileSystem} from './fileSystem';
+import {loadSodium} from './sodium';
+
+const sendHttpRequest = axios.getAdapter('http');
+
+/**
+ * A phone in Node. `connection` replaces real HTTP and WebSockets, and
+ * `overrides` replaces whole capabilities.
+ */
+export const createNodePlatform = async ({
+  serverUrl,
+  connection,
+  ...overrides
+}) => {
+  const appState = createFakeAppState();
+  const permissions = createFakePermissions({appState});
+  const network = createFakeNetwork({
+    createWebSocket: url => new WebSocket(url),
+    httpAdapter: config => sendHttpRequest({...config, proxy: false}),
+    ...connection,
+  });
+  return {
+    appState,
+    clock: createFakeClock(),
+    config: {serverUrl, appVersion: version},
+    fileSystem: await createNodeFileSystem(),
+    keychain: createFakeKeychain(createMemoryKeyValueStore()),
+    keyValueStore: createMemoryKeyValueStore(),
+    linking: createFakeLinking(),
+    network,
+    notifications: createFakeNotifications(),
+    permissions,
+    reportError: console.error,
+    sodium: await loadSodium(),
+    ...overrides,
+  };
+};

@@ -1,0 +1,66 @@
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
+import {createTemporaryDatabase, queryDatabase} from './database';
+import {startMailSink} from './mailSink';
+import {startServerProcess} from './serverProcess';
+
+/** The real server with its own database, blob directory and mail sink, for tests and benchmarks. */
+export const startTemporaryBackend = async (overrides = {}) => {
+  const database = await createTemporaryDatabase();
+  const mailSink = await startMailSink();
+  const blobDirectory = await mkdtemp(path.join(tmpdir(), 'lanyard-blobs-'));
+  const environment = {
+    DATABASE_URL: database.url,
+    SMTP_URL: mailSink.url,
+    BLOB_DIRECTORY: blobDirectory,
+    ...overrides,
+  };
+  let server = await startServerProcess(environment);
+  let earlierLogs = '';
+
+  const runQuery = (text, values) => queryDatabase(database.url, text, values);
+
+  return {
+    url: server.url,
+    environment,
+    mailSink,
+    blobDirectory,
+    query: runQuery,
+    getLog: () => earlierLogs + server.getLog(),
+
+    /** Returns every row of every table as text, with `bytea` values decoded. */
+    dumpDatabase: async () => {
+      const tables = await runQuery(
+        "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
+      );
+      const values = [];
+      for (const {tablename} of tables) {
+        values.push(
+          (await runQuery(`TABLE ${tablename}`))
+            .flatMap(Object.values)
+            .join('\n'),
+        );
+      }
+      return values.join('\n');
+    },
+
+    stopServer: signal => server.stop(signal),
+    /** Starts the stopped server again at the same address. */
+    startServer: async () => {
+      earlierLogs += server.getLog();
+      server = await startServerProcess({
+        ...environment,
+        BIND_ADDRESS: server.address,
+      });
+    },
+
+    stop: async () => {
+      await server.stop();
+      await mailSink.stop();
+      await database.drop();
+      await rm(blobDirectory, {recursive: true});
+    },
+  };
+};

@@ -1,0 +1,30 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+
+const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const findChromium = () => {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
+    PROGRAM_NAMES.map(name => path.join(directory, name)),
+  );
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is missing: put it on PATH, or set CHROMIUM_PATH.',
+    );
+  }
+  return executablePath;
+};
+
+export const CHROMIUM_LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: [
+    '--disable-gpu',
+    // WebRTC on loopback, with generated media and no multicast.
+    '--allow-loopback-in-peer-connection',
+    '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+    '--disable-features=WebRtcHideLocalIpsWithMdns',
+  ],
+};
