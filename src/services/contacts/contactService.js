@@ -1,7 +1,9 @@
 import {AppError} from '../../AppError';
 import {isSameCertificate} from '../../crypto/certificate';
 import {encodeContactLink, parseContactLink} from '../../crypto/contactLink';
+import {computeSafetyNumber} from '../../crypto/safetyNumber';
 import {isActiveContact} from '../../storage/contactRepository';
+import {nicknameSchema} from '../../text/nickname';
 import {displayNameSchema} from '../../text/schemas';
 
 export const createContactService = ({
@@ -81,6 +83,28 @@ export const createContactService = ({
       failureReason,
     );
   };
+
+  const getSafetyNumber = certificate =>
+    computeSafetyNumber(sodium, localDevice.certificate, certificate);
+
+  /** Verifying also settles a pending key change. */
+  const setVerified = (transaction, id, verified) =>
+    contacts.update(
+      transaction,
+      id,
+      verified ? {verified, keyChangePending: false} : {verified},
+    );
+
+  // With warnings off there is no Accept in the chat, so writing to the new key accepts it.
+  timeline.onAdded((transaction, {conversationId, isOutgoing}) => {
+    if (
+      isOutgoing &&
+      contacts.get(conversationId, transaction)?.keyChangePending &&
+      !storage.settings.get(transaction).keyWarnings
+    ) {
+      contacts.update(transaction, conversationId, {keyChangePending: false});
+    }
+  });
 
   pins.onChanged(async (transaction, contact) => {
     if (
@@ -166,15 +190,22 @@ export const createContactService = ({
     /** An empty nickname removes it. */
     setNickname: async (id, text) =>
       updateContact(id, {
-        nickname: text.trim() ? displayNameSchema.parse(text) : null,
+        nickname: nicknameSchema.parse(text),
       }),
 
-    /** Verifying also settles a pending key change. */
+    getSafetyNumber,
+
     setVerified: (id, verified) =>
-      updateContact(
-        id,
-        verified ? {verified, keyChangePending: false} : {verified},
-      ),
+      storage.transact(transaction => setVerified(transaction, id, verified)),
+
+    /** Resolves with whether the scanned `code` matches, which becomes `verified`. */
+    verifyByCode: (id, code) =>
+      storage.transact(transaction => {
+        const isMatch =
+          code === getSafetyNumber(contacts.get(id).certificate).remoteCode;
+        setVerified(transaction, id, isMatch);
+        return isMatch;
+      }),
 
     acceptKeyChange: id => updateContact(id, {keyChangePending: false}),
   };
