@@ -1,76 +1,48 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 
-import {RADII, TOUCH_TARGET} from '../../assets/spacing';
-import {MAX_MESSAGE_LENGTH} from '../../limits';
-import {sendText} from '../../redux/messagesSlice';
-import {isWithinLength} from '../../text/schemas';
-import CharacterCounter from '../components/CharacterCounter';
+import {RADII} from '../../assets/spacing';
 import IconButton from '../components/IconButton';
-import Input from '../components/Input';
-import {useRunAction} from '../hooks/useRunAction';
 import {createThemedStyles} from '../theme/themeContext';
+import ComposerInput from './ComposerInput';
+import ReplyPreview from './ReplyPreview';
+import {useDraft} from './useDraft';
 
 const Composer = ({conversationId}) => {
   const styles = useStyles();
-  const runAction = useRunAction();
-  const [text, setText] = useState('');
-  const [isSending, setIsSending] = useState(false);
-  const canSend =
-    text.trim() !== '' &&
-    isWithinLength(text.trim(), MAX_MESSAGE_LENGTH) &&
-    !isSending;
-
-  // The field clears only after the commit, and keeps what was typed meanwhile.
-  const submitText = async () => {
-    setIsSending(true);
-    if (await runAction(sendText(conversationId, text))) {
-      setText(current =>
-        current.startsWith(text) ? current.slice(text.length) : current,
-      );
-    }
-    setIsSending(false);
-  };
+  const draft = useDraft(conversationId);
 
   return (
     <View style={styles.composer}>
-      <View style={styles.field}>
-        <Input
-          multiline
-          label="Message"
-          placeholder="Message"
-          value={text}
-          style={styles.input}
-          onChangeText={setText}
-        />
-        <CharacterCounter
-          text={text}
-          maxLength={MAX_MESSAGE_LENGTH}
-          style={styles.counter}
+      {draft.quote && (
+        <ReplyPreview quote={draft.quote} onCancel={draft.cancelReply} />
+      )}
+      <View style={styles.controls}>
+        <View style={styles.field}>
+          <ComposerInput draft={draft} />
+        </View>
+        <IconButton
+          isFilled
+          icon="arrow-up"
+          label="Send"
+          disabled={!draft.canSend}
+          onPress={draft.submitText}
         />
       </View>
-      <IconButton
-        isFilled
-        icon="arrow-up"
-        label="Send"
-        disabled={!canSend}
-        onPress={submitText}
-      />
     </View>
   );
 };
 
 const useStyles = createThemedStyles(({colors}) => ({
-  composer: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
-  field: {flex: 1, borderRadius: RADII.sheet, backgroundColor: colors.surface},
-  input: {
-    minHeight: TOUCH_TARGET,
-    maxHeight: 140,
-    paddingHorizontal: 16,
-    paddingTop: 12,
-    paddingBottom: 12,
+  composer: {gap: 6},
+  controls: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingHorizontal: 2,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.surface,
   },
-  counter: {alignSelf: 'flex-end', paddingHorizontal: 16, paddingBottom: 8},
 }));
 
 export default Composer;

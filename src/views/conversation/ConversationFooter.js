@@ -1,4 +1,3 @@
-import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {selectContact} from '../../redux/contactsSlice';
@@ -8,19 +7,17 @@ import Composer from './Composer';
 /** The composer, or the card that says why the user cannot write. */
 const ConversationFooter = ({conversationId}) => {
   const contact = useSelector(state => selectContact(state, conversationId));
-  return (
-    <View style={styles.footer}>
-      {contact?.relation === 'request' ? (
-        <ContactRequestCard contact={contact} />
-      ) : (
-        <Composer conversationId={conversationId} />
-      )}
-    </View>
-  );
-};
+  const composer = <Composer conversationId={conversationId} />;
 
-const styles = StyleSheet.create({
-  footer: {paddingHorizontal: 10, paddingVertical: 8},
-});
+  // Only a direct chat has a contact's id.
+  if (!contact) {
+    return composer;
+  }
+
+  if (contact.relation === 'request') {
+    return <ContactRequestCard contact={contact} />;
+  }
+  return composer;
+};
 
 export default ConversationFooter;

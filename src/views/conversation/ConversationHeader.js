@@ -1,36 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {RADII} from '../../assets/spacing';
-import {selectLiveRoute} from '../../redux/connectionSlice';
-import {selectConversationTitle} from '../../redux/conversationsSlice';
+import {
+  selectConversation,
+  selectConversationTitle,
+} from '../../redux/conversationsSlice';
 import AppText from '../components/AppText';
 import Header from '../components/Header';
 import IdentityAvatar from '../components/IdentityAvatar';
-import RouteBadge from '../components/RouteBadge';
+import Touchable from '../components/Touchable';
+import ConversationStatus from './ConversationStatus';
 
 const ConversationHeader = ({conversationId}) => {
+  const navigation = useNavigation();
   const title = useSelector(state =>
     selectConversationTitle(state, conversationId),
   );
-  const route = useSelector(state => selectLiveRoute(state, conversationId));
+  const isGroup = useSelector(
+    state => selectConversation(state, conversationId)?.type === 'group',
+  );
+
+  const openInfo = () =>
+    isGroup
+      ? navigation.navigate('GroupInfo', {conversationId})
+      : navigation.navigate('ContactDetail', {contactId: conversationId});
+
   return (
     <Header>
       <View style={styles.identity}>
-        <View style={styles.avatarRing}>
-          <IdentityAvatar id={conversationId} size={40} />
-        </View>
+        <Touchable
+          label={isGroup ? 'Group info' : 'Contact info'}
+          style={styles.avatarRing}
+          onPress={openInfo}>
+          <IdentityAvatar id={conversationId} size={41} />
+        </Touchable>
         <View style={styles.text}>
-          <AppText
-            role="heading"
-            variant="heading"
-            color="onHeader"
-            numberOfLines={1}>
-            {title}
-          </AppText>
-          <View style={styles.status}>
-            <RouteBadge route={route} />
-          </View>
+          <Touchable role="heading" hitSlop={{top: 12}} onPress={openInfo}>
+            <AppText variant="heading" color="onHeader" numberOfLines={1}>
+              {title}
+            </AppText>
+          </Touchable>
+          <ConversationStatus conversationId={conversationId} />
         </View>
       </View>
     </Header>
@@ -45,7 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.round,
   },
   text: {flex: 1},
-  status: {flexDirection: 'row'},
 });
 
 export default ConversationHeader;

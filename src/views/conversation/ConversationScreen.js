@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {selectMessageWindow} from '../../redux/messagesSlice';
@@ -29,9 +30,15 @@ const ConversationScreen = ({route}) => {
       {messageWindow?.messages.length > 0 && (
         <MessageList conversationId={conversationId} {...messageWindow} />
       )}
-      <ConversationFooter conversationId={conversationId} />
+      <View style={styles.footer}>
+        <ConversationFooter conversationId={conversationId} />
+      </View>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  footer: {paddingHorizontal: 10, paddingVertical: 8},
+});
 
 export default ConversationScreen;

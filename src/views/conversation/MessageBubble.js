@@ -1,9 +1,8 @@
 import {View} from 'react-native';
 
 import {RADII} from '../../assets/spacing';
-import AppText from '../components/AppText';
 import {createThemedStyles} from '../theme/themeContext';
-import MessageMeta from './MessageMeta';
+import MessageContent from './MessageContent';
 
 const MessageBubble = ({message, hasTail}) => {
   const styles = useStyles();
@@ -12,28 +11,17 @@ const MessageBubble = ({message, hasTail}) => {
     : [styles.incoming, hasTail && styles.incomingTail];
   return (
     <View testID="message" style={[styles.bubble, sideStyles]}>
-      <AppText style={styles.text}>{message.body}</AppText>
-      <MessageMeta message={message} />
+      <MessageContent message={message} />
     </View>
   );
 };
 
 const useStyles = createThemedStyles(({colors}) => ({
-  bubble: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    columnGap: 10,
-    maxWidth: '82%',
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    borderRadius: RADII.bubble,
-  },
+  bubble: {maxWidth: '82%', overflow: 'hidden', borderRadius: RADII.bubble},
   incoming: {alignSelf: 'flex-start', backgroundColor: colors.surface},
   outgoing: {alignSelf: 'flex-end', backgroundColor: colors.outgoingBubble},
   incomingTail: {borderBottomStartRadius: RADII.bubbleTail},
   outgoingTail: {borderBottomEndRadius: RADII.bubbleTail},
-  text: {flexShrink: 1, maxWidth: '100%'},
 }));
 
 export default MessageBubble;

@@ -1,0 +1,38 @@
+import {StyleSheet, View} from 'react-native';
+
+import {TOUCH_TARGET} from '../../assets/spacing';
+import {MAX_MESSAGE_LENGTH} from '../../limits';
+import CharacterCounter from '../components/CharacterCounter';
+import Input from '../components/Input';
+
+const ComposerInput = ({draft}) => (
+  <View style={styles.frame}>
+    <Input
+      multiline
+      label="Message"
+      placeholder="Message"
+      value={draft.text}
+      style={styles.input}
+      onChangeText={draft.changeText}
+    />
+    <CharacterCounter
+      text={draft.text}
+      maxLength={MAX_MESSAGE_LENGTH}
+      style={styles.counter}
+    />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  frame: {flex: 1},
+  input: {
+    minHeight: TOUCH_TARGET,
+    maxHeight: 140,
+    paddingHorizontal: 4,
+    paddingTop: 12,
+    paddingBottom: 12,
+  },
+  counter: {alignSelf: 'flex-end', paddingBottom: 8},
+});
+
+export default ComposerInput;

@@ -1,0 +1,8 @@
+import MessageText from './MessageText';
+
+/** What a bubble holds below its sender and quote. The content sets its own padding. */
+const MessageContent = ({message, onLongPress}) => (
+  <MessageText message={message} onLongPress={onLongPress} />
+);
+
+export default MessageContent;
