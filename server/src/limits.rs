@@ -9,6 +9,7 @@ use governor::{DefaultKeyedRateLimiter, Quota, RateLimiter};
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
 
 // Requests
 pub const MAX_JSON_BODY_BYTES: usize = 256 * 1024;
@@ -18,6 +19,10 @@ pub const MAX_BYTES_PER_GRAPHEME: usize = 36;
 /// One lookup or claim covers a full group.
 pub const MAX_IDS_PER_REQUEST: usize = 256;
 pub const DATABASE_ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+
+// Jobs
+/// Rows per transaction, which bounds how long a job holds its locks.
+pub const JOB_BATCH_LENGTH: i64 = 1000;
 
 // Sign-in
 pub const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
@@ -71,6 +76,20 @@ impl Default for RateLimiters {
             ),
         }
     }
+}
+
+/// Removes the keys whose quota is fully replenished. It touches no rows.
+pub(crate) async fn prune_rate_limiters(state: &AppState) -> anyhow::Result<u64> {
+    // No `..`, so a limiter that is not pruned is a compile error.
+    let RateLimiters {
+        codes_by_ip,
+        prekey_claims,
+        envelopes_by_device,
+    } = &*state.rate_limiters;
+    codes_by_ip.retain_recent();
+    prekey_claims.retain_recent();
+    envelopes_by_device.retain_recent();
+    Ok(0)
 }
 
 pub(crate) fn require_max_items<T>(field: &str, items: &[T], max_count: usize) -> ApiResult<()> {

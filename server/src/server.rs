@@ -2,7 +2,6 @@ use std::net::SocketAddr;
 
 use anyhow::Context;
 use axum::serve::ListenerExt;
-use sqlx::PgPool;
 use sqlx::postgres::PgPoolOptions;
 use tokio::net::TcpListener;
 
@@ -22,11 +21,12 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
     let listener = TcpListener::bind(config.bind_address)
         .await
         .with_context(|| format!("cannot bind BIND_ADDRESS {}", config.bind_address))?;
-    serve_api(config, pool, listener).await
+    serve_api(AppState::new(config, pool).await?, listener).await
 }
 
-pub async fn serve_api(config: Config, pool: PgPool, listener: TcpListener) -> anyhow::Result<()> {
-    let router = build_router(AppState::new(config, pool)?);
+pub async fn serve_api(state: AppState, listener: TcpListener) -> anyhow::Result<()> {
+    let mut scheduler = crate::jobs::start_scheduler(&state).await?;
+    let router = build_router(state.clone());
     tracing::info!("listening on {}", listener.local_addr()?);
     let listener = listener.tap_io(|stream| {
         if let Err(error) = stream.set_nodelay(true) {
@@ -37,6 +37,8 @@ pub async fn serve_api(config: Config, pool: PgPool, listener: TcpListener) -> a
         listener,
         router.into_make_service_with_connect_info::<SocketAddr>(),
     )
+    .with_graceful_shutdown(state.shutdown.cancelled_owned())
     .await?;
+    scheduler.shutdown().await?;
     Ok(())
 }

@@ -1,6 +1,7 @@
 use std::sync::Arc;
 
 use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
 
 use crate::auth::{Mailer, TokenKeys};
 use crate::config::Config;
@@ -11,19 +12,22 @@ use crate::relay::Relay;
 pub struct AppState {
     pub config: Arc<Config>,
     pub pool: PgPool,
-    pub mailer: Arc<Mailer>,
-    pub token_keys: Arc<TokenKeys>,
-    pub rate_limiters: Arc<RateLimiters>,
-    pub relay: Arc<Relay>,
+    /// Cancelling it starts a graceful shutdown.
+    pub shutdown: CancellationToken,
+    pub(crate) mailer: Arc<Mailer>,
+    pub(crate) token_keys: Arc<TokenKeys>,
+    pub(crate) rate_limiters: Arc<RateLimiters>,
+    pub(crate) relay: Arc<Relay>,
 }
 
 impl AppState {
-    pub fn new(config: Config, pool: PgPool) -> anyhow::Result<Self> {
+    pub async fn new(config: Config, pool: PgPool) -> anyhow::Result<Self> {
         Ok(Self {
             mailer: Arc::new(Mailer::new(&config)?),
             token_keys: Arc::new(TokenKeys::new(&config.token_secret)?),
             rate_limiters: Arc::default(),
             relay: Arc::new(Relay::new(&pool)),
+            shutdown: CancellationToken::new(),
             config: Arc::new(config),
             pool,
         })

@@ -7,7 +7,8 @@ mod sign_in;
 pub use authenticated_device::{AuthenticatedDevice, authenticate_token};
 pub use bearer_token::{BearerToken, TokenKeys};
 pub use mailer::Mailer;
-pub use registration_token::consume_registration_token;
+pub use registration_token::{consume_registration_token, delete_expired_registration_tokens};
+pub use sign_in::delete_expired_challenges;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 

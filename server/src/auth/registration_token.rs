@@ -9,6 +9,7 @@ use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 use crate::limits;
+use crate::state::AppState;
 
 pub async fn issue_registration_token(
     connection: &mut PgConnection,
@@ -38,4 +39,16 @@ pub async fn consume_registration_token(
     .fetch_optional(connection)
     .await?
     .ok_or(ApiError::CodeExpired)
+}
+
+pub async fn delete_expired_registration_tokens(state: &AppState) -> anyhow::Result<u64> {
+    let result = sqlx::query!(
+        "DELETE FROM registration_tokens WHERE token_hash = ANY(ARRAY(
+             SELECT token_hash FROM registration_tokens WHERE expires_at <= now()
+             LIMIT $1 FOR UPDATE SKIP LOCKED))",
+        limits::JOB_BATCH_LENGTH,
+    )
+    .execute(&state.pool)
+    .await?;
+    Ok(result.rows_affected())
 }

@@ -152,6 +152,19 @@ pub async fn verify_code(
     }))
 }
 
+/// Deletes the challenges that `lock_subject` no longer counts.
+pub async fn delete_expired_challenges(state: &AppState) -> anyhow::Result<u64> {
+    let result = sqlx::query!(
+        "DELETE FROM sign_in_challenges WHERE id = ANY(ARRAY(
+             SELECT id FROM sign_in_challenges WHERE created_at <= now() - interval '1 day'
+             LIMIT $1 FOR UPDATE SKIP LOCKED))",
+        limits::JOB_BATCH_LENGTH,
+    )
+    .execute(&state.pool)
+    .await?;
+    Ok(result.rows_affected())
+}
+
 struct SubjectUsage {
     hourly_code_count: i64,
     daily_failure_count: i64,

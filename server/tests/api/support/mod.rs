@@ -1,0 +1,28 @@
+mod app;
+mod device;
+mod http;
+mod keys;
+mod mail_sink;
+mod socket;
+
+use std::time::{Duration, Instant};
+
+pub use app::{TOKEN_SECRET, TestApp};
+pub use device::{TestDevice, generate_email};
+pub use http::RequestExt;
+pub use keys::{DeviceKeys, encode_base64};
+pub use socket::{TestSocket, build_envelope};
+
+const TIMEOUT: Duration = Duration::from_secs(60);
+
+/// Polls `condition` until it returns true.
+pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
+    let start = Instant::now();
+    while !condition().await {
+        assert!(
+            start.elapsed() < TIMEOUT,
+            "condition is false after {TIMEOUT:?}"
+        );
+        tokio::time::sleep(Duration::from_millis(10)).await;
+    }
+}
