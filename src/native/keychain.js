@@ -1,6 +1,9 @@
 import {
   ACCESSIBLE,
+  ACCESS_CONTROL,
+  ERROR_CODE,
   getGenericPassword,
+  isPasscodeAuthAvailable,
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
@@ -10,9 +13,26 @@ import {
  * @property {(name: string) => Promise<?string>} getSecret
  * @property {(name: string, value: string) => Promise<void>} setSecret
  * @property {(name: string) => Promise<void>} removeSecret
+ * @property {() => Promise<boolean>} hasPasscode
+ * @property {(title: string) => Promise<boolean>} authenticateUser Prompts for
+ *   biometrics or the passcode. Resolves with false if the user cancels.
  */
 
 const getOptions = name => ({service: `app.lanyard.${name}`});
+
+// iOS prompts at the read. Android prompts at the write, which also authorises
+// the read. The item is new each time, because a passcode reset invalidates it.
+const readProtectedItem = async title => {
+  const options = {
+    ...getOptions('userPresence'),
+    accessible: ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
+    accessControl: ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE,
+    authenticationPrompt: {title},
+  };
+  await resetGenericPassword(options);
+  await setGenericPassword('userPresence', 'present', options);
+  return getGenericPassword(options);
+};
 
 /** @returns {Keychain} */
 export const createKeychain = () => ({
@@ -28,5 +48,16 @@ export const createKeychain = () => ({
   },
   removeSecret: async name => {
     await resetGenericPassword(getOptions(name));
+  },
+  hasPasscode: () => isPasscodeAuthAvailable(),
+  authenticateUser: async title => {
+    try {
+      return Boolean(await readProtectedItem(title));
+    } catch (error) {
+      if (error.code === ERROR_CODE.AUTH_CANCELED) {
+        return false;
+      }
+      throw error;
+    }
   },
 });
