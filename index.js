@@ -7,7 +7,9 @@ import {name as appName} from './app.json';
 import {createNativePlatform} from './src/native/createNativePlatform';
 import {createClient} from './src/services/createClient';
 
-const platform = createNativePlatform('http://localhost:8080');
+// Babel inlines the variable, and fails a release build unless it is an https:// URL.
+const serverUrl = process.env.LANYARD_SERVER_URL ?? 'http://localhost:8080';
+const platform = createNativePlatform(serverUrl.replace(/\/$/, ''));
 const client = createClient(platform);
 
 const Root = () => <App platform={platform} client={client} />;

@@ -6,6 +6,8 @@ const matchDirectory = name =>
   new RegExp(`^${path.join(__dirname, name, path.sep).replace(/\W/g, '\\$&')}`);
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines this variable, so cached modules depend on it.
+  cacheVersion: process.env.LANYARD_SERVER_URL ?? 'development',
   // Build output holds tens of thousands of files that Metro would crawl and watch.
   resolver: {blockList: ['server/target', 'build'].map(matchDirectory)},
 });

@@ -12,6 +12,7 @@ import {createLinking} from './linking';
 import {createNetwork} from './network';
 import {createNotifications} from './notifications';
 import {createPermissions} from './permissions';
+import QrScanner from './QrScanner';
 import {createShare} from './share';
 
 /** The phone's capabilities. Each is documented in its own file, and holds no product logic. */
@@ -32,6 +33,7 @@ export const createNativePlatform = serverUrl => ({
   share: createShare(),
   sodium,
   views: {
+    QrScanner,
     SafeAreaProvider,
   },
 });

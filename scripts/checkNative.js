@@ -1,0 +1,20 @@
+// Checks all of the native projects that can be checked without a platform SDK.
+import {runScript} from '../dev/runScript';
+import checkAutolinking from './native/checkAutolinking';
+import checkReleaseBundles from './native/checkReleaseBundles';
+import checkSyntax from './native/checkSyntax';
+import checkXcodeProject from './native/checkXcodeProject';
+
+const CHECKS = {
+  'Kotlin, Swift and XML syntax': checkSyntax,
+  'Xcode project': checkXcodeProject,
+  autolinking: checkAutolinking,
+  'release bundles': checkReleaseBundles,
+};
+
+runScript(async () => {
+  for (const [name, runCheck] of Object.entries(CHECKS)) {
+    await runCheck();
+    console.log(`ok: ${name}`);
+  }
+});
