@@ -9,6 +9,7 @@ import {createFakeNetwork} from '../fakes/network';
 import {createFakeNotifications} from '../fakes/notifications';
 import {createFakePermissions} from '../fakes/permissions';
 import {createFakeSodium} from '../fakes/sodium';
+import {createFakeWebrtc} from '../fakes/webrtc';
 import {createFakeCamera} from './camera';
 import FakeSafeAreaProvider from './FakeSafeAreaProvider';
 import {createBrowserFileSystem} from './fileSystem';
@@ -16,7 +17,11 @@ import {createIndexedDbStore} from './keyValueStore';
 import {createBrowserShare} from './share';
 
 /** A phone in a browser tab. Each `phoneId` has its own storage. */
-export const createBrowserPlatform = async ({phoneId, serverUrl}) => {
+export const createBrowserPlatform = async ({
+  phoneId,
+  serverUrl,
+  isDirectEnabled,
+}) => {
   const appState = createFakeAppState();
   const permissions = createFakePermissions({
     appState,
@@ -51,5 +56,10 @@ export const createBrowserPlatform = async ({phoneId, serverUrl}) => {
       QrScanner: camera.QrScanner,
       SafeAreaProvider: FakeSafeAreaProvider,
     },
+    webrtc: createFakeWebrtc({
+      isDirectEnabled,
+      createPeerConnection: configuration =>
+        new RTCPeerConnection(configuration),
+    }),
   };
 };

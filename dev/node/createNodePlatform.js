@@ -12,6 +12,7 @@ import {createFakeNotifications} from '../fakes/notifications';
 import {createFakePermissions} from '../fakes/permissions';
 import {createNodeFileSystem} from './fileSystem';
 import {loadSodium} from './sodium';
+import {createNodeWebrtc} from './webrtc';
 
 const sendHttpRequest = axios.getAdapter('http');
 
@@ -44,6 +45,7 @@ export const createNodePlatform = async ({
     permissions,
     reportError: console.error,
     sodium: await loadSodium(),
+    webrtc: createNodeWebrtc(),
     ...overrides,
   };
 };

@@ -16,9 +16,14 @@ const mailSink = {
 };
 
 const startPhone = async () => {
-  const phoneId = new URLSearchParams(location.search).get('phone');
+  const parameters = new URLSearchParams(location.search);
+  const phoneId = parameters.get('phone');
   const {serverUrl} = await fetchJson('/config');
-  const platform = await createBrowserPlatform({phoneId, serverUrl});
+  const platform = await createBrowserPlatform({
+    phoneId,
+    serverUrl,
+    isDirectEnabled: parameters.has('direct'),
+  });
   const client = createClient(platform);
   await client.start();
 

@@ -14,6 +14,7 @@ import {createNotifications} from './notifications';
 import {createPermissions} from './permissions';
 import QrScanner from './QrScanner';
 import {createShare} from './share';
+import {createWebrtc} from './webrtc';
 
 /** The phone's capabilities. Each is documented in its own file, and holds no product logic. */
 export const createNativePlatform = serverUrl => ({
@@ -36,4 +37,5 @@ export const createNativePlatform = serverUrl => ({
     QrScanner,
     SafeAreaProvider,
   },
+  webrtc: createWebrtc(),
 });

@@ -1,3 +1,4 @@
+import {createIceServers} from './iceServers';
 import {createInbox} from './inbox/inbox';
 import {createLinks} from './link/links';
 import {createDispatcher} from './outbox/dispatcher';
@@ -16,6 +17,7 @@ export const createTransport = base => {
   const sessions = createSessions(base);
   const relay = createRelay(base);
   const links = createLinks(base);
+  const iceServers = createIceServers(base);
   const router = createRouter({...base, relay, links});
   const outbox = createOutbox({...base, payloadTypes});
   const parts = {payloadTypes, sessions, relay, links, router, outbox};
@@ -51,7 +53,7 @@ export const createTransport = base => {
     bundle: await sessions.createBundle(),
   }));
 
-  return {...parts, pins, signals, inbox, dispatcher};
+  return {...parts, pins, signals, inbox, dispatcher, iceServers};
 };
 
 /** Call it once every payload type is registered. */

@@ -9,6 +9,7 @@ const createPermissionSwitch = name => (platform, isOn) =>
 const SWITCHES = {
   Internet: (platform, isOnline) => platform.network.setState({isOnline}),
   'Wi-Fi': (platform, hasWifi) => platform.network.setState({hasWifi}),
+  Direct: (platform, isOn) => platform.webrtc.setDirectEnabled(isOn),
   Camera: createPermissionSwitch('camera'),
 };
 
@@ -19,7 +20,7 @@ const addPhone = phoneId => {
   const section = document.getElementById('phone').content.cloneNode(true);
   const frame = Object.assign(section.querySelector('iframe'), {
     title: `${phoneId} phone`,
-    src: `/phone.html?phone=${phoneId}`,
+    src: `/phone.html?phone=${phoneId}&direct`,
   });
   for (const [name, applySwitch] of Object.entries(SWITCHES)) {
     const label = createElement('label');
