@@ -7,6 +7,10 @@ import ConversationScreen from '../views/conversation/ConversationScreen';
 import CodeScreen from '../views/onboarding/CodeScreen';
 import SignInScreen from '../views/onboarding/SignInScreen';
 import WelcomeScreen from '../views/onboarding/WelcomeScreen';
+import BlockedContactsScreen from '../views/security/BlockedContactsScreen';
+import ContactDetailScreen from '../views/security/ContactDetailScreen';
+import SafetyNumberScreen from '../views/security/SafetyNumberScreen';
+import ScanSafetyCodeScreen from '../views/security/ScanSafetyCodeScreen';
 import Tabs from './Tabs';
 
 // The first screen of each stack is its initial one.
@@ -20,9 +24,13 @@ export const SIGNED_OUT_SCREENS = {
 export const SIGNED_IN_SCREENS = {
   Tabs,
   AddContact: AddContactScreen,
+  BlockedContacts: BlockedContactsScreen,
+  ContactDetail: ContactDetailScreen,
   ContactPreview: ContactPreviewScreen,
   Conversation: ConversationScreen,
   NewChat: NewChatScreen,
   PasteLink: PasteLinkScreen,
+  SafetyNumber: SafetyNumberScreen,
   ScanContact: ScanContactScreen,
+  ScanSafetyCode: ScanSafetyCodeScreen,
 };

@@ -36,9 +36,11 @@ const ContactsScreen = ({navigation}) => {
             {title: 'Requests', data: requests},
             {title: 'All contacts', data: contacts},
           ]}
-          getRowProps={({id}) => ({
+          getRowProps={({id, relation}) => ({
             onPress: () =>
-              navigation.navigate('Conversation', {conversationId: id}),
+              relation === 'request'
+                ? navigation.navigate('Conversation', {conversationId: id})
+                : navigation.navigate('ContactDetail', {contactId: id}),
           })}
         />
       )}

@@ -1,9 +1,14 @@
+import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
+import DeleteAccountRow from '../security/DeleteAccountRow';
 import SecuritySettings from './SecuritySettings';
 
 const SettingsScreen = () => (
   <Screen isTab isScrollable title="Settings">
     <SecuritySettings />
+    <RowGroup title="Account">
+      <DeleteAccountRow />
+    </RowGroup>
   </Screen>
 );
 
