@@ -38,8 +38,26 @@ const DEFAULTS = {
 export const isActiveContact = contact =>
   contact?.relation === 'accepted' && !contact.blocked;
 
+const listDeviceIds = ({certificate, previousCertificate}) =>
+  [certificate, previousCertificate]
+    .filter(Boolean)
+    .map(({deviceId}) => deviceId);
+
 export const openContactRepository = async store => {
   const contacts = await openCollection(store, 'contacts');
+  // Entries are never removed, so `findDevice` checks each against its record.
+  const contactIdsByDeviceId = new Map();
+
+  const indexContact = contact =>
+    listDeviceIds(contact).forEach(deviceId =>
+      contactIdsByDeviceId.set(
+        deviceId,
+        new Set(contactIdsByDeviceId.get(deviceId)).add(contact.id),
+      ),
+    );
+  contacts.list().forEach(indexContact);
+  contacts.subscribe(({records}) => records.forEach(indexContact));
+
   return {
     ...contacts,
     upsert: (transaction, id, changes) =>
@@ -51,17 +69,13 @@ export const openContactRepository = async store => {
       }),
 
     /**
-     * Returns `{contact, certificate}` for a pinned or previously pinned device.
+     * Returns `{contact, certificate}` for the device of a committed pin, current or previous.
      * A link can claim any deviceId, so a pin from the directory takes precedence.
      */
     findDevice: (deviceId, transaction) => {
-      const matches = contacts
-        .list(transaction)
-        .filter(
-          ({certificate, previousCertificate}) =>
-            certificate?.deviceId === deviceId ||
-            previousCertificate?.deviceId === deviceId,
-        );
+      const matches = [...(contactIdsByDeviceId.get(deviceId) ?? [])]
+        .map(id => contacts.get(id, transaction))
+        .filter(match => match && listDeviceIds(match).includes(deviceId));
       const contact =
         matches.find(match => match.pinSource === 'directory') ?? matches[0];
       if (!contact) {

@@ -49,8 +49,8 @@ export const createTransport = base => {
   links.setFrameHandler('signal', ({route, certificate}, {ciphertext}) =>
     signals.receive(route, {fromDeviceId: certificate.deviceId, ciphertext}),
   );
-  links.setFrameHandler('prekeyRequest', async () => ({
-    bundle: await sessions.createBundle(),
+  links.setFrameHandler('prekeyRequest', async ({contactId}) => ({
+    bundle: await sessions.createBundle(contactId),
   }));
 
   return {...parts, pins, signals, inbox, dispatcher, iceServers};
