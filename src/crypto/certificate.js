@@ -1,6 +1,6 @@
 import {parse as parseUuid, stringify as stringifyUuid} from 'uuid';
 
-import {CryptoError} from './CryptoError';
+import {CryptoError, ignoreCryptoError} from './CryptoError';
 import {concatBytes, encodeUtf8, generateId, toBase64} from './encoding';
 import {
   KEY_BYTES,
@@ -72,6 +72,16 @@ export const assertValidCertificate = (sodium, certificate) =>
     publicKey: certificate.identityPublicKey,
     signature: certificate.signature,
   });
+
+export const isValidCertificate = (sodium, certificate) => {
+  try {
+    assertValidCertificate(sodium, certificate);
+    return true;
+  } catch (error) {
+    ignoreCryptoError(error);
+    return false;
+  }
+};
 
 export const isSameCertificate = (first, second) =>
   FIELD_NAMES.every(name => first[name] === second[name]);

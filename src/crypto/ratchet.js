@@ -167,6 +167,18 @@ const startReceivingChain = (sodium, ratchet, {ratchetKey, previousCount}) => {
   };
 };
 
+export const hasReceivingChain = (ratchet, ratchetKey) =>
+  ratchet.receivingChains.some(chain => chain.ratchetKey === ratchetKey);
+
+/** Keeps the newest `maxCount` skipped keys of each chain. */
+export const limitSkippedKeys = (ratchet, maxCount) => ({
+  ...ratchet,
+  receivingChains: ratchet.receivingChains.map(chain => ({
+    ...chain,
+    skippedKeys: chain.skippedKeys.slice(-maxCount),
+  })),
+});
+
 /** Returns the next message's key and the `position` that its header carries. */
 export const takeSendingKey = (sodium, previous) => {
   const ratchet = previous.sendingChain
@@ -187,7 +199,7 @@ export const takeSendingKey = (sodium, previous) => {
 /** The caller keeps the returned ratchet only if the message authenticates. */
 export const takeReceivingKey = (sodium, previous, position) => {
   const isTargetChain = chain => chain.ratchetKey === position.ratchetKey;
-  const ratchet = previous.receivingChains.some(isTargetChain)
+  const ratchet = hasReceivingChain(previous, position.ratchetKey)
     ? previous
     : startReceivingChain(sodium, previous, position);
   const {chain, messageKey} = takeChainKey(

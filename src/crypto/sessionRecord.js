@@ -3,9 +3,12 @@
 import {isSameCertificate} from './certificate';
 import {CryptoError} from './CryptoError';
 import {acceptSession, initiateSession} from './handshake';
+import {hasReceivingChain, limitSkippedKeys} from './ratchet';
 import {decryptWithSession, encryptWithSession} from './sessionCipher';
 
 export const MAX_ARCHIVED_SESSIONS = 10;
+/** For each chain. Keeps the largest record near 1 MB, half of Android's row limit. */
+export const MAX_ARCHIVED_SKIPPED_KEYS = 50;
 /** Far more handshakes than one device makes while a signed prekey is kept. */
 const MAX_ACCEPTED_BASE_KEYS = 1000;
 
@@ -18,12 +21,18 @@ export const EMPTY_SESSION_RECORD = {
 const listSessions = record =>
   record.current ? [record.current, ...record.archived] : record.archived;
 
+const toArchivedSession = session => ({
+  ...session,
+  ratchet: limitSkippedKeys(session.ratchet, MAX_ARCHIVED_SKIPPED_KEYS),
+});
+
 const setCurrentSession = (record, session) => ({
   ...record,
   current: session,
   archived: listSessions(record)
     .filter(other => other.baseKey !== session?.baseKey)
-    .slice(0, MAX_ARCHIVED_SESSIONS),
+    .slice(0, MAX_ARCHIVED_SESSIONS)
+    .map(toArchivedSession),
 });
 
 /** Makes the next send start a new session. */
@@ -46,6 +55,15 @@ export const encryptMessage = (sodium, record, plaintext) => {
     plaintext,
   );
   return {record: {...record, current: session}, ciphertext};
+};
+
+/** A known ratchet key names its session. A new one can belong to any. */
+const listCandidateSessions = (record, {ratchetKey}) => {
+  const sessions = listSessions(record);
+  const owner = sessions.find(({ratchet}) =>
+    hasReceivingChain(ratchet, ratchetKey),
+  );
+  return owner ? [owner] : sessions;
 };
 
 const decryptWithAnySession = (sodium, record, sessions, message) => {
@@ -81,7 +99,12 @@ export const decryptMessage = (
 ) => {
   const {handshake} = message;
   if (!handshake) {
-    return decryptWithAnySession(sodium, record, listSessions(record), message);
+    return decryptWithAnySession(
+      sodium,
+      record,
+      listCandidateSessions(record, message),
+      message,
+    );
   }
   if (!isSameCertificate(handshake.certificate, remoteCertificate)) {
     throw new CryptoError(

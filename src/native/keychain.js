@@ -1,8 +1,10 @@
+import {isPinOrFingerprintSet} from 'react-native-device-info';
 import {
   ACCESSIBLE,
   ACCESS_CONTROL,
   ERROR_CODE,
   getGenericPassword,
+  getSupportedBiometryType,
   isPasscodeAuthAvailable,
   resetGenericPassword,
   setGenericPassword,
@@ -20,13 +22,25 @@ import {
 
 const getOptions = name => ({service: `app.lanyard.${name}`});
 
+// Before Android 11 the library supports only biometrics. Given a method that
+// the phone lacks, it would store the item with no protection.
+const getAccessControl = async () => {
+  if (await isPasscodeAuthAvailable()) {
+    return ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE;
+  }
+  if (await getSupportedBiometryType()) {
+    return ACCESS_CONTROL.BIOMETRY_ANY;
+  }
+  throw new Error('keychain supports neither the passcode nor biometrics');
+};
+
 // iOS prompts at the read. Android prompts at the write, which also authorises
 // the read. The item is new each time, because a passcode reset invalidates it.
 const readProtectedItem = async title => {
   const options = {
     ...getOptions('userPresence'),
     accessible: ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
-    accessControl: ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE,
+    accessControl: await getAccessControl(),
     authenticationPrompt: {title},
   };
   await resetGenericPassword(options);
@@ -49,7 +63,7 @@ export const createKeychain = () => ({
   removeSecret: async name => {
     await resetGenericPassword(getOptions(name));
   },
-  hasPasscode: () => isPasscodeAuthAvailable(),
+  hasPasscode: () => isPinOrFingerprintSet(),
   authenticateUser: async title => {
     try {
       return Boolean(await readProtectedItem(title));

@@ -1,12 +1,13 @@
 import {createApi} from '../api/createApi';
-import {deleteAccount} from '../api/generated/sdk.gen';
 import {createEmitter} from '../async/emitter';
 import {createScope} from '../async/scope';
 import {createSerialQueue} from '../async/serialQueue';
-import {finishInterruptedWipe, wipeInstallation} from '../storage/installation';
+import {readWipeMarker, wipeInstallation} from '../storage/installation';
 import {openStorage} from '../storage/openStorage';
 import {readLocalDevice} from '../storage/secrets';
 import {activateDevice} from './account/activateDevice';
+import {deleteServerAccount} from './account/deleteServerAccount';
+import {checkIsRevoked} from './account/revocationCheck';
 import {requestSignInCode, verifySignInCode} from './account/signInCode';
 import {getSignOutAction} from './account/signOutAction';
 import {openTokenStore} from './account/tokenStore';
@@ -15,7 +16,8 @@ import {createServices} from './createServices';
 /**
  * @typedef {object} ClientState
  * @property {'loading'|'unreadable'|'signedOut'|'signedIn'} status
- * @property {?('expired'|'revoked'|'wiped'|'deleted')} signOutReason
+ * @property {?('expired'|'revoked'|'wiped'|'deleted'|'erased')} signOutReason With
+ *   the status `unreadable`, the reason of a wipe that failed.
  * @property {?object} storage Null while loading or unreadable. A wipe replaces it.
  * @property {?object} services Null unless signed in.
  */
@@ -33,6 +35,8 @@ export const createClient = platform => {
   const runSerially = createSerialQueue();
   const anonymousApi = createApi({platform});
   let state = LOADING;
+  // Also kept in memory, because a full disk refuses the wipe marker.
+  let pendingWipeReason = null;
 
   const setState = nextState => {
     state = nextState;
@@ -69,9 +73,28 @@ export const createClient = platform => {
     }
   };
 
-  const openClient = async wipeReason => {
+  /** Resolves with the reason of the wipe that it ran, or with null. */
+  const runPendingWipe = async () => {
+    pendingWipeReason ??= await readWipeMarker(platform);
+    const reason = pendingWipeReason;
+    if (reason) {
+      await wipeInstallation(platform, reason);
+      pendingWipeReason = null;
+    }
+    return reason;
+  };
+
+  /** A phone whose token expired makes no other request, so it would never learn of a revocation. */
+  const wipeIfRevoked = async () => {
+    const signedOutState = state;
+    if (await checkIsRevoked(platform)) {
+      await runSerially(() => state === signedOutState && wipeClient('wiped'));
+    }
+  };
+
+  const openClient = async () => {
     try {
-      const reason = (await finishInterruptedWipe(platform)) ?? wipeReason;
+      const reason = await runPendingWipe();
       await platform.fileSystem.clearCache();
       const storage = await openStorage(platform);
       const account = storage.account.get();
@@ -84,10 +107,20 @@ export const createClient = platform => {
           signOutReason: reason ?? account.signOutReason,
           storage,
         });
+        if (
+          account.signOutReason === 'expired' &&
+          storage.settings.get().wipeOnReactivation
+        ) {
+          wipeIfRevoked().catch(platform.reportError);
+        }
       }
     } catch (error) {
       platform.reportError(error);
-      setState({...LOADING, status: 'unreadable'});
+      setState({
+        ...LOADING,
+        status: 'unreadable',
+        signOutReason: pendingWipeReason,
+      });
     }
   };
 
@@ -99,12 +132,9 @@ export const createClient = platform => {
   };
 
   const wipeClient = async reason => {
+    pendingWipeReason = reason;
     await closeClient();
-    try {
-      await wipeInstallation(platform, reason);
-    } finally {
-      await openClient(reason);
-    }
+    await openClient();
   };
 
   const signOut = async errorCode => {
@@ -132,7 +162,7 @@ export const createClient = platform => {
       return state.services;
     },
 
-    /** Opens the store, with no network. Call it again to retry an unreadable one. */
+    /** Opens the store, with no network. Call it again to retry an unreadable one or a failed wipe. */
     start: () => runSerially(() => state.storage ?? openClient()),
     stop: () => runSerially(closeClient),
     eraseStore: () => runSerially(() => wipeClient('erased')),
@@ -157,14 +187,10 @@ export const createClient = platform => {
         await startServices(state.storage);
       }),
 
-    /** Server first. If its answer is lost, the marker lets the next 401 finish the deletion. */
+    /** The server first, then this phone. */
     deleteAccount: () =>
       runSerially(async () => {
-        const {storage, services} = state;
-        await storage.transact(transaction =>
-          storage.account.update(transaction, {isDeletionPending: true}),
-        );
-        await services.api.call(deleteAccount);
+        await deleteServerAccount(state.services);
         await wipeClient('deleted');
       }),
   };

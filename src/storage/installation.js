@@ -7,27 +7,32 @@ import {StorageError} from './StorageError';
 const INSTALLATION_MARKER = 'installation';
 const WIPE_MARKER = 'wipe';
 
-/** Destroys the store key first, then every other trace. */
-export const wipeInstallation = async (platform, reason) => {
-  // A full disk refuses the marker, which must not prevent the wipe.
-  await platform.keyValueStore
-    .setMany({[WIPE_MARKER]: reason})
-    .catch(platform.reportError);
-  await removeSecrets(platform.keychain);
-  await platform.fileSystem.clearAll();
-  await platform.notifications.cancelAll();
-  await platform.keyValueStore.clear();
-};
+// A full disk refuses the marker, which must not prevent the wipe.
+const writeWipeMarker = ({keyValueStore, reportError}, reason) =>
+  keyValueStore.setMany({[WIPE_MARKER]: reason}).catch(reportError);
 
-/** Returns the reason of the wipe that it finished, or null if there was none. */
-export const finishInterruptedWipe = async platform => {
-  const {[WIPE_MARKER]: reason} = await platform.keyValueStore.getMany([
-    WIPE_MARKER,
-  ]);
-  if (reason) {
-    await wipeInstallation(platform, reason);
+/** Returns the reason of a wipe that did not finish, or null. */
+export const readWipeMarker = async ({keyValueStore}) =>
+  (await keyValueStore.getMany([WIPE_MARKER]))[WIPE_MARKER];
+
+/**
+ * Destroys the store key first, then every other trace. A failed step does not
+ * stop the later ones; it leaves the marker and rejects.
+ */
+export const wipeInstallation = async (platform, reason) => {
+  const errors = [];
+  const recordError = error => errors.push(error);
+  await writeWipeMarker(platform, reason);
+  await removeSecrets(platform.keychain).catch(recordError);
+  await platform.fileSystem.clearAll().catch(recordError);
+  await platform.notifications.cancelAll().catch(recordError);
+  await platform.keyValueStore.clear().catch(recordError);
+  if (errors.length > 0) {
+    await writeWipeMarker(platform, reason);
+    throw new StorageError(`${errors.length} wipe steps failed`, {
+      cause: errors[0],
+    });
   }
-  return reason;
 };
 
 /** Returns the store key, and creates it in a new installation. */

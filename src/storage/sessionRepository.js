@@ -1,7 +1,14 @@
 import {EMPTY_SESSION_RECORD} from '../crypto/sessionRecord';
 
-const getRecordName = ({identityId, deviceId}) =>
-  `sessions/${identityId}/${deviceId}`;
+// A certificate can claim any ids, so the keys are part of the name. Otherwise
+// a session with a forged certificate would outlive the pin that allowed it.
+const getRecordName = ({
+  identityId,
+  deviceId,
+  identityPublicKey,
+  devicePublicKey,
+}) =>
+  `sessions/${identityId}/${deviceId}/${identityPublicKey}/${devicePublicKey}`;
 
 export const readSessionRecord = async (transaction, certificate) =>
   (await transaction.get(getRecordName(certificate))) ?? EMPTY_SESSION_RECORD;

@@ -2,13 +2,24 @@ import {ignoreTransientError} from '../api/createApi';
 import {lookupDirectory} from '../api/generated/sdk.gen';
 import {splitIntoBatches} from '../arrays';
 import {createEmitter} from '../async/emitter';
-import {assertValidCertificate, isSameCertificate} from '../crypto/certificate';
+import {isSameCertificate, isValidCertificate} from '../crypto/certificate';
 import {MINUTE_MS} from '../durations';
 import {removeSessionRecords} from '../storage/sessionRepository';
 import {displayNameSchema} from '../text/schemas';
 
 const MAX_IDS_PER_LOOKUP = 256;
 const UNCONFIRMED_RETRY_INTERVAL_MS = MINUTE_MS;
+
+/** A pin from a link may be forged, so only the last confirmed one stays valid for late envelopes. */
+const selectPreviousCertificate = (contact, newCertificate) => {
+  const confirmed =
+    contact.pinSource === 'directory'
+      ? contact.certificate
+      : contact.previousCertificate;
+  return confirmed && !isSameCertificate(confirmed, newCertificate)
+    ? confirmed
+    : null;
+};
 
 /** Each peer's pinned certificate. A pin changes only by the directory or by a confirmed link. */
 export const createPins = ({
@@ -24,22 +35,29 @@ export const createPins = ({
   const {contacts} = storage;
   const pinChanged = createEmitter();
 
-  const replacePin = async (transaction, previous, certificate, pinSource) => {
-    // A pin from a link may be forged, so only a confirmed one stays valid for late envelopes.
-    const previousCertificate =
-      previous.pinSource === 'directory' ? previous.certificate : null;
-    removeSessionRecords(transaction, [
-      previous.previousCertificate,
-      previousCertificate ? null : previous.certificate,
-    ]);
-    const contact = contacts.update(transaction, previous.id, {
+  const replacePin = async (transaction, previous, changes) => {
+    const {certificate} = changes;
+    const previousCertificate = selectPreviousCertificate(
+      previous,
       certificate,
-      pinSource,
+    );
+    removeSessionRecords(
+      transaction,
+      [previous.certificate, previous.previousCertificate].filter(
+        old =>
+          old &&
+          old !== previousCertificate &&
+          !isSameCertificate(old, certificate),
+      ),
+    );
+    const contact = contacts.update(transaction, previous.id, {
+      ...changes,
       previousCertificate,
       verified: false,
       keyChangedAt: platform.clock.now(),
       keyChangePending: true,
       lanAddress: null,
+      profileOrder: 0,
     });
     await pinChanged.emitAndWait(transaction, contact);
     const undelivered = outbox
@@ -48,38 +66,63 @@ export const createPins = ({
     await outbox.requeue(transaction, undelivered, {envelope: null});
   };
 
-  const setPin = async (transaction, {certificate, displayName, pinSource}) => {
+  const setPin = async (
+    transaction,
+    {certificate, displayName: claimedName, pinSource},
+  ) => {
     const id = certificate.identityId;
+    const displayName = displayNameSchema.safeParse(claimedName).data ?? '';
     const previous = contacts.get(id, transaction);
     if (!previous?.certificate) {
-      contacts.upsert(transaction, id, {
+      contacts.upsert(transaction, id, {certificate, pinSource, displayName});
+    } else if (!isSameCertificate(previous.certificate, certificate)) {
+      await replacePin(transaction, previous, {
         certificate,
         pinSource,
-        displayName: displayNameSchema.safeParse(displayName).data ?? '',
+        // A link cannot rename a contact, and a contradicted link loses its name.
+        displayName: pinSource === 'link' ? previous.displayName : displayName,
       });
-    } else if (!isSameCertificate(previous.certificate, certificate)) {
-      await replacePin(transaction, previous, certificate, pinSource);
     } else if (pinSource === 'directory' && previous.pinSource !== pinSource) {
       contacts.update(transaction, id, {pinSource});
     }
   };
 
-  /** Pins what the directory says of `identityIds`. An unknown peer gets the relation `none`. */
-  const refreshPins = async identityIds => {
-    const requestedIds = new Set(identityIds);
-    requestedIds.delete(localDevice.certificate.identityId);
-    for (const batch of splitIntoBatches(requestedIds, MAX_IDS_PER_LOOKUP)) {
-      const {entries} = await api.call(lookupDirectory, {
-        body: {identityIds: batch},
-      });
-      await storage.transact(async transaction => {
-        for (const entry of entries.filter(({certificate}) =>
-          requestedIds.has(certificate.identityId),
-        )) {
-          assertValidCertificate(platform.sodium, entry.certificate);
+  /** Resolves with the ids whose pin changed during the request, so that the answer may be stale. */
+  const lookUpPins = async identityIds => {
+    const getPin = id => contacts.get(id)?.certificate;
+    const pinsAtRequest = new Map(identityIds.map(id => [id, getPin(id)]));
+    const isPinned = certificate => {
+      const pin = getPin(certificate.identityId);
+      return Boolean(pin) && isSameCertificate(pin, certificate);
+    };
+    const {entries} = await api.call(lookupDirectory, {body: {identityIds}});
+    return storage.transact(async transaction => {
+      const staleIds = [];
+      for (const entry of entries.filter(({certificate}) =>
+        pinsAtRequest.has(certificate.identityId),
+      )) {
+        const {certificate} = entry;
+        const id = certificate.identityId;
+        if (!isPinned(certificate) && getPin(id) !== pinsAtRequest.get(id)) {
+          staleIds.push(id);
+        } else if (
+          isPinned(certificate) ||
+          isValidCertificate(platform.sodium, certificate)
+        ) {
           await setPin(transaction, {...entry, pinSource: 'directory'});
         }
-      });
+      }
+      return staleIds;
+    });
+  };
+
+  /** Pins what the directory says of `identityIds`. An unknown peer gets the relation `none`. */
+  const refreshPins = async identityIds => {
+    const peerIds = new Set(identityIds);
+    peerIds.delete(localDevice.certificate.identityId);
+    for (const batch of splitIntoBatches(peerIds, MAX_IDS_PER_LOOKUP)) {
+      const staleIds = await lookUpPins(batch);
+      await refreshPins(staleIds);
     }
   };
 
@@ -118,6 +161,13 @@ export const createPins = ({
     set: setPin,
     refresh: refreshPins,
     refreshWhenOnline,
+    /** Stops accepting envelopes from the contact's replaced device. */
+    removePrevious: (transaction, id) => {
+      removeSessionRecords(transaction, [
+        contacts.get(id, transaction).previousCertificate,
+      ]);
+      contacts.update(transaction, id, {previousCertificate: null});
+    },
     /** Awaits `listener(transaction, contact)` inside the transaction that replaces a pin. */
     onChanged: pinChanged.subscribe,
   };

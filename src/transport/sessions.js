@@ -1,3 +1,4 @@
+import {createEmitter} from '../async/emitter';
 import {CryptoError} from '../crypto/CryptoError';
 import {
   archiveCurrentSession,
@@ -13,6 +14,8 @@ import {
 
 /** Connects the pure session functions to the stored records and prekeys. */
 export const createSessions = ({platform: {sodium}, storage, localDevice}) => {
+  const accepted = createEmitter();
+
   const startFromBundle = async (remoteCertificate, bundle) => {
     try {
       await storage.transact(async transaction => {
@@ -68,14 +71,15 @@ export const createSessions = ({platform: {sodium}, storage, localDevice}) => {
       return failures;
     },
 
-    /** Returns this device's bundle for a peer link, with a new one-time prekey. */
-    createBundle: () =>
+    /** Returns this device's bundle for a peer link, with a one-time prekey generated for `contactId`. */
+    createBundle: contactId =>
       storage.transact(async transaction => ({
         deviceId: localDevice.certificate.deviceId,
         ...(await storage.prekeys.getSignedPrekeys(transaction, localDevice)),
-        oneTimePrekey: (
-          await storage.prekeys.addOneTimePrekeys(transaction, 1)
-        )[0],
+        oneTimePrekey: await storage.prekeys.addLinkPrekey(
+          transaction,
+          contactId,
+        ),
       })),
 
     /** Returns null when there is no session to send on. */
@@ -107,14 +111,18 @@ export const createSessions = ({platform: {sodium}, storage, localDevice}) => {
       writeSessionRecord(transaction, remoteCertificate, record);
       const isNewSession =
         record.acceptedBaseKeys !== previous.acceptedBaseKeys;
-      if (isNewSession && prekeys.oneTimePrekey) {
+      if (isNewSession) {
         await storage.prekeys.removeOneTimePrekey(
           transaction,
-          prekeys.oneTimePrekey.id,
+          message.handshake.oneTimePrekeyId,
         );
+        transaction.afterCommit(accepted.emit);
       }
       return plaintext;
     },
+
+    /** Calls the listener after each commit that accepts a handshake. */
+    onAccepted: accepted.subscribe,
 
     archive: async (transaction, certificate) =>
       writeSessionRecord(

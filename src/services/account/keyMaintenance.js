@@ -5,12 +5,14 @@ import {
   uploadPrekeys,
 } from '../../api/generated/sdk.gen';
 import {createSerialQueue} from '../../async/serialQueue';
-import {DAY_MS, HOUR_MS} from '../../durations';
+import {DAY_MS, HOUR_MS, SECOND_MS} from '../../durations';
 
 export const ONE_TIME_PREKEY_COUNT = 100;
 export const REPLENISH_THRESHOLD = 75;
 const TOKEN_REFRESH_AGE_MS = DAY_MS;
 const CHECK_INTERVAL_MS = HOUR_MS;
+/** Joining a group brings a burst of handshakes, which share one check. */
+export const HANDSHAKE_CHECK_DELAY_MS = 5 * SECOND_MS;
 
 /** The private halves commit with `transaction`, before the public ones are uploaded. */
 export const createPrekeyUpload = async (
@@ -34,8 +36,10 @@ export const startKeyMaintenance = ({
   tokens,
   localDevice,
   relay,
+  sessions,
 }) => {
   const runSerially = createSerialQueue();
+  let isCheckScheduled = false;
 
   const synchronizePrekeys = async () => {
     const status = await api.call(getPrekeyStatus);
@@ -66,10 +70,9 @@ export const startKeyMaintenance = ({
   };
 
   const renewToken = async () => {
-    if (
-      platform.clock.now() - storage.account.get().tokenIssuedAt >=
-      TOKEN_REFRESH_AGE_MS
-    ) {
+    // The age is negative after the phone's clock was set back.
+    const ageMs = platform.clock.now() - storage.account.get().tokenIssuedAt;
+    if (Math.abs(ageMs) >= TOKEN_REFRESH_AGE_MS) {
       const {token} = await api.call(refreshToken);
       if (!scope.isClosed()) {
         await tokens.set(token);
@@ -82,9 +85,19 @@ export const startKeyMaintenance = ({
       ignoreTransientError,
     );
 
+  const runIfConnected = () => relay.isConnected() && runMaintenance();
+
+  const scheduleCheck = () => {
+    if (!isCheckScheduled) {
+      isCheckScheduled = true;
+      scope.setTimeout(() => {
+        isCheckScheduled = false;
+        return runIfConnected();
+      }, HANDSHAKE_CHECK_DELAY_MS);
+    }
+  };
+
   relay.onConnected(runMaintenance);
-  scope.setInterval(
-    () => relay.isConnected() && runMaintenance(),
-    CHECK_INTERVAL_MS,
-  );
+  sessions.onAccepted(scheduleCheck);
+  scope.setInterval(runIfConnected, CHECK_INTERVAL_MS);
 };

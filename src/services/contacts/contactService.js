@@ -72,7 +72,7 @@ export const createContactService = ({
   const stopSending = async (transaction, id, failureReason) => {
     const entries = outbox
       .listEntries(id, transaction)
-      .filter(entry => !entry.payload.body.group);
+      .filter(entry => !entry.payload.body?.group);
     outbox.remove(
       transaction,
       entries.filter(({state}) => state === 'sent'),
@@ -87,13 +87,14 @@ export const createContactService = ({
   const getSafetyNumber = certificate =>
     computeSafetyNumber(sodium, localDevice.certificate, certificate);
 
-  /** Verifying also settles a pending key change. */
-  const setVerified = (transaction, id, verified) =>
-    contacts.update(
-      transaction,
-      id,
-      verified ? {verified, keyChangePending: false} : {verified},
-    );
+  /** Verifying settles a pending key change, and only the verified key can write from then on. */
+  const setVerified = (transaction, id, verified) => {
+    contacts.update(transaction, id, {verified});
+    if (verified) {
+      contacts.update(transaction, id, {keyChangePending: false});
+      pins.removePrevious(transaction, id);
+    }
+  };
 
   // With warnings off there is no Accept in the chat, so writing to the new key accepts it.
   timeline.onAdded((transaction, {conversationId, isOutgoing}) => {
@@ -140,7 +141,9 @@ export const createContactService = ({
           displayName,
           pinSource: 'link',
         });
-        if (status !== 'existing') {
+        const {relation, blocked} = contacts.get(id, transaction);
+        // Only a preview that offered to unblock may unblock.
+        if (blocked ? status === 'blocked' : relation !== 'accepted') {
           await acceptContact(transaction, id);
         }
         return id;

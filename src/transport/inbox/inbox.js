@@ -4,13 +4,15 @@ import {createSerialQueue} from '../../async/serialQueue';
 import {isSameCertificate} from '../../crypto/certificate';
 import {ignoreCryptoError} from '../../crypto/CryptoError';
 import {parseMessage} from '../../crypto/messageFormat';
-import {SECOND_MS} from '../../durations';
+import {DAY_MS, SECOND_MS} from '../../durations';
 import {createPayloadDispatch} from './payloadDispatch';
 import {createReceipts} from './receipts';
 import {createSessionRecovery} from './sessionRecovery';
 
 const HELD_BATCH_LENGTH = 32;
 const HELD_RETRY_INTERVAL_MS = 15 * SECOND_MS;
+/** The relay has deleted a replaced device's last envelope by then. */
+export const PREVIOUS_PIN_LIFETIME_MS = 30 * DAY_MS;
 
 /** Decrypts incoming envelopes, and commits all that they change in one transaction. */
 export const createInbox = dependencies => {
@@ -28,6 +30,14 @@ export const createInbox = dependencies => {
       return ignoreCryptoError(error);
     }
   };
+
+  const isReplaced = ({contact, certificate}) =>
+    certificate !== contact.certificate;
+
+  const hasExpired = device =>
+    isReplaced(device) &&
+    platform.clock.now() - device.contact.keyChangedAt >
+      PREVIOUS_PIN_LIFETIME_MS;
 
   const updateLastSeenRoute = (transaction, contact, route) =>
     contact.lastSeenRoute === route || contact.blocked
@@ -52,7 +62,7 @@ export const createInbox = dependencies => {
       });
       return null;
     }
-    if (!device) {
+    if (!device || hasExpired(device)) {
       return null;
     }
 
@@ -68,7 +78,7 @@ export const createInbox = dependencies => {
         .decrypt(transaction, device.certificate, message)
         .catch(ignoreCryptoError));
     if (plaintext === null) {
-      return {senderId, undecryptableId: id};
+      return isReplaced(device) ? null : {senderId, undecryptableId: id};
     }
     const sender = updateLastSeenRoute(transaction, device.contact, route);
     const receipt = await dispatchPayload(transaction, {
@@ -143,9 +153,15 @@ export const createInbox = dependencies => {
             ciphertext,
             route,
           })),
-          true,
+          // A peer link has already authenticated the pinned certificate.
+          route === 'relay',
         ),
       ),
     resolveHeldEnvelopes,
+    /** For a signal that did not decrypt. */
+    repairSession: contactId =>
+      storage.transact(transaction =>
+        recovery.repairSession(transaction, contacts.get(contactId)),
+      ),
   };
 };

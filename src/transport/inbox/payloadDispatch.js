@@ -40,7 +40,10 @@ export const createPayloadDispatch = ({platform, storage, payloadTypes}) => {
     }
     const incoming = {...payload, body: body.data, sender, route};
     if (payload.type === RECEIPT_TYPE) {
-      await runHandler(transaction, definition, incoming);
+      // A receipt of an unknown version is no message, so it shows no notice.
+      if (definition.type === RECEIPT_TYPE) {
+        await runHandler(transaction, definition, incoming);
+      }
       return null;
     }
 

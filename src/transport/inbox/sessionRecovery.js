@@ -35,7 +35,8 @@ export const createSessionRecovery = ({
       resetCount: 0,
       nextResetAt: 0,
     };
-    if (now < nextResetAt) {
+    // A longer wait means that the phone's clock was set back.
+    if (now < nextResetAt && nextResetAt - now <= RETRY_DELAYS_MS.at(-1)) {
       return nextResetAt;
     }
     const recentCount = now - nextResetAt > BACKOFF_RESET_MS ? 0 : resetCount;
@@ -47,15 +48,26 @@ export const createSessionRecovery = ({
     return 0;
   };
 
+  const enqueueRequest = (transaction, contact, envelopeIds, notBefore) =>
+    outbox.enqueue(transaction, {
+      type: RETRY_REQUEST_TYPE,
+      body: envelopeIds,
+      recipientIds: [contact.id],
+      notBefore,
+    });
+
   return {
+    /** An empty request carries the new session's handshake. During the backoff nothing is sent. */
+    repairSession: async (transaction, contact) => {
+      const notBefore = await resetSession(transaction, contact);
+      if (notBefore === 0) {
+        enqueueRequest(transaction, contact, [], notBefore);
+      }
+    },
+
     requestAgain: async (transaction, contact, envelopeIds) => {
       const notBefore = await resetSession(transaction, contact);
-      outbox.enqueue(transaction, {
-        type: RETRY_REQUEST_TYPE,
-        body: envelopeIds,
-        recipientIds: [contact.id],
-        notBefore,
-      });
+      enqueueRequest(transaction, contact, envelopeIds, notBefore);
       // A lost envelope may be a receipt, which its sender does not keep. A duplicate gets a new one.
       const unconfirmed = outbox
         .listEntries(contact.id, transaction)
