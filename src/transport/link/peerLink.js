@@ -21,6 +21,11 @@ import {
 export const ACK_TIMEOUT_MS = 3 * SECOND_MS;
 export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS;
+/** Bounds the memory that a peer can claim by requesting faster than it reads. */
+export const MAX_UNANSWERED_REQUESTS = 64;
+
+const isRequest = frame => frame.type in RESPONSE_TYPES;
+const isResponse = frame => Object.values(RESPONSE_TYPES).includes(frame.type);
 
 const splitIntoFrames = envelopes =>
   splitIntoBatches(envelopes, MAX_ENVELOPES_PER_FRAME).flatMap(batch =>
@@ -50,6 +55,7 @@ export const createPeerLink = ({
   const chunkFrames = [];
   let isWriting = false;
   let lastRequestId = 0;
+  let unansweredRequestCount = 0;
   let lastFrameAt = clock.now();
   let lastActivityAt = clock.now();
   // False before the first frame, and from a missed acknowledgement to the next frame.
@@ -65,9 +71,11 @@ export const createPeerLink = ({
   const writeQueuedFrames = async () => {
     isWriting = true;
     while (controlFrames.length + chunkFrames.length > 0 && !scope.isClosed()) {
-      await channel.send(
-        encodeFrame(controlFrames.shift() ?? chunkFrames.shift()),
-      );
+      const frame = controlFrames.shift() ?? chunkFrames.shift();
+      await channel.send(encodeFrame(frame));
+      if (isResponse(frame)) {
+        unansweredRequestCount -= 1;
+      }
     }
     isWriting = false;
   };
@@ -131,6 +139,25 @@ export const createPeerLink = ({
     }),
   };
 
+  /** If the handler fails, no response is sent, and the peer takes its next route. */
+  const answerRequest = async frame => {
+    if (unansweredRequestCount === MAX_UNANSWERED_REQUESTS) {
+      scope.close();
+      return;
+    }
+    unansweredRequestCount += 1;
+    try {
+      sendFrame({
+        ...(await handleFrame(link, frame)),
+        type: RESPONSE_TYPES[frame.type],
+        requestId: frame.requestId,
+      });
+    } catch (error) {
+      unansweredRequestCount -= 1;
+      throw error;
+    }
+  };
+
   const receiveFrame = async frame => {
     lastFrameAt = clock.now();
     setResponsive(true);
@@ -143,14 +170,7 @@ export const createPeerLink = ({
       request.resolve(frame);
       return;
     }
-    const fields = await handleFrame(link, frame);
-    if (frame.type in RESPONSE_TYPES) {
-      sendFrame({
-        ...fields,
-        type: RESPONSE_TYPES[frame.type],
-        requestId: frame.requestId,
-      });
-    }
+    await (isRequest(frame) ? answerRequest(frame) : handleFrame(link, frame));
   };
 
   const receiveBytes = bytes => {
