@@ -4,10 +4,15 @@
  */
 export const createFakeWebrtc = ({
   createPeerConnection,
+  network,
   isDirectEnabled = false,
 }) => {
   const switches = {isDirectEnabled, isDroppingMessages: false};
   const openDataChannels = new Set();
+
+  const closeDataChannels = () =>
+    openDataChannels.forEach(dataChannel => dataChannel.close());
+  network?.subscribe(({isOnline}) => !isOnline && closeDataChannels());
 
   const interceptDataChannel = dataChannel => {
     const sendMessage = dataChannel.send.bind(dataChannel);
@@ -40,7 +45,7 @@ export const createFakeWebrtc = ({
     setDirectEnabled: isEnabled => {
       switches.isDirectEnabled = isEnabled;
       if (!isEnabled) {
-        openDataChannels.forEach(dataChannel => dataChannel.close());
+        closeDataChannels();
       }
     },
     /** With true, data channels stay open and discard what this phone sends. */

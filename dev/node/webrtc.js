@@ -5,10 +5,10 @@ import {createFakeWebrtc} from '../fakes/webrtc';
 /** Peer connections on node-datachannel, which has data channels and no media. */
 export const createNodeWebrtc = ({
   bindAddress = '127.0.0.1',
-  isDirectEnabled,
+  ...options
 } = {}) =>
   createFakeWebrtc({
-    isDirectEnabled,
+    ...options,
     createPeerConnection: configuration =>
       new RTCPeerConnection({...configuration, bindAddress}),
   });

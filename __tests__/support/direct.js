@@ -1,0 +1,52 @@
+import {waitUntil} from '../../dev/waitUntil';
+import {waitForMessage} from './phones';
+
+export const enableDirect = (...phones) =>
+  Promise.all(
+    phones.map(phone =>
+      phone.run(({platform}) => platform.webrtc.setDirectEnabled(true)),
+    ),
+  );
+
+export const waitForRoute = (phone, peer, expectedRoute) =>
+  waitUntil(
+    async () =>
+      (await phone.run(
+        ({services}, id) => services.router.getRoute(id),
+        peer.id,
+      )) === expectedRoute,
+  );
+
+/** Opens a Direct link between two contacts, in Node or in Chromium. */
+export const connectDirectly = async (first, second) => {
+  await enableDirect(first, second);
+  await waitForRoute(first, second, 'relay');
+  await waitForRoute(second, first, 'relay');
+  await first.run(({services}, id) => services.direct.tryNow(id), second.id);
+  await waitForRoute(first, second, 'direct');
+  await waitForRoute(second, first, 'direct');
+};
+
+export const waitForDirectState = (phone, peer, expectedState) =>
+  waitUntil(() => phone.services.direct.getStates()[peer.id] === expectedState);
+
+/** Returns a function that lists the `{type, body}` of the signals that a Node phone sends from now on. */
+export const recordSignals = phone => {
+  const {mock} = jest.spyOn(phone.services.signals, 'send');
+  return () => mock.calls.map(([, signal]) => signal);
+};
+
+/** Makes every address of a Node phone's peers unusable, as a firewall does. */
+export const ignoreRemoteCandidates = ({platform: {webrtc}}) => {
+  const {createPeerConnection} = webrtc;
+  webrtc.createPeerConnection = configuration =>
+    Object.assign(createPeerConnection(configuration), {
+      addIceCandidate: async () => {},
+    });
+};
+
+/** Sends `text` from one Node phone to another, and resolves with the sender's message once it is delivered. */
+export const deliverText = async (sender, recipient, text) => {
+  const {id} = await sender.services.messaging.sendText(recipient.id, text);
+  return waitForMessage(sender, recipient.id, {id, status: 'delivered'});
+};
