@@ -14,6 +14,7 @@ import {createFakeCamera} from './camera';
 import FakeSafeAreaProvider from './FakeSafeAreaProvider';
 import {createBrowserFileSystem} from './fileSystem';
 import {createIndexedDbStore} from './keyValueStore';
+import {createBrowserLan} from './lan';
 import {createBrowserShare} from './share';
 
 /** A phone in a browser tab. Each `phoneId` has its own storage. */
@@ -25,6 +26,7 @@ export const createBrowserPlatform = async ({
   const appState = createFakeAppState();
   const permissions = createFakePermissions({
     appState,
+    initialStatuses: {localNetwork: 'granted'},
     onOpenSettings: () => window.dispatchEvent(new Event('opensettings')),
   });
   const network = createFakeNetwork({
@@ -45,6 +47,7 @@ export const createBrowserPlatform = async ({
     fileSystem,
     keychain: createFakeKeychain(createIndexedDbStore(`${phoneId}-keychain`)),
     keyValueStore: createIndexedDbStore(`${phoneId}-store`),
+    ...createBrowserLan({phoneId, network, permissions}),
     linking: createFakeLinking(),
     network,
     notifications: createFakeNotifications(),

@@ -6,6 +6,7 @@ import {createFakeAppState} from '../fakes/appState';
 import {createFakeClock} from '../fakes/clock';
 import {createFakeKeychain} from '../fakes/keychain';
 import {createMemoryKeyValueStore} from '../fakes/keyValueStore';
+import {createFakeLan} from '../fakes/lan';
 import {createFakeLinking} from '../fakes/linking';
 import {createFakeNetwork} from '../fakes/network';
 import {createFakeNotifications} from '../fakes/notifications';
@@ -26,7 +27,10 @@ export const createNodePlatform = async ({
   ...overrides
 }) => {
   const appState = createFakeAppState();
-  const permissions = createFakePermissions({appState});
+  const permissions = createFakePermissions({
+    appState,
+    initialStatuses: {localNetwork: 'granted'},
+  });
   const network = createFakeNetwork({
     createWebSocket: url => new WebSocket(url),
     httpAdapter: config => sendHttpRequest({...config, proxy: false}),
@@ -39,6 +43,7 @@ export const createNodePlatform = async ({
     fileSystem: await createNodeFileSystem(),
     keychain: createFakeKeychain(createMemoryKeyValueStore()),
     keyValueStore: createMemoryKeyValueStore(),
+    ...createFakeLan({network, permissions}),
     linking: createFakeLinking(),
     network,
     notifications: createFakeNotifications(),

@@ -24,6 +24,9 @@ const startPhone = async () => {
     serverUrl,
     isDirectEnabled: parameters.has('direct'),
   });
+  if (parameters.has('wifi')) {
+    platform.wifi.join(await fetchJson('/wifi'));
+  }
   const client = createClient(platform);
   await client.start();
 

@@ -3,7 +3,9 @@ import path from 'node:path';
 
 import express from 'express';
 
+import {createFakeWifi} from '../node/wifi';
 import {ROOT_DIRECTORY} from '../paths';
+import {startWifiBridge} from './wifiBridge';
 
 const FILES = {
   '/icons.ttf':
@@ -20,6 +22,7 @@ export const startPreviewServer = async ({
   serveBundle,
   getBackend,
 }) => {
+  const wifiBridge = await startWifiBridge(createFakeWifi());
   const app = express();
   app.use(express.static(path.join(ROOT_DIRECTORY, 'dev/preview/public')));
   for (const [route, file] of Object.entries(FILES)) {
@@ -32,6 +35,9 @@ export const startPreviewServer = async ({
   );
   app.get('/mail', (request, response) =>
     response.json(getBackend().mailSink.messages),
+  );
+  app.get('/wifi', (request, response) =>
+    response.json(wifiBridge.addStation()),
   );
   app.get(/\.(bundle|map)$/, serveBundle);
 

@@ -4,6 +4,7 @@ import {createContactService} from './contacts/contactService';
 import {createProfileService} from './contacts/profileService';
 import {createConversationService} from './conversations/conversationService';
 import {createTimeline} from './conversations/timeline';
+import {createLanService} from './lan/lanService';
 import {createMessagingService} from './messaging/messagingService';
 import {createReadReceiptService} from './messaging/readReceiptService';
 
@@ -14,6 +15,7 @@ const SERVICE_FACTORIES = {
   conversations: createConversationService,
   profile: createProfileService,
   contacts: createContactService,
+  lan: createLanService,
   messaging: createMessagingService,
   readReceipts: createReadReceiptService,
 };

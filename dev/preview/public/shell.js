@@ -10,6 +10,7 @@ const SWITCHES = {
   Internet: (platform, isOnline) => platform.network.setState({isOnline}),
   'Wi-Fi': (platform, hasWifi) => platform.network.setState({hasWifi}),
   Direct: (platform, isOn) => platform.webrtc.setDirectEnabled(isOn),
+  'Local network': createPermissionSwitch('localNetwork'),
   Camera: createPermissionSwitch('camera'),
 };
 
@@ -20,7 +21,7 @@ const addPhone = phoneId => {
   const section = document.getElementById('phone').content.cloneNode(true);
   const frame = Object.assign(section.querySelector('iframe'), {
     title: `${phoneId} phone`,
-    src: `/phone.html?phone=${phoneId}&direct`,
+    src: `/phone.html?phone=${phoneId}&direct&wifi`,
   });
   for (const [name, applySwitch] of Object.entries(SWITCHES)) {
     const label = createElement('label');
