@@ -14,7 +14,7 @@ import {createNameSchema} from '../../text/schemas';
  * @property {string} signature
  */
 
-const SIGNATURE_LABEL = 'group-operation-signature';
+const SIGNATURE_LABEL = 'group-signature';
 
 export const MAX_PARENT_COUNT = MAX_GROUP_MEMBERS;
 

@@ -12,11 +12,18 @@ const NewChatScreen = ({navigation}) => {
     <Screen isPlain title="New chat">
       <ContactList
         header={
-          <Row
-            title="Add Contact"
-            leading={<IconTile icon="account-plus" size={46} />}
-            onPress={() => navigation.navigate('AddContact')}
-          />
+          <>
+            <Row
+              title="New Group"
+              leading={<IconTile icon="account-group" size={46} />}
+              onPress={() => navigation.navigate('NewGroup')}
+            />
+            <Row
+              title="Add Contact"
+              leading={<IconTile icon="account-plus" size={46} />}
+              onPress={() => navigation.navigate('AddContact')}
+            />
+          </>
         }
         sections={[{title: 'Contacts', data: contacts}]}
         getRowProps={({id}) => ({

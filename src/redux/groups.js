@@ -1,5 +1,9 @@
 // A group's state is its conversation, so groups have no slice of their own.
+import {getHoldReason} from '../transport/outbox/holdReason';
+import {selectContact} from './contactsSlice';
+import {selectConversation} from './conversationsSlice';
 import {createServiceThunk} from './createServiceThunk';
+import {selectSettings} from './settingsSlice';
 
 export {groupNameSchema} from '../services/groups/operations';
 export {
@@ -8,6 +12,16 @@ export {
   isAdmin,
   isMember,
 } from '../services/groups/roster';
+
+/** The first member whose copies wait until the user accepts their new key. */
+export const selectHeldMember = (state, groupId) =>
+  selectConversation(state, groupId)
+    ?.memberIds.map(id => selectContact(state, id))
+    .find(
+      contact =>
+        getHoldReason(contact, selectSettings(state)) === 'key_changed' &&
+        !contact.blocked,
+    );
 
 export const createGroup = createServiceThunk(({groups}, title, contactIds) =>
   groups.create(title, contactIds),
