@@ -1,0 +1,86 @@
+// Import this file before any view, so that its module mocks apply.
+import {NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {cleanupAsync, renderAsync} from '@testing-library/react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Provider as StoreProvider} from 'react-redux';
+
+import FakeSafeAreaProvider from '../../dev/browser/FakeSafeAreaProvider';
+import {connectStore, createStore} from '../../src/redux/store';
+import FeedbackProvider from '../../src/views/components/FeedbackProvider';
+import {PlatformContext} from '../../src/views/hooks/usePlatform';
+import ThemeProvider from '../../src/views/theme/ThemeProvider';
+import {setUpOfflinePhone} from './offlinePhone';
+
+// The Node platform needs the adapter that axios's React Native build lacks.
+jest.mock('axios', () => require('axios/dist/node/axios.cjs'));
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// The preset's Modal never calls `onDismiss`, which runs a sheet's chosen action.
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./FakeModal'));
+
+const Stack = createStackNavigator();
+
+const createFakeClipboard = () => {
+  let clipboardText = '';
+  return {
+    getText: async () => clipboardText,
+    setText: text => {
+      clipboardText = text;
+    },
+  };
+};
+
+/**
+ * Gives each test `context.phone` (see offlinePhone.js) and functions that render
+ * in the app's providers. A navigation to another screen is not performed: its
+ * `{name, params}` is appended to `context.navigations`.
+ */
+export const setUpViews = (getOverrides = () => ({})) => {
+  // Registered first, so that the views unmount before their client stops.
+  afterEach(cleanupAsync);
+  const context = setUpOfflinePhone(() => ({
+    clipboard: createFakeClipboard(),
+    views: {SafeAreaProvider: FakeSafeAreaProvider},
+    ...getOverrides(),
+  }));
+
+  context.renderScreen = (component, params) => {
+    const {client, platform} = context.phone;
+    context.navigations = [];
+    context.store = createStore(client);
+    connectStore(context.store, client);
+    return renderAsync(
+      <PlatformContext value={platform}>
+        <StoreProvider store={context.store}>
+          <GestureHandlerRootView>
+            <FakeSafeAreaProvider>
+              <ThemeProvider>
+                <FeedbackProvider>
+                  <NavigationContainer
+                    onUnhandledAction={({type, payload}) =>
+                      context.navigations.push(payload ?? {type})
+                    }>
+                    <Stack.Navigator
+                      screenOptions={{headerShown: false, animation: 'none'}}>
+                      <Stack.Screen
+                        name="Subject"
+                        component={component}
+                        initialParams={params}
+                      />
+                    </Stack.Navigator>
+                  </NavigationContainer>
+                </FeedbackProvider>
+              </ThemeProvider>
+            </FakeSafeAreaProvider>
+          </GestureHandlerRootView>
+        </StoreProvider>
+      </PlatformContext>,
+    );
+  };
+  context.renderView = element => context.renderScreen(() => element);
+  return context;
+};
