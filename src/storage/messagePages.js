@@ -1,5 +1,6 @@
 // A conversation's messages form a doubly linked list of pages, oldest first.
 // A locator record maps each message id to its page, so no operation scans.
+import {discardPageFilter, indexMessage, removePageEntry} from './searchIndex';
 
 const MAX_PAGE_MESSAGES = 32;
 /** JSON length at which a page is closed; far below Android's 2 MB row limit. */
@@ -16,9 +17,22 @@ export const isPageFull = ({messages}) =>
   messages.length >= MAX_PAGE_MESSAGES ||
   JSON.stringify(messages).length >= MAX_PAGE_LENGTH;
 
+const getTailName = conversationId => `messages/${conversationId}/tail`;
+const getPageRecordName = ({conversationId, pageNumber}) =>
+  `messages/${conversationId}/page/${pageNumber}`;
+
+/** Returns null for a conversation with no message. */
+export const readLastPageNumbers = (transaction, conversationIds) =>
+  transaction.getMany(conversationIds.map(getTailName));
+
+/** Reads the page at each `{conversationId, pageNumber}`. */
+export const readPages = (transaction, addresses) =>
+  transaction.getMany(addresses.map(getPageRecordName));
+
 export const openMessagePages = (transaction, conversationId) => {
-  const tailName = `messages/${conversationId}/tail`;
-  const getPageName = number => `messages/${conversationId}/page/${number}`;
+  const tailName = getTailName(conversationId);
+  const getAddress = pageNumber => ({conversationId, pageNumber});
+  const getPageName = number => getPageRecordName(getAddress(number));
   const getLocatorName = id => `messages/${conversationId}/locator/${id}`;
 
   const readPage = async number =>
@@ -27,6 +41,7 @@ export const openMessagePages = (transaction, conversationId) => {
 
   const unlinkPage = async ({number, previous, next}) => {
     transaction.remove(getPageName(number));
+    await removePageEntry(transaction, getAddress(number));
     if (previous) {
       writePage({...(await readPage(previous)), next});
     }
@@ -66,7 +81,7 @@ export const openMessagePages = (transaction, conversationId) => {
       );
     },
 
-    insertMessage: ({page, index}, message) => {
+    insertMessage: async ({page, index}, message) => {
       const messages = [
         ...page.messages.slice(0, index),
         message,
@@ -74,6 +89,7 @@ export const openMessagePages = (transaction, conversationId) => {
       ];
       writePage({...page, messages});
       transaction.set(getLocatorName(message.id), page.number);
+      await indexMessage(transaction, getAddress(page.number), message);
     },
 
     removeMessage: async ({page, index}) => {
@@ -85,6 +101,7 @@ export const openMessagePages = (transaction, conversationId) => {
           ...page,
           messages: page.messages.filter((_, other) => other !== index),
         });
+        await discardPageFilter(transaction, getAddress(page.number));
       }
     },
   };

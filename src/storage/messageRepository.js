@@ -1,5 +1,6 @@
 import {createEmitter} from '../async/emitter';
 import {SECOND_MS} from '../durations';
+import {dequeueExpiry, enqueueExpiry} from './expiryQueue';
 import {isPageFull, openMessagePages} from './messagePages';
 
 /**
@@ -13,6 +14,7 @@ import {isPageFull, openMessagePages} from './messagePages';
  * @property {{type: string}} [event] What a system message reports.
  * @property {{messageId: string, senderId: string, kind: string, body: ?string}} [quote]
  * @property {Object<string, string>} [reactions] Emoji by member id.
+ * @property {Object<string, number>} [reactionOrders] The `order` of each member's latest reaction or removal.
  * @property {'sending'|'sent'|'delivered'|'read'|'failed'} status An incoming
  *   message is `delivered` until this phone's user reads it.
  * @property {string} [failureReason]
@@ -21,7 +23,9 @@ import {isPageFull, openMessagePages} from './messagePages';
  * @property {number} [order] Increases with each payload of the sender.
  * @property {number} sentAt For display; never decides the position.
  * @property {number} arrivedAt By this phone's clock.
- * @property {?number} expiresAt
+ * @property {?number} [expiresInSeconds] The lifetime of a disappearing message.
+ * @property {?number} expiresAt Null until the lifetime starts.
+ * @property {string[]} [replyIds] The messages whose quotes disappear with this one.
  */
 
 const REORDER_WINDOW_MS = 10 * SECOND_MS;
@@ -55,6 +59,18 @@ const findEndPosition = (pages, lastPage) =>
     ? {page: lastPage, index: lastPage.messages.length}
     : {page: pages.appendPage(lastPage), index: 0};
 
+const updateExpiryQueue = async (transaction, previous, next) => {
+  if (previous?.expiresAt === next?.expiresAt) {
+    return;
+  }
+  if (previous?.expiresAt) {
+    await dequeueExpiry(transaction, previous);
+  }
+  if (next?.expiresAt) {
+    await enqueueExpiry(transaction, next);
+  }
+};
+
 export const createMessageRepository = () => {
   const changed = createEmitter();
   let pendingChanges = [];
@@ -85,7 +101,8 @@ export const createMessageRepository = () => {
         (canBeOvertaken &&
           (await findOvertakingPosition(pages, lastPage, message))) ||
         findEndPosition(pages, lastPage);
-      pages.insertMessage(position, message);
+      await pages.insertMessage(position, message);
+      await updateExpiryQueue(transaction, null, message);
       recordChange(transaction, {
         type: 'added',
         message,
@@ -116,6 +133,7 @@ export const createMessageRepository = () => {
           other.id === id ? message : other,
         ),
       });
+      await updateExpiryQueue(transaction, page.messages[index], message);
       recordChange(transaction, {type: 'updated', message});
       return message;
     },
@@ -129,6 +147,7 @@ export const createMessageRepository = () => {
       }
       const message = position.page.messages[position.index];
       await pages.removeMessage(position);
+      await updateExpiryQueue(transaction, message, null);
       recordChange(transaction, {type: 'removed', message});
       return message;
     },

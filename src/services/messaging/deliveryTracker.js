@@ -3,14 +3,14 @@ import {
   removeDeliveries,
   writeDeliveries,
 } from '../../storage/deliveryRepository';
+import {createChatTimers} from './chatTimer';
 import {applyDeliveryUpdate, summarizeDeliveries} from './deliveryStatus';
 
 /** Keeps each outgoing message's status in step with its recipients' copies. */
-export const createDeliveryTracker = ({
-  platform: {clock},
-  outbox,
-  timeline,
-}) => {
+export const createDeliveryTracker = services => {
+  const {platform, outbox, timeline} = services;
+  const {startCountdown} = createChatTimers(services);
+
   const findOutboxEntries = async (transaction, message) =>
     outbox.findEntries(
       transaction,
@@ -47,19 +47,20 @@ export const createDeliveryTracker = ({
         deliveries[update.recipientId] = applyDeliveryUpdate(
           deliveries[update.recipientId],
           update,
-          clock.now(),
+          platform.clock.now(),
         );
       }
-      if (
+      const message =
         validUpdates.length > 0 &&
         (await timeline.updateMessage(
           transaction,
           conversationId,
           messageId,
           summarizeDeliveries(deliveries),
-        ))
-      ) {
+        ));
+      if (message) {
         writeDeliveries(transaction, messageId, deliveries);
+        await startCountdown(transaction, message);
       }
     },
   };

@@ -1,35 +1,21 @@
 import {z} from 'zod';
 
 import {AppError} from '../../AppError';
-import {DAY_MS, SECOND_MS} from '../../durations';
 import {MAX_MESSAGE_LENGTH} from '../../limits';
 import {readDeliveries} from '../../storage/deliveryRepository';
 import {createTextSchema, isWithinLength} from '../../text/schemas';
 import {UNSUPPORTED_TYPE} from '../../transport/payloads';
-import {shortenBody} from '../conversations/timeline';
+import {createChatTimers, getChatTimer, timerSchema} from './chatTimer';
 import {createDeliveryTracker} from './deliveryTracker';
 import {deriveMessageId} from './messageId';
+import {createQuoteResolver, quoteSchema} from './quotes';
 
 const TEXT_TYPE = 'text';
 
-export const expiresInSecondsSchema = z
-  .int()
-  .positive()
-  .max((365 * DAY_MS) / SECOND_MS)
-  .nullable();
-
 /** The fields of every message payload. */
-const messageSchema = z.object({
+const messageSchema = timerSchema.extend({
   text: createTextSchema(MAX_MESSAGE_LENGTH),
-  quote: z
-    .object({
-      messageId: z.uuid(),
-      senderId: z.uuid(),
-      kind: z.enum(['text', 'image', 'video', 'file', 'voice']),
-      body: z.string().transform(shortenBody).nullable(),
-    })
-    .optional(),
-  expiresInSeconds: expiresInSecondsSchema,
+  quote: quoteSchema.optional(),
 });
 
 export const createMessagingService = services => {
@@ -45,11 +31,13 @@ export const createMessagingService = services => {
   } = services;
   const {clock, sodium} = platform;
   const tracker = createDeliveryTracker(services);
+  const quotes = createQuoteResolver(services);
+  const timers = createChatTimers(services);
 
-  const getSharedFields = ({text, quote, expiresInSeconds}) => ({
-    body: text || null,
-    quote,
-    expiresAt: expiresInSeconds && clock.now() + expiresInSeconds * SECOND_MS,
+  const getSharedFields = async (transaction, conversationId, body) => ({
+    body: body.text || null,
+    quote: await quotes.resolveQuote(transaction, conversationId, body.quote),
+    expiresInSeconds: body.expiresInSeconds ?? undefined,
   });
 
   /**
@@ -63,6 +51,12 @@ export const createMessagingService = services => {
       createsConversation: true,
       handle: async (transaction, payload) => {
         const {id, sender, conversation, route, order, sentAt, body} = payload;
+        await timers.applyTimer(
+          transaction,
+          conversation.id,
+          getChatTimer(body),
+          null,
+        );
         await timeline.addMessage(transaction, {
           id: deriveMessageId(sodium, sender.id, id),
           conversationId: conversation.id,
@@ -76,7 +70,7 @@ export const createMessagingService = services => {
             clock.now(),
             Math.max(sentAt, conversation.lastMessage?.sentAt ?? 0),
           ),
-          ...getSharedFields(body),
+          ...(await getSharedFields(transaction, conversation.id, body)),
           ...(await getFields(transaction, payload)),
         });
       },
@@ -90,20 +84,6 @@ export const createMessagingService = services => {
           updates,
         ),
     });
-
-  const createQuote = async (transaction, conversationId, messageId) => {
-    const message =
-      messageId &&
-      (await storage.messages.get(transaction, conversationId, messageId));
-    return message?.senderId
-      ? {
-          messageId,
-          senderId: message.senderId,
-          kind: message.kind,
-          body: shortenBody(message.body),
-        }
-      : undefined;
-  };
 
   /** Adds a message and its outbox entries. `body` extends the payload, and `fields` the stored message. */
   const addOutgoingMessage = async (
@@ -119,10 +99,12 @@ export const createMessagingService = services => {
     const body = {
       ...typeBody,
       text,
-      quote: await createQuote(transaction, conversationId, replyToId),
-      expiresInSeconds:
-        storage.conversations.get(conversationId, transaction)
-          ?.expiresInSeconds ?? null,
+      quote: await quotes.createPayloadQuote(
+        transaction,
+        conversationId,
+        replyToId,
+      ),
+      ...getChatTimer(storage.conversations.get(conversationId, transaction)),
     };
     const {payload, recipientIds} = conversations.enqueue(
       transaction,
@@ -139,12 +121,32 @@ export const createMessagingService = services => {
       order: payload.order,
       sentAt: payload.sentAt,
       ...tracker.startTracking(transaction, id, recipientIds),
-      ...getSharedFields(body),
+      ...(await getSharedFields(transaction, conversationId, body)),
       ...fields,
     });
   };
 
-  registerMessageType({type: TEXT_TYPE, getFields: () => ({kind: 'text'})});
+  const addOutgoingText = (transaction, {conversationId, text, replyToId}) => {
+    if (!text.trim()) {
+      throw new AppError('message_empty', 'text is empty');
+    }
+    return addOutgoingMessage(transaction, {
+      conversationId,
+      type: TEXT_TYPE,
+      text: text.trim(),
+      replyToId,
+      fields: {kind: 'text'},
+    });
+  };
+
+  // A message to a group with no other member counts as sent at once.
+  timeline.onAdded(timers.startCountdown);
+
+  registerMessageType({
+    type: TEXT_TYPE,
+    shape: {text: createTextSchema(MAX_MESSAGE_LENGTH).min(1)},
+    getFields: () => ({kind: 'text'}),
+  });
 
   payloadTypes.register({
     type: UNSUPPORTED_TYPE,
@@ -163,24 +165,14 @@ export const createMessagingService = services => {
   return {
     registerMessageType,
     addOutgoingMessage,
+    addOutgoingText,
     applyDeliveryUpdates: tracker.applyUpdates,
 
     /** Resolves with the message once it is committed, which is when the composer may clear. */
-    sendText: async (conversationId, typedText, {replyToId} = {}) => {
-      const text = typedText.trim();
-      if (!text) {
-        throw new AppError('message_empty', 'text is empty');
-      }
-      return storage.transact(transaction =>
-        addOutgoingMessage(transaction, {
-          conversationId,
-          type: TEXT_TYPE,
-          text,
-          replyToId,
-          fields: {kind: 'text'},
-        }),
-      );
-    },
+    sendText: (conversationId, text, {replyToId} = {}) =>
+      storage.transact(transaction =>
+        addOutgoingText(transaction, {conversationId, text, replyToId}),
+      ),
 
     /** Sends a failed or waiting message now, under the same message id. */
     retry: async (conversationId, messageId) => {

@@ -2,18 +2,16 @@ import {z} from 'zod';
 
 import {groupItems} from '../../arrays';
 import {isUnread} from '../conversations/timeline';
+import {createChatTimers} from './chatTimer';
 
 const READ_TYPE = 'read';
 const BATCH_LENGTH = 128;
 
-export const createReadReceiptService = ({
-  storage,
-  payloadTypes,
-  outbox,
-  timeline,
-  conversations,
-  messaging,
-}) => {
+export const createReadReceiptService = services => {
+  const {storage, payloadTypes, outbox, timeline, conversations, messaging} =
+    services;
+  const {startCountdown} = createChatTimers(services);
+
   payloadTypes.register({
     type: READ_TYPE,
     schema: z.object({
@@ -51,22 +49,37 @@ export const createReadReceiptService = ({
     }
   };
 
-  /** Returns the id to continue before, or null when nothing is unread. */
-  const markBatchAsRead = async (transaction, conversationId, beforeId) => {
-    const conversation = storage.conversations.get(conversationId);
-    if (!conversation?.unread) {
-      return null;
-    }
-    const batch = await storage.messages.listBefore(
+  /** Returns the batch that ends with `throughId`, or with the newest message. */
+  const listBatch = async (transaction, conversationId, throughId) => {
+    const last =
+      throughId &&
+      (await storage.messages.get(transaction, conversationId, throughId));
+    const earlier = await storage.messages.listBefore(
       transaction,
       conversationId,
-      {beforeId, count: BATCH_LENGTH},
+      {beforeId: throughId, count: last ? BATCH_LENGTH - 1 : BATCH_LENGTH},
     );
+    return last ? [...earlier, last] : earlier;
+  };
+
+  /** Returns `{readCount, nextId}`. `nextId` is the `throughId` of the next batch, if there is one. */
+  const markBatchAsRead = async (transaction, conversationId, throughId) => {
+    const conversation = storage.conversations.get(conversationId);
+    if (!conversation?.unread) {
+      return {};
+    }
+    const batch = await listBatch(transaction, conversationId, throughId);
     const unreadMessages = batch.filter(isUnread);
     for (const {id} of unreadMessages) {
-      await timeline.updateMessage(transaction, conversationId, id, {
-        status: 'read',
-      });
+      const message = await timeline.updateMessage(
+        transaction,
+        conversationId,
+        id,
+        {
+          status: 'read',
+        },
+      );
+      await startCountdown(transaction, message);
     }
     if (
       storage.settings.get().readReceipts &&
@@ -77,18 +90,22 @@ export const createReadReceiptService = ({
     storage.conversations.update(transaction, conversationId, {
       unread: conversation.unread - unreadMessages.length,
     });
-    return batch.length === BATCH_LENGTH ? batch[0].id : null;
+    return {
+      readCount: unreadMessages.length,
+      nextId: batch.length === BATCH_LENGTH ? batch[0].id : undefined,
+    };
   };
 
   return {
-    markAsRead: async conversationId => {
-      let beforeId;
+    /** Marks every message as read, or only the run of unread ones that ends at `throughId`. */
+    markAsRead: async (conversationId, {throughId} = {}) => {
+      let result = {nextId: throughId};
       do {
-        const cursor = beforeId;
-        beforeId = await storage.transact(transaction =>
-          markBatchAsRead(transaction, conversationId, cursor),
+        const {nextId} = result;
+        result = await storage.transact(transaction =>
+          markBatchAsRead(transaction, conversationId, nextId),
         );
-      } while (beforeId);
+      } while (result.nextId && (!throughId || result.readCount > 0));
     },
   };
 };

@@ -1,0 +1,21 @@
+import RowGroup from '../components/RowGroup';
+import SettingSwitch from './SettingSwitch';
+
+const PrivacySettings = () => (
+  <RowGroup title="Privacy">
+    <SettingSwitch
+      name="readReceipts"
+      icon="check-circle-outline"
+      title="Read receipts"
+      subtitle="See and share when messages are read"
+    />
+    <SettingSwitch
+      name="typingIndicators"
+      icon="message-processing-outline"
+      title="Typing indicators"
+      subtitle="See and share when someone is typing"
+    />
+  </RowGroup>
+);
+
+export default PrivacySettings;
