@@ -1,25 +1,94 @@
-import {mkdir, mkdtemp, rm} from 'node:fs/promises';
+import {createHash} from 'node:crypto';
+import {constants, createReadStream, existsSync} from 'node:fs';
+import {
+  mkdir,
+  mkdtemp,
+  open,
+  readdir,
+  rename,
+  rm,
+  stat,
+} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
-import path from 'node:path';
+import {join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import {pathToFileURL} from 'node:url';
 
-const emptyDirectory = async directory => {
-  await rm(directory, {recursive: true, force: true});
-  await mkdir(directory, {recursive: true});
+const makeDirectory = path => mkdir(path, {recursive: true});
+
+const removePath = path =>
+  rm(path, {recursive: true, force: true, maxRetries: 3});
+
+const withOpenFile = async (path, flags, task) => {
+  const handle = await open(path, flags);
+  try {
+    return await task(handle);
+  } finally {
+    await handle.close();
+  }
+};
+
+const getSize = path =>
+  stat(path).then(
+    ({size}) => size,
+    () => null,
+  );
+
+const listFiles = async directory => {
+  const entries = existsSync(directory)
+    ? await readdir(directory, {recursive: true, withFileTypes: true})
+    : [];
+  return entries
+    .filter(entry => entry.isFile())
+    .map(entry => join(entry.parentPath, entry.name));
 };
 
 /** Real files in a temporary directory. */
 export const createNodeFileSystem = async () => {
-  const rootDirectory = await mkdtemp(path.join(tmpdir(), 'lanyard-phone-'));
-  const dataDirectory = path.join(rootDirectory, 'data');
-  const cacheDirectory = path.join(rootDirectory, 'cache');
+  const rootDirectory = await mkdtemp(join(tmpdir(), 'lanyard-phone-'));
+  const dataDirectory = join(rootDirectory, 'data');
+  const cacheDirectory = join(rootDirectory, 'cache');
+
+  const clearCache = async () => {
+    await removePath(cacheDirectory);
+    await makeDirectory(cacheDirectory);
+  };
+
+  await clearCache();
   return {
     dataDirectory,
     cacheDirectory,
-    clearCache: () => emptyDirectory(cacheDirectory),
-    clearAll: () =>
-      Promise.all([dataDirectory, cacheDirectory].map(emptyDirectory)),
+    read: (path, offset, length) =>
+      withOpenFile(path, 'r', async handle => {
+        const bytes = new Uint8Array(length);
+        const {bytesRead} = await handle.read(bytes, 0, length, offset);
+        return bytes.subarray(0, bytesRead);
+      }),
+    write: (path, offset, bytes) =>
+      withOpenFile(path, constants.O_WRONLY + constants.O_CREAT, handle =>
+        handle.write(bytes, 0, bytes.length, offset),
+      ),
+    move: rename,
+    remove: removePath,
+    makeDirectory,
+    getSize,
+    getDirectorySize: async path => {
+      const sizes = await Promise.all((await listFiles(path)).map(getSize));
+      return sizes.reduce((total, size) => total + size, 0);
+    },
+    computeSha256: async path => {
+      const hash = createHash('sha256');
+      await pipeline(createReadStream(path), hash);
+      return hash.digest('hex');
+    },
+    getUri: path => pathToFileURL(path).href,
+    clearCache,
+    clearAll: async () => {
+      await clearCache();
+      await removePath(dataDirectory);
+    },
 
-    dispose: () =>
-      rm(rootDirectory, {recursive: true, force: true, maxRetries: 3}),
+    listFiles,
+    dispose: () => removePath(rootDirectory),
   };
 };

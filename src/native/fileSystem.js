@@ -1,35 +1,99 @@
 import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
+  TemporaryDirectoryPath,
   exists,
+  hash,
   mkdir,
+  moveFile,
+  read,
+  readDir,
+  stat,
   unlink,
+  write,
 } from '@dr.pogodin/react-native-fs';
 
+import {fromBase64, toBase64} from '../crypto/encoding';
+import {toFileUri} from './fileUri';
+
 /**
- * @typedef {object} FileSystem
+ * @typedef {object} FileSystem Paths are absolute.
  * @property {string} dataDirectory Encrypted files that last.
  * @property {string} cacheDirectory Decrypted copies and temporary files.
- * @property {() => Promise<void>} clearCache
- * @property {() => Promise<*>} clearAll
+ * @property {(path: string, offset: number, length: number) => Promise<Uint8Array>} read
+ *   Returns fewer bytes at the end of the file.
+ * @property {(path: string, offset: number, bytes: Uint8Array) => Promise<void>} write
+ *   Creates the file if needed. `offset` is at most the file's size.
+ * @property {(source: string, target: string) => Promise<void>} move `target` must not exist.
+ * @property {(path: string) => Promise<void>} remove A file or a whole directory, if it exists.
+ * @property {(path: string) => Promise<void>} makeDirectory With its parents, excluded from backups.
+ * @property {(path: string) => Promise<?number>} getSize Null if the file does not exist.
+ * @property {(path: string) => Promise<number>} getDirectorySize Bytes of all files below it.
+ * @property {(path: string) => Promise<string>} computeSha256 In hexadecimal.
+ * @property {(path: string) => string} getUri For an Image or a VideoPlayer.
+ * @property {() => Promise<void>} clearCache Also removes what pickers and other libraries left.
+ * @property {() => Promise<void>} clearAll
  */
 
-const emptyDirectory = async directory => {
-  if (await exists(directory)) {
-    await unlink(directory);
+const makeDirectory = path => mkdir(path, {NSURLIsExcludedFromBackupKey: true});
+
+const removePath = async path => {
+  if (await exists(path)) {
+    await unlink(path);
   }
-  await mkdir(directory, {NSURLIsExcludedFromBackupKey: true});
+};
+
+const listEntries = async path => ((await exists(path)) ? readDir(path) : []);
+
+const getSize = async path =>
+  (await exists(path)) ? (await stat(path)).size : null;
+
+const getDirectorySize = async path => {
+  let sizeBytes = 0;
+  for (const entry of await listEntries(path)) {
+    sizeBytes += entry.isDirectory()
+      ? await getDirectorySize(entry.path)
+      : entry.size;
+  }
+  return sizeBytes;
 };
 
 /** @returns {FileSystem} */
-export const createFileSystem = () => {
+export const createFileSystem = sodium => {
   const dataDirectory = `${DocumentDirectoryPath}/lanyard`;
   const cacheDirectory = `${CachesDirectoryPath}/lanyard`;
+
+  const clearCache = async () => {
+    await removePath(cacheDirectory);
+    for (const directory of [CachesDirectoryPath, TemporaryDirectoryPath]) {
+      const entries = await listEntries(directory);
+      // The system owns some of these entries, and refuses their removal.
+      await Promise.allSettled(entries.map(({path}) => unlink(path)));
+    }
+    await makeDirectory(cacheDirectory);
+  };
+
   return {
     dataDirectory,
     cacheDirectory,
-    clearCache: () => emptyDirectory(cacheDirectory),
-    clearAll: () =>
-      Promise.all([dataDirectory, cacheDirectory].map(emptyDirectory)),
+    // Android rejects a read that starts at the end of the file.
+    read: async (path, offset, length) =>
+      offset < (await stat(path)).size
+        ? fromBase64(sodium, await read(path, length, offset, 'base64'))
+        : new Uint8Array(),
+    write: (path, offset, bytes) =>
+      write(path, toBase64(sodium, bytes), offset, 'base64'),
+    move: (source, target) => moveFile(source, target),
+    remove: removePath,
+    makeDirectory,
+    getSize,
+    getDirectorySize,
+    computeSha256: path => hash(path, 'sha256'),
+    getUri: toFileUri,
+    clearCache,
+    clearAll: async () => {
+      await clearCache();
+      await removePath(dataDirectory);
+    },
   };
 };

@@ -1,0 +1,196 @@
+import {AppError} from '../../AppError';
+import {
+  addToAttachmentIndex,
+  readAttachmentIndex,
+  readAttachmentRecord,
+  removeAttachmentRecord,
+  removeFromAttachmentIndex,
+  writeAttachmentRecord,
+} from '../../storage/attachmentRepository';
+import {readDeliveries} from '../../storage/deliveryRepository';
+import {filePointerSchema} from '../files/fileService';
+import {
+  ATTACHMENT_TYPE,
+  attachmentShape,
+  descriptionSchema,
+} from './attachmentPayloads';
+import {createDownloads} from './downloads';
+import {createOffers} from './offers';
+import {createTransferProgress} from './transferProgress';
+
+/** Without Wi-Fi, a larger file waits for a tap, so that it cannot use up a data plan unasked. */
+export const MAX_CELLULAR_DOWNLOAD_BYTES = 16 * 1024 * 1024;
+
+/** Messages that carry a photo, a video, a file or a voice recording. */
+export const createAttachmentService = async services => {
+  const {platform, scope, storage, timeline, messaging, files, media} =
+    services;
+  const progress = createTransferProgress();
+  const offers = await createOffers({...services, progress});
+  const downloads = await createDownloads({...services, progress});
+
+  /** Stores the attachment's record, and returns the fields of its message. */
+  const storeAttachment = (
+    transaction,
+    {kind, description, thumbnail},
+    file,
+    status,
+  ) => {
+    writeAttachmentRecord(transaction, {file, thumbnail});
+    return {
+      kind,
+      attachment: {
+        ...description,
+        id: file.id,
+        sizeBytes: file.sizeBytes,
+        status,
+      },
+    };
+  };
+
+  const getRecord = async (transaction, {attachment}) => {
+    const record = await readAttachmentRecord(transaction, attachment.id);
+    if (!record) {
+      throw new AppError('attachment_deleted', 'message has been deleted');
+    }
+    return record;
+  };
+  const loadRecord = message =>
+    storage.transact(transaction => getRecord(transaction, message));
+
+  messaging.registerMessageType({
+    type: ATTACHMENT_TYPE,
+    shape: attachmentShape,
+    isReady: ({payload}, route) =>
+      route !== 'relay' ||
+      offers.ensureUploaded(payload.body.content.pointer.blobId),
+    getFields: (transaction, {body, route}) => {
+      const needsTap =
+        body.pointer.sizeBytes > MAX_CELLULAR_DOWNLOAD_BYTES &&
+        route !== 'lan' &&
+        !platform.network.getState().hasWifi;
+      return storeAttachment(
+        transaction,
+        body,
+        files.createFromPointer(body.pointer),
+        needsTap ? 'paused' : 'pending',
+      );
+    },
+  });
+
+  timeline.onAdded(async (transaction, message) => {
+    if (!message.attachment) {
+      return;
+    }
+    const {file} = await getRecord(transaction, message);
+    await addToAttachmentIndex(transaction, message);
+    if (message.isOutgoing) {
+      const deliveries = await readDeliveries(transaction, message.id);
+      offers.add(transaction, {
+        file,
+        payloadId: message.payloadId,
+        recipientIds: Object.keys(deliveries),
+      });
+    } else {
+      downloads.add(transaction, message, file);
+    }
+  });
+
+  timeline.onRemoved(async (transaction, message) => {
+    if (!message.attachment) {
+      return;
+    }
+    const {file} = await getRecord(transaction, message);
+    await removeFromAttachmentIndex(transaction, message);
+    removeAttachmentRecord(transaction, file.id);
+    if (message.isOutgoing) {
+      offers.withdraw(transaction, file.blobId);
+    } else {
+      downloads.remove(transaction, file.id);
+    }
+    transaction.afterCommit(() => {
+      progress.clear(file.id);
+      scope.runTask(() => files.remove(file));
+    });
+  });
+
+  const addOutgoingAttachment = (transaction, item, file, options) => {
+    const body = {
+      kind: item.kind,
+      description: descriptionSchema.parse(item),
+      pointer: filePointerSchema.parse(file),
+      thumbnail: item.thumbnail,
+    };
+    return messaging.addOutgoingMessage(transaction, {
+      ...options,
+      type: ATTACHMENT_TYPE,
+      body,
+      fields: storeAttachment(transaction, body, file, 'ready'),
+    });
+  };
+
+  return {
+    progress,
+
+    /**
+     * Sends each PreparedMedia as a message, all or none, and resolves with the
+     * messages. The first carries the caption and the quote.
+     */
+    send: async (conversationId, items, {caption = '', replyToId} = {}) => {
+      const storedFiles = [];
+      const messages = [];
+      try {
+        for (const item of items) {
+          storedFiles.push(await files.encrypt(item.path));
+        }
+        await storage.transact(async transaction => {
+          for (const [index, item] of items.entries()) {
+            const textOptions = index === 0 && {
+              text: caption.trim(),
+              replyToId,
+            };
+            messages.push(
+              await addOutgoingAttachment(
+                transaction,
+                item,
+                storedFiles[index],
+                {conversationId, ...textOptions},
+              ),
+            );
+          }
+        });
+      } catch (error) {
+        await Promise.all(storedFiles.map(files.remove));
+        throw error;
+      }
+      await Promise.all(items.map(media.discard));
+      return messages;
+    },
+
+    /** Resolves with the path of the decrypted file of a message whose attachment is ready. */
+    decrypt: async message =>
+      files.decrypt((await loadRecord(message)).file, message.attachment.name),
+
+    /** Resolves with a JPEG in base64, if the attachment has one. */
+    getThumbnail: async message => (await loadRecord(message)).thumbnail,
+
+    pauseDownload: message =>
+      storage.transact(transaction => downloads.pause(transaction, message)),
+    resumeDownload: message =>
+      storage.transact(async transaction => {
+        const {file} = await getRecord(transaction, message);
+        await downloads.resume(transaction, message, file);
+      }),
+
+    /** Resolves with `[{messageId, kind}]` for a conversation's attachments, oldest first. */
+    list: conversationId =>
+      storage.transact(transaction =>
+        readAttachmentIndex(transaction, conversationId),
+      ),
+
+    start: () => {
+      offers.start();
+      downloads.start();
+    },
+  };
+};

@@ -1,0 +1,109 @@
+import {
+  createBlob,
+  deleteBlob,
+  downloadBlob,
+  uploadBlobPart,
+} from '../../api/generated/sdk.gen';
+import {
+  ENCRYPTED_CHUNK_BYTES,
+  deriveAccessKey,
+  getEncryptedSize,
+} from '../../crypto/fileCipher';
+import {MINUTE_MS} from '../../durations';
+
+export const UPLOAD_PART_BYTES = 4 * 1024 * 1024;
+const DOWNLOAD_RANGE_BYTES = 8 * ENCRYPTED_CHUNK_BYTES;
+/** The timeout covers a whole request, so this allows a part on a 56 kbit/s connection. */
+const TRANSFER_TIMEOUT_MS = 10 * MINUTE_MS;
+
+/**
+ * Moves a StoredFile's ciphertext to and from the server. Both directions resume
+ * where an earlier call stopped, and take `{signal, onProgress(fraction)}`.
+ */
+export const createBlobService = ({platform, api, files}) => {
+  const {fileSystem, fileTransfer, sodium} = platform;
+
+  /** `source` and `target` are `{path, offset}`. */
+  const copyBytes = async (source, target, length) => {
+    for (let copied = 0; copied < length; copied += ENCRYPTED_CHUNK_BYTES) {
+      const bytes = await fileSystem.read(
+        source.path,
+        source.offset + copied,
+        Math.min(ENCRYPTED_CHUNK_BYTES, length - copied),
+      );
+      await fileSystem.write(target.path, target.offset + copied, bytes);
+    }
+  };
+
+  const uploadPart = (file, offset, {signal, onProgress}) =>
+    files.withTemporaryFile(async partPath => {
+      const sizeBytes = getEncryptedSize(file.sizeBytes);
+      const length = Math.min(UPLOAD_PART_BYTES, sizeBytes - offset);
+      await copyBytes(
+        {path: files.getEncryptedPath(file), offset},
+        {path: partPath, offset: 0},
+        length,
+      );
+      return api.call(uploadBlobPart, {
+        path: {id: file.blobId, index: offset / UPLOAD_PART_BYTES},
+        body: await fileTransfer.createForm('part', partPath),
+        // The generated serializer accepts only a Blob, which React Native cannot make from a file.
+        bodySerializer: null,
+        // Without it, axios labels the form as URL-encoded, which Android refuses.
+        headers: {'Content-Type': 'multipart/form-data'},
+        timeout: TRANSFER_TIMEOUT_MS,
+        signal,
+        onUploadProgress: ({loaded}) =>
+          onProgress?.((offset + Math.min(loaded, length)) / sizeBytes),
+      });
+    });
+
+  const downloadRange = (file, offset, length, signal) =>
+    files.withTemporaryFile(async rangePath => {
+      await api.call(downloadBlob, {
+        path: {id: file.blobId},
+        headers: {
+          'Blob-Access-Key': deriveAccessKey(sodium, file.key),
+          Range: `bytes=${offset}-${offset + length - 1}`,
+        },
+        adapter: fileTransfer.createDownloadAdapter(rangePath),
+        timeout: TRANSFER_TIMEOUT_MS,
+        signal,
+      });
+      await copyBytes(
+        {path: rangePath, offset: 0},
+        {path: files.getEncryptedPath(file), offset},
+        length,
+      );
+    });
+
+  return {
+    /** Also renews the lifetime of a blob that is already complete. */
+    upload: async (file, options = {}) => {
+      const sizeBytes = getEncryptedSize(file.sizeBytes);
+      let status = await api.call(createBlob, {
+        path: {id: file.blobId},
+        body: {sizeBytes, accessKey: deriveAccessKey(sodium, file.key)},
+        signal: options.signal,
+      });
+      while (status.uploadedBytes < sizeBytes) {
+        status = await uploadPart(file, status.uploadedBytes, options);
+      }
+    },
+
+    /** Rejects with `not_found` unless the blob is complete and unexpired. `files.decrypt` verifies the result. */
+    download: async (file, {signal, onProgress} = {}) => {
+      const sizeBytes = getEncryptedSize(file.sizeBytes);
+      let offset =
+        (await files.countStoredChunks(file)) * ENCRYPTED_CHUNK_BYTES;
+      while (offset < sizeBytes) {
+        onProgress?.(offset / sizeBytes);
+        const length = Math.min(DOWNLOAD_RANGE_BYTES, sizeBytes - offset);
+        await downloadRange(file, offset, length, signal);
+        offset += length;
+      }
+    },
+
+    remove: file => api.call(deleteBlob, {path: {id: file.blobId}}),
+  };
+};

@@ -1,0 +1,82 @@
+import {DAY_MS} from '../durations';
+
+/**
+ * @typedef {object} Attachment The `attachment` field of a message.
+ * @property {string} id The id of its StoredFile.
+ * @property {string} name
+ * @property {string} mime
+ * @property {number} sizeBytes
+ * @property {number} [width]
+ * @property {number} [height]
+ * @property {number} [durationSeconds]
+ * @property {number[]} [waveform]
+ * @property {'ready'|'pending'|'paused'|'failed'|'corrupt'|'expired'|'withdrawn'} status
+ *   Of this phone's copy.
+ *
+ * @typedef {object} AttachmentRecord Kept outside the message, so that its page
+ *   stays small and the key never reaches the screens.
+ * @property {import('../services/files/fileService').StoredFile} file
+ * @property {string} [thumbnail]
+ */
+
+/** A conversation's index has a page for each week, so an insert does not grow with the history. */
+const PAGE_DURATION_MS = 7 * DAY_MS;
+
+const getRecordName = attachmentId => `attachments/${attachmentId}`;
+const getIndexName = conversationId => `attachmentIndex/${conversationId}`;
+const getPageName = (conversationId, week) =>
+  `${getIndexName(conversationId)}/${week}`;
+
+const updateList = async (transaction, name, getItems) => {
+  const items = getItems((await transaction.get(name)) ?? []);
+  transaction.set(name, items.length > 0 ? items : null);
+  return items;
+};
+
+const updateIndex = async (
+  transaction,
+  {conversationId, arrivedAt},
+  getEntries,
+) => {
+  const week = Math.floor(arrivedAt / PAGE_DURATION_MS);
+  const entries = await updateList(
+    transaction,
+    getPageName(conversationId, week),
+    getEntries,
+  );
+  await updateList(transaction, getIndexName(conversationId), weeks =>
+    entries.length > 0
+      ? [...new Set([...weeks, week])]
+      : weeks.filter(other => other !== week),
+  );
+};
+
+/** @returns {Promise<?AttachmentRecord>} */
+export const readAttachmentRecord = (transaction, attachmentId) =>
+  transaction.get(getRecordName(attachmentId));
+
+export const writeAttachmentRecord = (transaction, record) =>
+  transaction.set(getRecordName(record.file.id), record);
+
+export const removeAttachmentRecord = (transaction, attachmentId) =>
+  transaction.remove(getRecordName(attachmentId));
+
+export const addToAttachmentIndex = (transaction, message) =>
+  updateIndex(transaction, message, entries => [
+    ...entries,
+    {messageId: message.id, kind: message.kind},
+  ]);
+
+export const removeFromAttachmentIndex = (transaction, message) =>
+  updateIndex(transaction, message, entries =>
+    entries.filter(({messageId}) => messageId !== message.id),
+  );
+
+/** Resolves with `[{messageId, kind}]`, oldest first. */
+export const readAttachmentIndex = async (transaction, conversationId) => {
+  const weeks = (await transaction.get(getIndexName(conversationId))) ?? [];
+  const pages = await transaction.getMany(
+    weeks.map(week => getPageName(conversationId, week)),
+  );
+  return pages.flat();
+};
