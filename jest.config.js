@@ -15,6 +15,8 @@ const NATIVE_TRANSFORMED_PACKAGES = [
 
 const nodeProject = {
   testEnvironment: 'node',
+  // Looking these up through Jest's sandbox dominates the time of cryptographic code.
+  sandboxInjectedGlobals: ['Math', 'Object', 'JSON', 'Uint8Array'],
   transform: {'\\.js$': ['babel-jest', nodeBabelOptions]},
   transformIgnorePatterns: [
     `node_modules/(?!(${NODE_TRANSFORMED_PACKAGES.join('|')})/)`,
