@@ -11,6 +11,8 @@ import BlockedContactsScreen from '../views/security/BlockedContactsScreen';
 import ContactDetailScreen from '../views/security/ContactDetailScreen';
 import SafetyNumberScreen from '../views/security/SafetyNumberScreen';
 import ScanSafetyCodeScreen from '../views/security/ScanSafetyCodeScreen';
+import AboutScreen from '../views/settings/AboutScreen';
+import AppearanceScreen from '../views/settings/AppearanceScreen';
 import Tabs from './Tabs';
 
 // The first screen of each stack is its initial one.
@@ -23,7 +25,9 @@ export const SIGNED_OUT_SCREENS = {
 
 export const SIGNED_IN_SCREENS = {
   Tabs,
+  About: AboutScreen,
   AddContact: AddContactScreen,
+  Appearance: AppearanceScreen,
   BlockedContacts: BlockedContactsScreen,
   ContactDetail: ContactDetailScreen,
   ContactPreview: ContactPreviewScreen,

@@ -47,6 +47,7 @@ const Screen = ({
           style={styles.fill}>
           {isScrollable ? (
             <ScrollView
+              tabIndex={0}
               contentContainerStyle={styles.scrollContent}
               keyboardShouldPersistTaps="handled">
               {children}

@@ -1,11 +1,13 @@
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import DeleteAccountRow from '../security/DeleteAccountRow';
+import AppSettings from './AppSettings';
 import SecuritySettings from './SecuritySettings';
 
 const SettingsScreen = () => (
   <Screen isTab isScrollable title="Settings">
     <SecuritySettings />
+    <AppSettings />
     <RowGroup title="Account">
       <DeleteAccountRow />
     </RowGroup>

@@ -7,13 +7,13 @@ import {createTheme} from './createTheme';
 import {ThemeContext} from './themeContext';
 
 const ThemeProvider = ({children}) => {
-  const {colorScheme, textScale} = useSelector(selectSettings);
+  const {colorScheme, accentColor, textScale} = useSelector(selectSettings);
   const systemScheme = useColorScheme();
   const isDark =
     (colorScheme === 'system' ? systemScheme : colorScheme) === 'dark';
   const theme = useMemo(
-    () => createTheme({isDark, textScale}),
-    [isDark, textScale],
+    () => createTheme({isDark, accentColor, textScale}),
+    [isDark, accentColor, textScale],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 };

@@ -1,3 +1,4 @@
+import {ACCENTS} from '../../assets/accents';
 import {DARK_PALETTE, FIXED_COLORS, LIGHT_PALETTE} from '../../assets/palette';
 import {TYPOGRAPHY} from '../../assets/typography';
 
@@ -13,8 +14,12 @@ const scaleTypography = textScale =>
     ]),
   );
 
-export const createTheme = ({isDark, textScale}) => {
-  const {colors, tones} = isDark ? DARK_PALETTE : LIGHT_PALETTE;
+export const createTheme = ({isDark, accentColor, textScale}) => {
+  const {colors: baseColors, tones} = isDark ? DARK_PALETTE : LIGHT_PALETTE;
+  const colors = {
+    ...baseColors,
+    ...ACCENTS[accentColor]?.[isDark ? 'dark' : 'light'],
+  };
   return {
     isDark,
     textScale,
