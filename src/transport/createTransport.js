@@ -22,8 +22,8 @@ export const createTransport = base => {
   const outbox = createOutbox({...base, payloadTypes});
   const parts = {payloadTypes, sessions, relay, links, router, outbox};
   const pins = createPins({...base, ...parts});
-  const signals = createSignals({...base, ...parts});
   const inbox = createInbox({...base, ...parts, refreshPins: pins.refresh});
+  const signals = createSignals({...base, ...parts, inbox});
   const dispatcher = createDispatcher({
     ...base,
     ...parts,

@@ -19,7 +19,7 @@ const signalSchema = z.object({
  * Presence, typing and call signalling: encrypted in the session, but never
  * stored or retried. Only accepted, unblocked contacts exchange signals.
  */
-export const createSignals = ({platform, storage, sessions, router}) => {
+export const createSignals = ({platform, storage, sessions, router, inbox}) => {
   const definitions = new Map();
   const queuesByContactId = new Map();
 
@@ -92,6 +92,10 @@ export const createSignals = ({platform, storage, sessions, router}) => {
           ),
         )
         .catch(ignoreCryptoError);
+      if (plaintext === null) {
+        await inbox.repairSession(sender.id);
+        return;
+      }
       const signal = parseJson(plaintext, signalSchema);
       const definition = definitions.get(signal?.signal);
       const body = definition?.schema.safeParse(signal.body);
