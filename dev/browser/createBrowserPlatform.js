@@ -2,6 +2,7 @@ import axios from 'axios';
 
 import {version} from '../../package.json';
 import {createFakeAppState} from '../fakes/appState';
+import {createFakeAppSwitcher} from '../fakes/appSwitcher';
 import {createFakeClock} from '../fakes/clock';
 import {createFakeKeychain} from '../fakes/keychain';
 import {createFakeLinking} from '../fakes/linking';
@@ -37,6 +38,7 @@ export const createBrowserPlatform = async ({
   const camera = createFakeCamera();
   return {
     appState,
+    appSwitcher: createFakeAppSwitcher(appState),
     camera,
     clipboard: {
       getText: () => navigator.clipboard.readText(),

@@ -3,6 +3,7 @@ import WebSocket from 'ws';
 
 import {version} from '../../package.json';
 import {createFakeAppState} from '../fakes/appState';
+import {createFakeAppSwitcher} from '../fakes/appSwitcher';
 import {createFakeClock} from '../fakes/clock';
 import {createFakeKeychain} from '../fakes/keychain';
 import {createMemoryKeyValueStore} from '../fakes/keyValueStore';
@@ -38,6 +39,7 @@ export const createNodePlatform = async ({
   });
   return {
     appState,
+    appSwitcher: createFakeAppSwitcher(appState),
     clock: createFakeClock(),
     config: {serverUrl, appVersion: version},
     fileSystem: await createNodeFileSystem(),

@@ -3,6 +3,7 @@ import * as sodium from 'react-native-libsodium';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {createAppState} from './appState';
+import {createAppSwitcher} from './appSwitcher';
 import {createClipboard} from './clipboard';
 import {createClock} from './clock';
 import {createFileSystem} from './fileSystem';
@@ -19,6 +20,7 @@ import {createWebrtc} from './webrtc';
 /** The phone's capabilities. Each is documented in its own file, and holds no product logic. */
 export const createNativePlatform = serverUrl => ({
   appState: createAppState(),
+  appSwitcher: createAppSwitcher(),
   clipboard: createClipboard(),
   clock: createClock(),
   config: {serverUrl, appVersion: getVersion()},

@@ -3,6 +3,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
+import LockGate from '../views/security/LockGate';
 import {useTheme} from '../views/theme/themeContext';
 
 const Stack = createStackNavigator();
@@ -19,13 +20,15 @@ const ScreenStack = ({screens, children}) => {
         colors: {...DefaultTheme.colors, background: colors.background},
       }}
       onReady={() => setIsReady(true)}>
-      <Stack.Navigator
-        screenOptions={{headerShown: false, cardStyle: styles.card}}>
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
-      {isReady && children}
+      <LockGate>
+        <Stack.Navigator
+          screenOptions={{headerShown: false, cardStyle: styles.card}}>
+          {Object.entries(screens).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+        {isReady && children}
+      </LockGate>
     </NavigationContainer>
   );
 };

@@ -7,6 +7,7 @@ import ConversationScreen from '../views/conversation/ConversationScreen';
 import CodeScreen from '../views/onboarding/CodeScreen';
 import SignInScreen from '../views/onboarding/SignInScreen';
 import WelcomeScreen from '../views/onboarding/WelcomeScreen';
+import AppLockScreen from '../views/security/AppLockScreen';
 import BlockedContactsScreen from '../views/security/BlockedContactsScreen';
 import ContactDetailScreen from '../views/security/ContactDetailScreen';
 import SafetyNumberScreen from '../views/security/SafetyNumberScreen';
@@ -28,6 +29,7 @@ export const SIGNED_IN_SCREENS = {
   About: AboutScreen,
   AddContact: AddContactScreen,
   Appearance: AppearanceScreen,
+  AppLock: AppLockScreen,
   BlockedContacts: BlockedContactsScreen,
   ContactDetail: ContactDetailScreen,
   ContactPreview: ContactPreviewScreen,

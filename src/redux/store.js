@@ -1,6 +1,7 @@
 import {combineReducers, configureStore} from '@reduxjs/toolkit';
 
 import {accountSlice, clientChanged} from './accountSlice';
+import {appLockSlice} from './appLockSlice';
 import {connectionSlice} from './connectionSlice';
 import {contactsSlice} from './contactsSlice';
 import {conversationsSlice} from './conversationsSlice';
@@ -9,6 +10,7 @@ import {settingsSlice} from './settingsSlice';
 
 const SLICES = [
   accountSlice,
+  appLockSlice,
   connectionSlice,
   contactsSlice,
   conversationsSlice,

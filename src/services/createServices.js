@@ -1,4 +1,5 @@
 import {createTransport, startTransport} from '../transport/createTransport';
+import {createAppLockService} from './account/appLockService';
 import {startKeyMaintenance} from './account/keyMaintenance';
 import {createContactService} from './contacts/contactService';
 import {createProfileService} from './contacts/profileService';
@@ -11,6 +12,7 @@ import {createReadReceiptService} from './messaging/readReceiptService';
 // Each factory receives the services above it. A service's optional `start`
 // runs once all of them exist.
 const SERVICE_FACTORIES = {
+  appLock: createAppLockService,
   timeline: createTimeline,
   conversations: createConversationService,
   profile: createProfileService,

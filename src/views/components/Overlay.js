@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {TRANSITION_MS} from '../../assets/spacing';
+import LockGate from '../security/LockGate';
 import {createThemedStyles} from '../theme/themeContext';
 
 const SLIDE_DISTANCES = {bottom: 160, center: 12};
@@ -65,23 +66,25 @@ const Overlay = ({
       visible={isPresented}
       onRequestClose={onClose}
       onDismiss={onHidden}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, styles[position]]}>
-        <Animated.View style={[styles.scrim, fade]}>
-          <Pressable
-            role="button"
-            aria-label="Close"
-            style={StyleSheet.absoluteFill}
-            onPress={onClose}
-          />
-        </Animated.View>
-        <Animated.View
-          style={[styles.content, style, slide]}
-          onAccessibilityEscape={onClose}>
-          {children}
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <LockGate>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.frame, styles[position]]}>
+          <Animated.View style={[styles.scrim, fade]}>
+            <Pressable
+              role="button"
+              aria-label="Close"
+              style={StyleSheet.absoluteFill}
+              onPress={onClose}
+            />
+          </Animated.View>
+          <Animated.View
+            style={[styles.content, style, slide]}
+            onAccessibilityEscape={onClose}>
+            {children}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </LockGate>
     </Modal>
   );
 };

@@ -1,4 +1,6 @@
-import {eraseStore, startClient} from '../../redux/accountSlice';
+import {useSelector} from 'react-redux';
+
+import {eraseStore, selectAccount, startClient} from '../../redux/accountSlice';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import {useFeedback} from '../hooks/useFeedback';
@@ -7,6 +9,8 @@ import {useRunAction} from '../hooks/useRunAction';
 const UnreadableStoreScreen = () => {
   const runAction = useRunAction();
   const {confirmAction} = useFeedback();
+  const {signOutReason: wipeReason} = useSelector(selectAccount);
+  const retry = {label: 'Try again', onPress: () => runAction(startClient())};
 
   const confirmErase = async () => {
     const isConfirmed = await confirmAction({
@@ -21,13 +25,24 @@ const UnreadableStoreScreen = () => {
     }
   };
 
+  if (wipeReason) {
+    return (
+      <EmptyState
+        icon="database-remove-outline"
+        tone="warning"
+        title="Couldn't finish erasing"
+        message="Some of your data may still be on this phone. Restart your phone, then try again."
+        action={retry}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="database-lock-outline"
       tone="warning"
       title="Can't open your chats"
       message="Nothing has been deleted. Restart your phone or update Lanyard, then try again."
-      action={{label: 'Try again', onPress: () => runAction(startClient())}}>
+      action={retry}>
       <Button
         variant="text"
         label="Erase and start again"
