@@ -62,6 +62,7 @@ export const createBrowserPlatform = async ({
       SafeAreaProvider: FakeSafeAreaProvider,
     },
     webrtc: createFakeWebrtc({
+      network,
       isDirectEnabled,
       createPeerConnection: configuration =>
         new RTCPeerConnection(configuration),

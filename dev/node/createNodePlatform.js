@@ -52,7 +52,7 @@ export const createNodePlatform = async ({
     permissions,
     reportError: console.error,
     sodium: await loadSodium(),
-    webrtc: createNodeWebrtc(),
+    webrtc: createNodeWebrtc({network}),
     ...overrides,
   };
 };

@@ -1,6 +1,9 @@
 import {createTransport, startTransport} from '../transport/createTransport';
 import {createAppLockService} from './account/appLockService';
+import {createDirect} from '../transport/direct/direct';
 import {startKeyMaintenance} from './account/keyMaintenance';
+import {createDiagnosticsService} from './connection/diagnosticsService';
+import {createUnsentMessageService} from './connection/unsentMessageService';
 import {createContactService} from './contacts/contactService';
 import {createProfileService} from './contacts/profileService';
 import {createConversationService} from './conversations/conversationService';
@@ -15,10 +18,13 @@ const SERVICE_FACTORIES = {
   appLock: createAppLockService,
   timeline: createTimeline,
   conversations: createConversationService,
+  direct: createDirect,
+  diagnostics: createDiagnosticsService,
   profile: createProfileService,
   contacts: createContactService,
   lan: createLanService,
   messaging: createMessagingService,
+  unsentMessages: createUnsentMessageService,
   readReceipts: createReadReceiptService,
 };
 
