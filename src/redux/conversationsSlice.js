@@ -46,8 +46,12 @@ export const selectUsedRoute = (state, id) => {
 export const setActiveConversation = createServiceThunk(({conversations}, id) =>
   conversations.setActiveId(id),
 );
-export const markConversationAsRead = createServiceThunk(({readReceipts}, id) =>
-  readReceipts.markAsRead(id),
+export const markConversationAsRead = createServiceThunk(
+  ({readReceipts}, id, range) => readReceipts.markAsRead(id, range),
+);
+export const setConversationTimer = createServiceThunk(
+  ({disappearing}, id, expiresInSeconds) =>
+    disappearing.setTimer(id, expiresInSeconds),
 );
 export const setConversationMuted = createServiceThunk(
   ({conversations}, id, isMuted) => conversations.setMuted(id, isMuted),

@@ -5,8 +5,10 @@ import {appLockSlice} from './appLockSlice';
 import {connectionSlice} from './connectionSlice';
 import {contactsSlice} from './contactsSlice';
 import {conversationsSlice} from './conversationsSlice';
+import {draftsSlice} from './draftsSlice';
 import {messagesSlice} from './messagesSlice';
 import {settingsSlice} from './settingsSlice';
+import {typingSlice} from './typingSlice';
 
 const SLICES = [
   accountSlice,
@@ -14,8 +16,10 @@ const SLICES = [
   connectionSlice,
   contactsSlice,
   conversationsSlice,
+  draftsSlice,
   messagesSlice,
   settingsSlice,
+  typingSlice,
 ];
 
 const reduceSlices = combineReducers(

@@ -9,8 +9,14 @@ import {createProfileService} from './contacts/profileService';
 import {createConversationService} from './conversations/conversationService';
 import {createTimeline} from './conversations/timeline';
 import {createLanService} from './lan/lanService';
+import {createDisappearingService} from './messaging/disappearingService';
+import {createDraftService} from './messaging/draftService';
+import {createHistoryService} from './messaging/historyService';
 import {createMessagingService} from './messaging/messagingService';
+import {createReactionService} from './messaging/reactionService';
 import {createReadReceiptService} from './messaging/readReceiptService';
+import {createSearchService} from './messaging/searchService';
+import {createTypingService} from './messaging/typingService';
 
 // Each factory receives the services above it. A service's optional `start`
 // runs once all of them exist.
@@ -25,6 +31,12 @@ const SERVICE_FACTORIES = {
   lan: createLanService,
   messaging: createMessagingService,
   unsentMessages: createUnsentMessageService,
+  history: createHistoryService,
+  search: createSearchService,
+  drafts: createDraftService,
+  reactions: createReactionService,
+  typing: createTypingService,
+  disappearing: createDisappearingService,
   readReceipts: createReadReceiptService,
 };
 

@@ -1,5 +1,6 @@
 // One-line descriptions of messages, for Chats, quotes and notifications.
 import {getFirstName} from './names';
+import {describeTimerChange} from './timerSummary';
 
 // Each takes the event and `{getName(identityId), selfId}`, and returns `{icon, text, isAlert}`.
 const EVENT_DESCRIBERS = {
@@ -7,6 +8,7 @@ const EVENT_DESCRIBERS = {
     icon: 'key-alert-outline',
     text: `Your safety number with ${getFirstName(getName(contactId))} changed`,
   }),
+  timerChanged: describeTimerChange,
   unsupportedPayload: () => ({
     icon: 'update',
     text: 'This message needs a newer version of Lanyard',

@@ -26,6 +26,7 @@ export const createConversationService = services => {
   const directChat = createDirectChatType(services);
   const types = {direct: directChat};
   const activeChanged = createEmitter();
+  const removed = createEmitter();
   let activeId = null;
 
   const prepareSend = (transaction, id) => {
@@ -117,12 +118,16 @@ export const createConversationService = services => {
         storage.conversations.update(transaction, id, {muted}),
       ),
 
+    /** Awaits `listener(transaction, id)` inside the transaction that removes a conversation. */
+    onRemoved: removed.subscribe,
+
     /** Deletes the conversation and its messages on this phone, in batches. */
     remove: async id => {
       while (storage.conversations.get(id)) {
         await storage.transact(async transaction => {
           if (await removeNewestMessages(transaction, id)) {
             storage.conversations.remove(transaction, id);
+            await removed.emitAndWait(transaction, id);
           }
         });
       }
