@@ -4,6 +4,7 @@ import {version} from '../../package.json';
 import {createFakeAppState} from '../fakes/appState';
 import {createFakeAppSwitcher} from '../fakes/appSwitcher';
 import {createFakeClock} from '../fakes/clock';
+import {createFakeFileTransfer} from '../fakes/fileTransfer';
 import {createFakeKeychain} from '../fakes/keychain';
 import {createFakeLinking} from '../fakes/linking';
 import {createFakeNetwork} from '../fakes/network';
@@ -11,12 +12,17 @@ import {createFakeNotifications} from '../fakes/notifications';
 import {createFakePermissions} from '../fakes/permissions';
 import {createFakeSodium} from '../fakes/sodium';
 import {createFakeWebrtc} from '../fakes/webrtc';
+import {createBrowserAudio} from './audio';
 import {createFakeCamera} from './camera';
 import FakeSafeAreaProvider from './FakeSafeAreaProvider';
+import {createBrowserFileExport} from './fileExport';
 import {createBrowserFileSystem} from './fileSystem';
 import {createIndexedDbStore} from './keyValueStore';
 import {createBrowserLan} from './lan';
+import {createBrowserMediaPicker} from './mediaPicker';
+import {createBrowserMediaProcessor} from './mediaProcessor';
 import {createBrowserShare} from './share';
+import VideoPlayer from './VideoPlayer';
 
 /** A phone in a browser tab. Each `phoneId` has its own storage. */
 export const createBrowserPlatform = async ({
@@ -34,11 +40,12 @@ export const createBrowserPlatform = async ({
     createWebSocket: url => new WebSocket(url),
     httpAdapter: axios.getAdapter('xhr'),
   });
-  const fileSystem = createBrowserFileSystem(phoneId);
+  const fileSystem = await createBrowserFileSystem(phoneId);
   const camera = createFakeCamera();
   return {
     appState,
     appSwitcher: createFakeAppSwitcher(appState),
+    audio: createBrowserAudio(fileSystem),
     camera,
     clipboard: {
       getText: () => navigator.clipboard.readText(),
@@ -46,11 +53,15 @@ export const createBrowserPlatform = async ({
     },
     clock: createFakeClock(),
     config: {serverUrl, appVersion: version},
+    fileExport: createBrowserFileExport(fileSystem),
     fileSystem,
+    fileTransfer: createFakeFileTransfer({fileSystem, network}),
     keychain: createFakeKeychain(createIndexedDbStore(`${phoneId}-keychain`)),
     keyValueStore: createIndexedDbStore(`${phoneId}-store`),
     ...createBrowserLan({phoneId, network, permissions}),
     linking: createFakeLinking(),
+    mediaPicker: createBrowserMediaPicker(fileSystem),
+    mediaProcessor: createBrowserMediaProcessor(fileSystem),
     network,
     notifications: createFakeNotifications(),
     permissions,
@@ -60,6 +71,7 @@ export const createBrowserPlatform = async ({
     views: {
       QrScanner: camera.QrScanner,
       SafeAreaProvider: FakeSafeAreaProvider,
+      VideoPlayer,
     },
     webrtc: createFakeWebrtc({
       network,

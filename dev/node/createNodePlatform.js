@@ -5,6 +5,7 @@ import {version} from '../../package.json';
 import {createFakeAppState} from '../fakes/appState';
 import {createFakeAppSwitcher} from '../fakes/appSwitcher';
 import {createFakeClock} from '../fakes/clock';
+import {createFakeFileTransfer} from '../fakes/fileTransfer';
 import {createFakeKeychain} from '../fakes/keychain';
 import {createMemoryKeyValueStore} from '../fakes/keyValueStore';
 import {createFakeLan} from '../fakes/lan';
@@ -12,7 +13,9 @@ import {createFakeLinking} from '../fakes/linking';
 import {createFakeNetwork} from '../fakes/network';
 import {createFakeNotifications} from '../fakes/notifications';
 import {createFakePermissions} from '../fakes/permissions';
+import {createNodeAudio} from './audio';
 import {createNodeFileSystem} from './fileSystem';
+import {createNodeMediaProcessor} from './mediaProcessor';
 import {loadSodium} from './sodium';
 import {createNodeWebrtc} from './webrtc';
 
@@ -25,6 +28,7 @@ const sendHttpRequest = axios.getAdapter('http');
 export const createNodePlatform = async ({
   serverUrl,
   connection,
+  clock = createFakeClock(),
   ...overrides
 }) => {
   const appState = createFakeAppState();
@@ -37,16 +41,21 @@ export const createNodePlatform = async ({
     httpAdapter: config => sendHttpRequest({...config, proxy: false}),
     ...connection,
   });
+  const fileSystem = await createNodeFileSystem();
   return {
     appState,
     appSwitcher: createFakeAppSwitcher(appState),
     clock: createFakeClock(),
+    audio: createNodeAudio({clock, fileSystem}),
+    clock,
     config: {serverUrl, appVersion: version},
-    fileSystem: await createNodeFileSystem(),
+    fileSystem,
+    fileTransfer: createFakeFileTransfer({fileSystem, network}),
     keychain: createFakeKeychain(createMemoryKeyValueStore()),
     keyValueStore: createMemoryKeyValueStore(),
     ...createFakeLan({network, permissions}),
     linking: createFakeLinking(),
+    mediaProcessor: createNodeMediaProcessor(fileSystem),
     network,
     notifications: createFakeNotifications(),
     permissions,
