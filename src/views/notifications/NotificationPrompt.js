@@ -1,0 +1,29 @@
+import {useSelector} from 'react-redux';
+
+import {selectSettings, updateSettings} from '../../redux/settingsSlice';
+import Banner from '../components/Banner';
+import {usePermission} from '../hooks/usePermission';
+import {useRunAction} from '../hooks/useRunAction';
+
+/** Explains the notification permission before the system asks, until it is answered or dismissed. */
+const NotificationPrompt = () => {
+  const runAction = useRunAction();
+  const {notify, notificationPromptDismissed} = useSelector(selectSettings);
+  const {status, requestPermission} = usePermission('notifications');
+  if (status !== 'undetermined' || !notify || notificationPromptDismissed) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="accent"
+      icon="bell-ring-outline"
+      message="Get alerts for new messages and calls"
+      action={{label: 'Turn on', onPress: requestPermission}}
+      onDismiss={() =>
+        runAction(updateSettings({notificationPromptDismissed: true}))
+      }
+    />
+  );
+};
+
+export default NotificationPrompt;
