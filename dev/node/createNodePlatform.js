@@ -45,7 +45,6 @@ export const createNodePlatform = async ({
   return {
     appState,
     appSwitcher: createFakeAppSwitcher(appState),
-    clock: createFakeClock(),
     audio: createNodeAudio({clock, fileSystem}),
     clock,
     config: {serverUrl, appVersion: version},
