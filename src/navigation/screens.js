@@ -4,6 +4,11 @@ import ContactPreviewScreen from '../views/contacts/ContactPreviewScreen';
 import PasteLinkScreen from '../views/contacts/PasteLinkScreen';
 import ScanContactScreen from '../views/contacts/ScanContactScreen';
 import ConversationScreen from '../views/conversation/ConversationScreen';
+import AddMembersScreen from '../views/groups/AddMembersScreen';
+import GroupInfoScreen from '../views/groups/GroupInfoScreen';
+import GroupMembersScreen from '../views/groups/GroupMembersScreen';
+import NameGroupScreen from '../views/groups/NameGroupScreen';
+import NewGroupScreen from '../views/groups/NewGroupScreen';
 import CodeScreen from '../views/onboarding/CodeScreen';
 import SignInScreen from '../views/onboarding/SignInScreen';
 import WelcomeScreen from '../views/onboarding/WelcomeScreen';
@@ -28,13 +33,18 @@ export const SIGNED_IN_SCREENS = {
   Tabs,
   About: AboutScreen,
   AddContact: AddContactScreen,
+  AddMembers: AddMembersScreen,
   Appearance: AppearanceScreen,
   AppLock: AppLockScreen,
   BlockedContacts: BlockedContactsScreen,
   ContactDetail: ContactDetailScreen,
   ContactPreview: ContactPreviewScreen,
   Conversation: ConversationScreen,
+  GroupInfo: GroupInfoScreen,
+  GroupMembers: GroupMembersScreen,
+  NameGroup: NameGroupScreen,
   NewChat: NewChatScreen,
+  NewGroup: NewGroupScreen,
   PasteLink: PasteLinkScreen,
   SafetyNumber: SafetyNumberScreen,
   ScanContact: ScanContactScreen,

@@ -8,6 +8,7 @@ import {createContactService} from './contacts/contactService';
 import {createProfileService} from './contacts/profileService';
 import {createConversationService} from './conversations/conversationService';
 import {createTimeline} from './conversations/timeline';
+import {createGroupService} from './groups/groupService';
 import {createLanService} from './lan/lanService';
 import {createDisappearingService} from './messaging/disappearingService';
 import {createDraftService} from './messaging/draftService';
@@ -28,6 +29,7 @@ const SERVICE_FACTORIES = {
   diagnostics: createDiagnosticsService,
   profile: createProfileService,
   contacts: createContactService,
+  groups: createGroupService,
   lan: createLanService,
   messaging: createMessagingService,
   unsentMessages: createUnsentMessageService,

@@ -1,9 +1,11 @@
 // One-line descriptions of messages, for Chats, quotes and notifications.
+import {GROUP_EVENT_DESCRIBERS} from './groupEvents';
 import {getFirstName} from './names';
 import {describeTimerChange} from './timerSummary';
 
 // Each takes the event and `{getName(identityId), selfId}`, and returns `{icon, text, isAlert}`.
 const EVENT_DESCRIBERS = {
+  ...GROUP_EVENT_DESCRIBERS,
   keyChanged: ({contactId}, {getName}) => ({
     icon: 'key-alert-outline',
     text: `Your safety number with ${getFirstName(getName(contactId))} changed`,

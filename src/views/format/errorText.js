@@ -25,6 +25,9 @@ const ERROR_TEXTS = {
   no_receipt: "They didn't come online for 30 days.",
   key_changed: 'Their encryption key changed. Verify or accept it first.',
   missing_key: 'Needs internet once, to get their key.',
+  not_group_member: "You're no longer in this group.",
+  group_not_accepted: 'Accept the invitation first.',
+  membership_ended: "You're no longer in this group together.",
   contact_blocked: 'You blocked this contact.',
   contact_not_accepted: "They aren't in your contacts.",
 };
