@@ -39,10 +39,17 @@ export const createNameSchema = maxLength =>
 
 export const displayNameSchema = createNameSchema(MAX_DISPLAY_NAME_LENGTH);
 
+/** Accepts an address as mail apps copy it: `Name <address>` or `mailto:address`. */
+const extractAddress = text =>
+  (/<([^<>]*)>/.exec(text)?.[1] ?? text)
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase()
+    .replace(/^mailto:/, '');
+
 export const emailSchema = z
   .string()
-  .trim()
-  .toLowerCase()
+  .transform(extractAddress)
   .pipe(
     z.email({
       pattern: z.regexes.unicodeEmail,
