@@ -8,7 +8,7 @@ import {decryptWithSession, encryptWithSession} from './sessionCipher';
 
 export const MAX_ARCHIVED_SESSIONS = 10;
 /** For each chain. Keeps the largest record near 1 MB, half of Android's row limit. */
-export const MAX_ARCHIVED_SKIPPED_KEYS = 50;
+const MAX_ARCHIVED_SKIPPED_KEYS = 50;
 /** Far more handshakes than one device makes while a signed prekey is kept. */
 const MAX_ACCEPTED_BASE_KEYS = 1000;
 

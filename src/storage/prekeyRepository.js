@@ -6,9 +6,9 @@ import {
 import {DAY_MS, HOUR_MS} from '../durations';
 
 const RECORD_NAME = 'prekeys';
-export const ROTATION_INTERVAL_MS = 7 * DAY_MS;
+const ROTATION_INTERVAL_MS = 7 * DAY_MS;
 /** Covers 7 days in the sender's outbox and 30 on the relay. */
-export const RETENTION_MS = 45 * DAY_MS;
+const RETENTION_MS = 45 * DAY_MS;
 /** A claimed prekey may never be used, so the oldest are dropped past this count. */
 export const MAX_ONE_TIME_PREKEYS = 1000;
 /** Unused ones for each contact, and new ones for each hour, like the server's claim limit. */
