@@ -6,7 +6,10 @@ import Button from '../components/Button';
 import NoticeCard from '../components/NoticeCard';
 import {useRunAction} from '../hooks/useRunAction';
 
-const KeyChangeCard = ({contact}) => {
+const KeyChangeCard = ({
+  contact,
+  message = 'This usually means a new phone or a reinstall. Verify or accept it before you send.',
+}) => {
   const navigation = useNavigation();
   const runAction = useRunAction();
   return (
@@ -14,7 +17,7 @@ const KeyChangeCard = ({contact}) => {
       icon="key-alert"
       tone="error"
       title={`${getFirstName(getContactName(contact))}'s encryption key changed`}
-      message="This usually means a new phone or a reinstall. Verify or accept it before you send.">
+      message={message}>
       <Button
         variant="tonal"
         label="Accept"
