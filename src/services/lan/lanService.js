@@ -14,7 +14,7 @@ const MAX_DISMISSED_NETWORKS = 32;
 
 /** Decides when discovery runs, and reports the state of LAN mode. */
 export const createLanService = async services => {
-  const {platform, scope, storage, links} = services;
+  const {platform, scope, storage, links, relay} = services;
   const {appState, lanDiscovery, network} = platform;
   const repository = await openLanRepository(storage);
   const lanContacts = createLanContacts(services);
@@ -25,16 +25,34 @@ export const createLanService = async services => {
   const runSerially = createSerialQueue();
   let discoveryScope = null;
   let conditions = null;
-  let isSearching = false;
+  let cancelSearchTimer = null;
+  let hadLinks = false;
   /** @type {'unknown'|'undetermined'|'granted'|'denied'} */
   let permission = 'unknown';
 
   const isEnabled = () => storage.settings.get().lanMode;
   const hasContacts = () => lanContacts.list().length > 0;
+  const isSearching = () => cancelSearchTimer !== null;
+
+  const startSearchTimer = () => {
+    cancelSearchTimer?.();
+    cancelSearchTimer = scope.setTimeout(() => {
+      cancelSearchTimer = null;
+      changed.emit();
+    }, SEARCH_DURATION_MS);
+  };
+
+  const handleLinkChange = () => {
+    const hasLinks = lanLinks.listContactIds().length > 0;
+    if (hadLinks && !hasLinks) {
+      startSearchTimer();
+    }
+    hadLinks = hasLinks;
+    changed.emit();
+  };
 
   const stopDiscovery = () => {
     discoveryScope?.close();
-    isSearching = false;
     lanLinks.closeAll();
     changed.emit();
   };
@@ -77,6 +95,7 @@ export const createLanService = async services => {
   };
 
   const restartDiscovery = () => {
+    startSearchTimer();
     if (!isEnabled() || !hasContacts()) {
       stopDiscovery();
       return;
@@ -84,11 +103,6 @@ export const createLanService = async services => {
     discoveryScope?.close();
     const runScope = scope.createChild();
     discoveryScope = runScope;
-    isSearching = true;
-    runScope.setTimeout(() => {
-      isSearching = false;
-      changed.emit();
-    }, SEARCH_DURATION_MS);
     runScope.runTask(() => runSerially(() => runDiscovery(runScope)));
     lanLinks.probeAll();
     changed.emit();
@@ -105,7 +119,7 @@ export const createLanService = async services => {
 
   return {
     getState: () => {
-      const {hasWifi, networkId} = network.getState();
+      const {isOnline, hasWifi, networkId} = network.getState();
       const {dismissedNetworkIds, isExplanationDismissed} = repository.get();
       const contactIds = lanLinks.listContactIds();
       return {
@@ -114,11 +128,14 @@ export const createLanService = async services => {
           hasLinks: contactIds.length > 0,
           hasWifi,
           permission,
-          isSearching,
+          isSearching: isSearching(),
         }),
         permission,
         contactIds,
         hasContacts: hasContacts(),
+        // The relay reconnects at the events that start a search, and gets as long.
+        isRelayUnreachable:
+          !relay.isConnected() && (!isOnline || !isSearching()),
         isExplanationDismissed,
         isNoticeDismissed: dismissedNetworkIds.includes(networkId),
       };
@@ -154,7 +171,9 @@ export const createLanService = async services => {
       scope.addCleanup(
         appState.subscribe(isForeground => isForeground && restartDiscovery()),
       );
-      links.subscribe(() => changed.emit());
+      links.subscribe(handleLinkChange);
+      relay.subscribe(() => changed.emit());
+      repository.subscribe(() => changed.emit());
       restartOnChange();
     },
   };

@@ -4,7 +4,7 @@ import {isActiveContact} from '../../storage/contactRepository';
  * Turns connections into peer links. A contact keeps at most one link in each
  * direction, so two phones that dial at once never close each other's choice.
  */
-export const createLanLinks = ({scope, storage, links}) => {
+export const createLanLinks = ({storage, links}) => {
   const newestLinks = {dialed: new Map(), accepted: new Map()};
 
   const listLinks = () => links.list().filter(({route}) => route === 'lan');

@@ -1,0 +1,52 @@
+import {StyleSheet, View} from 'react-native';
+
+import {SCREEN_MARGIN, TOUCH_TARGET} from '../../assets/spacing';
+import AppText from '../components/AppText';
+import Icon from '../components/Icon';
+import IconButton from '../components/IconButton';
+import Touchable from '../components/Touchable';
+import {LAN_STATUS_TEXT} from './lanText';
+import {useLanActions} from './useLanActions';
+
+const {summary} = LAN_STATUS_TEXT.noContactsFound;
+
+const LanQuietNotice = () => {
+  const {openLanScreen, dismissNotice} = useLanActions();
+  return (
+    <View style={styles.notice}>
+      <Touchable label={summary} style={styles.link} onPress={openLanScreen}>
+        <Icon name="wifi" size={18} color="textSecondary" />
+        <AppText variant="secondary" color="textSecondary" style={styles.text}>
+          {summary}
+        </AppText>
+      </Touchable>
+      <IconButton
+        icon="close"
+        size={18}
+        label="Hide on this network"
+        onPress={dismissNotice}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -8,
+    paddingTop: 4,
+    paddingStart: SCREEN_MARGIN + 4,
+    paddingEnd: 8,
+  },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: TOUCH_TARGET,
+  },
+  text: {flexShrink: 1},
+});
+
+export default LanQuietNotice;
