@@ -2,7 +2,7 @@ import {isActiveContact} from '../../storage/contactRepository';
 import {containsAll} from './graph';
 import {extendHistory, findInviterId} from './history';
 import {deriveRosterHash, hashOperation, isSignedBy} from './operations';
-import {canRemove, isAdmin, isMember} from './roster';
+import {canVouchFor, isAdmin, isMember} from './roster';
 import {OPERATIONS_TYPE, operationsSchema} from './rosterExchange';
 
 /** Authenticates the roster operations that peers send, and merges them into the history. */
@@ -16,16 +16,12 @@ export const createOperationReceiver = ({
   state,
   exchange,
 }) => {
-  /**
-   * The signing key may be one that this phone never pinned. The session then
-   * authenticates an operation from its author, or from an admin who outranks the author.
-   */
+  /** The signing key may be one that this phone never pinned, so a sender can vouch instead. */
   const isAuthentic = (transaction, roster, sender, operation) =>
     memberPins
       .listCertificates(transaction, operation.authorId)
       .some(certificate => isSignedBy(sodium, operation, certificate)) ||
-    sender.id === operation.authorId ||
-    canRemove(roster, sender.id, operation.authorId);
+    canVouchFor(roster, sender.id, operation.authorId);
 
   /** Only the inviter's own payload counts as a contact's invitation. */
   const isInvitationFromContact = (history, sender) =>
@@ -55,7 +51,11 @@ export const createOperationReceiver = ({
     return next;
   };
 
-  const updateGroup = async (transaction, previous, {sender, operations}) => {
+  const updateGroup = async (
+    transaction,
+    previous,
+    {sender, operations, heads},
+  ) => {
     const next = extendHistory(sodium, previous, operations, operation =>
       isAuthentic(transaction, previous.roster, sender, operation),
     );
@@ -63,6 +63,7 @@ export const createOperationReceiver = ({
       isMember(previous.roster, sender.id) || isMember(next.roster, sender.id);
     if (isFromMember && next.nodes.length > previous.nodes.length) {
       const events = await state.commitChange(transaction, previous, next);
+      exchange.forwardToInvitees(transaction, previous, next, heads);
       // No author notifies a member whose addition was voided, so the admins do.
       const voidedIds = events
         .filter(({type, authorId}) => type === 'memberRemoved' && !authorId)

@@ -38,6 +38,12 @@ export const canPromote = (roster, authorId, memberId) =>
   isMember(roster, memberId) &&
   !isAdmin(roster, memberId);
 
+/** An admin's word stands for the operations of anyone who has no more rights than that admin. */
+export const canVouchFor = (roster, senderId, authorId) =>
+  isAdmin(roster, senderId) &&
+  (canRemove(roster, senderId, authorId) ||
+    (roster.joinRanks[authorId] ?? Infinity) >= roster.joinRanks[senderId]);
+
 export const isAllowed = (roster, {authorId, change}) => {
   switch (change.type) {
     case 'create':

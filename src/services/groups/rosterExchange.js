@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {splitIntoBatches} from '../../arrays';
 import {HOUR_MS} from '../../durations';
 import {containsAll, listNodesAfter, listNodesUpTo} from './graph';
+import {findInviterId} from './history';
 import {
   countJsonBytes,
   deriveRosterHash,
@@ -34,6 +35,7 @@ export const operationsSchema = requestSchema.extend({
 /** Sends roster operations, and requests those that this phone lacks. */
 export const createRosterExchange = ({
   platform: {clock, sodium},
+  selfId,
   payloadTypes,
   outbox,
   repository,
@@ -126,6 +128,15 @@ export const createRosterExchange = ({
   return {
     sendOperations,
     reconcileWithPeer,
+
+    /** Passes new operations on to this account's invitees, whom a sender at `senderHeads` does not know. */
+    forwardToInvitees: (transaction, previous, next, senderHeads) => {
+      const unseenNodes = listNodesAfter(next.nodes, senderHeads);
+      const inviteeIds = next.roster.memberIds.filter(
+        id => findInviterId(unseenNodes, id) === selfId,
+      );
+      sendOperations(transaction, next, inviteeIds, previous.heads);
+    },
 
     /** Sends former members the operations that ended their membership, and never a later one. */
     sendRemovalNotice: (transaction, previous, next, recipientIds) => {
