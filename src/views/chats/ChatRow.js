@@ -8,8 +8,7 @@ import {
   selectConversationTitle,
   selectUsedRoute,
 } from '../../redux/conversationsSlice';
-import {summarizeMessage} from '../../text/messageSummary';
-import {getFirstName} from '../../text/names';
+import {selectDraft} from '../../redux/draftsSlice';
 import AppText from '../components/AppText';
 import Badge from '../components/Badge';
 import CountBadge from '../components/CountBadge';
@@ -18,37 +17,33 @@ import IdentityAvatar from '../components/IdentityAvatar';
 import RouteBadge from '../components/RouteBadge';
 import StatusIcon from '../components/StatusIcon';
 import Touchable from '../components/Touchable';
+import {useTypingText} from '../conversation/useTypingText';
 import {ROUTE_STYLES} from '../format/routes';
 import {formatListTime} from '../format/time';
 import {usePeople} from '../hooks/usePeople';
-
-const getPreview = ({type, lastMessage}, isRequest, people) => {
-  if (!lastMessage) {
-    return {text: isRequest ? 'Wants to add you' : 'No messages yet'};
-  }
-  const summary = summarizeMessage(lastMessage, people);
-  const hasSenderName = type === 'group' && lastMessage.senderId;
-  return hasSenderName
-    ? {
-        ...summary,
-        text: `${getFirstName(people.getName(lastMessage.senderId))}: ${summary.text}`,
-      }
-    : summary;
-};
+import {getChatPreview} from './chatPreview';
 
 const ChatRow = ({conversation, now, onPress, onLongPress}) => {
-  const {id, lastMessage, lastMessageAt, unread, muted} = conversation;
+  const {id, lastMessageAt, unread, muted} = conversation;
   const title = useSelector(state => selectConversationTitle(state, id));
   const contact = useSelector(state => selectContact(state, id));
   const route = useSelector(state => selectUsedRoute(state, id));
   const isRequest = contact?.relation === 'request' || conversation.isRequest;
-  const preview = getPreview(conversation, isRequest, usePeople());
-  const previewColor = preview.isAlert ? 'error' : 'textSecondary';
+  const draft = useSelector(state => selectDraft(state, id));
+  const typingText = useTypingText(id);
+  const people = usePeople();
+  const preview = getChatPreview(conversation, {
+    typingText,
+    draft,
+    isRequest,
+    people,
+  });
+  const previewColor = preview.color ?? 'textSecondary';
   const time = formatListTime(lastMessageAt, now);
   const labelParts = [
     title,
     isRequest ? 'Request' : ROUTE_STYLES[route]?.label,
-    preview.text,
+    [preview.prefix, preview.text].filter(Boolean).join(' '),
     time,
     unread > 0 && `${unread} unread`,
     contact?.keyChangePending && 'Key changed',
@@ -80,9 +75,12 @@ const ChatRow = ({conversation, now, onPress, onLongPress}) => {
           </AppText>
         </View>
         <View style={styles.line}>
-          {lastMessage?.isOutgoing && (
-            <StatusIcon status={lastMessage.status} size={16} />
+          {preview.prefix && (
+            <AppText variant="secondaryStrong" color="accent">
+              {preview.prefix}
+            </AppText>
           )}
+          {preview.status && <StatusIcon status={preview.status} size={16} />}
           {preview.icon && (
             <Icon name={preview.icon} size={16} color={previewColor} />
           )}

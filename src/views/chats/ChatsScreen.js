@@ -1,10 +1,9 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useDeferredValue, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {MINUTE_MS} from '../../durations';
 import {selectChats} from '../../redux/conversationsSlice';
-import {matchesQuery} from '../../text/search';
 import EmptyState from '../components/EmptyState';
 import FloatingButton, {
   FLOATING_BUTTON_CLEARANCE,
@@ -12,20 +11,25 @@ import FloatingButton, {
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
 import {useNow} from '../hooks/useNow';
-import {usePeople} from '../hooks/usePeople';
+import ChatActionSheet from './ChatActionSheet';
 import ChatRow from './ChatRow';
+import SearchResults from './SearchResults';
 
 const ChatsScreen = ({navigation}) => {
   const chats = useSelector(selectChats);
-  const {getName} = usePeople();
   const now = useNow(MINUTE_MS);
   const [query, setQuery] = useState('');
-  const matches = query
-    ? chats.filter(chat => matchesQuery(chat.title ?? getName(chat.id), query))
-    : chats;
+  const deferredQuery = useDeferredValue(query.trim());
+  const [menu, setMenu] = useState({conversationId: null, isVisible: false});
+
   const openChat = useCallback(
-    conversationId => navigation.navigate('Conversation', {conversationId}),
+    (conversationId, messageId) =>
+      navigation.navigate('Conversation', {conversationId, messageId}),
     [navigation],
+  );
+  const openMenu = useCallback(
+    conversationId => setMenu({conversationId, isVisible: true}),
+    [],
   );
   const openAddContact = () => navigation.navigate('AddContact');
 
@@ -58,29 +62,41 @@ const ChatsScreen = ({navigation}) => {
             value={query}
             onChangeText={setQuery}
           />
-          {matches.length === 0 ? (
-            <EmptyState
-              icon="magnify"
-              title="No results"
-              message="Check the spelling or try another word."
+          {deferredQuery ? (
+            <SearchResults
+              query={deferredQuery}
+              chats={chats}
+              now={now}
+              onOpen={openChat}
             />
           ) : (
             <FlatList
-              data={matches}
+              data={chats}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.list}
               renderItem={({item}) => (
-                <ChatRow conversation={item} now={now} onPress={openChat} />
+                <ChatRow
+                  conversation={item}
+                  now={now}
+                  onPress={openChat}
+                  onLongPress={openMenu}
+                />
               )}
             />
           )}
-          <FloatingButton
-            icon="pencil"
-            label="New chat"
-            onPress={() => navigation.navigate('NewChat')}
-          />
+          {!deferredQuery && (
+            <FloatingButton
+              icon="pencil"
+              label="New chat"
+              onPress={() => navigation.navigate('NewChat')}
+            />
+          )}
         </>
       )}
+      <ChatActionSheet
+        {...menu}
+        onClose={() => setMenu({...menu, isVisible: false})}
+      />
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {TOUCH_TARGET} from '../../assets/spacing';
@@ -5,23 +6,35 @@ import {MAX_MESSAGE_LENGTH} from '../../limits';
 import CharacterCounter from '../components/CharacterCounter';
 import Input from '../components/Input';
 
-const ComposerInput = ({draft}) => (
-  <View style={styles.frame}>
-    <Input
-      multiline
-      label="Message"
-      placeholder="Message"
-      value={draft.text}
-      style={styles.input}
-      onChangeText={draft.changeText}
-    />
-    <CharacterCounter
-      text={draft.text}
-      maxLength={MAX_MESSAGE_LENGTH}
-      style={styles.counter}
-    />
-  </View>
-);
+const ComposerInput = ({draft}) => {
+  const inputRef = useRef(null);
+  const replyToId = draft.quote?.messageId;
+
+  useEffect(() => {
+    if (replyToId) {
+      inputRef.current.focus();
+    }
+  }, [replyToId]);
+
+  return (
+    <View style={styles.frame}>
+      <Input
+        ref={inputRef}
+        multiline
+        label="Message"
+        placeholder="Message"
+        value={draft.text}
+        style={styles.input}
+        onChangeText={draft.changeText}
+      />
+      <CharacterCounter
+        text={draft.text}
+        maxLength={MAX_MESSAGE_LENGTH}
+        style={styles.counter}
+      />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   frame: {flex: 1},

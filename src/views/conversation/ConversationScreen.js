@@ -1,37 +1,34 @@
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 
-import {selectMessageWindow} from '../../redux/messagesSlice';
-import EmptyState from '../components/EmptyState';
-import ListSkeleton from '../components/ListSkeleton';
 import Screen from '../components/Screen';
+import ChatSearchFooter from './ChatSearchFooter';
+import ChatSearchHeader from './ChatSearchHeader';
 import ConversationFooter from './ConversationFooter';
 import ConversationHeader from './ConversationHeader';
-import MessageList from './MessageList';
+import MessageHistory from './MessageHistory';
+import {useChatSearch} from './useChatSearch';
 import {useOpenConversation} from './useOpenConversation';
 
+/** Takes `conversationId`, and optionally a `messageId` to jump to or `isSearching`. */
 const ConversationScreen = ({route}) => {
-  const {conversationId} = route.params;
-  const messageWindow = useSelector(state =>
-    selectMessageWindow(state, conversationId),
-  );
-  useOpenConversation(conversationId);
+  const {conversationId, messageId, isSearching} = route.params;
+  const search = useChatSearch(conversationId, isSearching);
+  useOpenConversation(conversationId, messageId);
 
+  const header = isSearching ? (
+    <ChatSearchHeader search={search} />
+  ) : (
+    <ConversationHeader conversationId={conversationId} />
+  );
   return (
-    <Screen header={<ConversationHeader conversationId={conversationId} />}>
-      {!messageWindow && <ListSkeleton />}
-      {messageWindow?.messages.length === 0 && (
-        <EmptyState
-          icon="lock-outline"
-          title="Say hello"
-          message="Messages here are end-to-end encrypted. Nobody else can read them, not even Lanyard."
-        />
-      )}
-      {messageWindow?.messages.length > 0 && (
-        <MessageList conversationId={conversationId} {...messageWindow} />
-      )}
+    <Screen key={conversationId} header={header}>
+      <MessageHistory conversationId={conversationId} />
       <View style={styles.footer}>
-        <ConversationFooter conversationId={conversationId} />
+        {isSearching ? (
+          <ChatSearchFooter search={search} />
+        ) : (
+          <ConversationFooter conversationId={conversationId} />
+        )}
       </View>
     </Screen>
   );

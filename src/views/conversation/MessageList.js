@@ -1,71 +1,105 @@
 import {Chat, defaultTheme} from '@flyerhq/react-native-chat-ui';
-import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useCallback, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {selectSelfId} from '../../redux/accountSlice';
-import {loadOlderMessages} from '../../redux/messagesSlice';
-import {isSameDay} from '../format/time';
+import {
+  loadNewerMessages,
+  loadOlderMessages,
+  selectMessageWindow,
+  windowUpdated,
+} from '../../redux/messagesSlice';
 import {useRunAction} from '../hooks/useRunAction';
 import {useTheme} from '../theme/themeContext';
+import {createListItems} from './listItems';
 import MessageRow from './MessageRow';
+import ScrollToBottomButton from './ScrollToBottomButton';
+import {useScrollTarget} from './useScrollTarget';
 
-const toChatItem = (message, index, messages) => ({
-  id: message.id,
-  type: 'custom',
-  author: {id: message.senderId},
-  createdAt: message.sentAt,
-  message,
-  startsDay:
-    index === 0 || !isSameDay(messages[index - 1].sentAt, message.sentAt),
-});
+/** Within this scroll offset the list follows new messages. */
+const BOTTOM_OFFSET = 80;
+const ROWS_PER_SCREEN = 20;
+const VIEWABILITY_CONFIG = {viewAreaCoveragePercentThreshold: 10};
 
-// chat-ui also inserts a header after each 15-minute pause; the rows draw day separators only.
-const renderItem = ({item}) =>
-  item.type === 'custom' && (
-    <MessageRow
-      message={item.message}
-      startsDay={item.startsDay}
-      endsGroup={!item.nextMessageInGroup}
-    />
-  );
-
+const renderItem = ({item}) => <MessageRow {...item.rowProps} />;
 const renderNothing = () => null;
 
-const MessageList = ({conversationId, messages, hasOlder}) => {
+const selectListState = (state, conversationId) => {
+  const {messages, unreadDivider, scrollTarget, hasNewer, isAtBottom} =
+    selectMessageWindow(state, conversationId);
+  return {messages, unreadDivider, scrollTarget, hasNewer, isAtBottom};
+};
+
+const MessageList = ({conversationId}) => {
   const {colors} = useTheme();
+  const dispatch = useDispatch();
   const runAction = useRunAction();
   const selfId = useSelector(selectSelfId);
-  const items = useMemo(() => messages.map(toChatItem).reverse(), [messages]);
+  const {messages, unreadDivider, scrollTarget, hasNewer, isAtBottom} =
+    useSelector(state => selectListState(state, conversationId), shallowEqual);
+  const items = useMemo(
+    () => createListItems(messages, unreadDivider),
+    [messages, unreadDivider],
+  );
+  const scroll = useScrollTarget(conversationId, scrollTarget, items);
+
+  const handleScroll = ({nativeEvent}) => {
+    const isNowAtBottom =
+      !hasNewer && nativeEvent.contentOffset.y < BOTTOM_OFFSET;
+    if (isNowAtBottom !== isAtBottom) {
+      dispatch(windowUpdated(conversationId, {isAtBottom: isNowAtBottom}));
+    }
+  };
+
+  const handleViewableItems = useCallback(
+    ({viewableItems: [newest]}) =>
+      newest &&
+      dispatch(windowUpdated(conversationId, {newestVisibleId: newest.key})),
+    [conversationId, dispatch],
+  );
 
   return (
-    <Chat
-      messages={items}
-      user={{id: selfId}}
-      theme={{
-        ...defaultTheme,
-        colors: {
-          ...defaultTheme.colors,
-          background: colors.background,
-          primary: colors.accent,
-        },
-      }}
-      // The header's text is also its list key.
-      customDateHeaderText={String}
-      customBottomComponent={renderNothing}
-      flatListProps={{
-        renderItem,
-        contentContainerStyle: styles.content,
-        keyboardShouldPersistTaps: 'handled',
-      }}
-      isLastPage={!hasOlder}
-      onEndReached={() => runAction(loadOlderMessages(conversationId))}
-    />
+    <View style={[styles.frame, !scroll.isPositioned && styles.hidden]}>
+      <Chat
+        messages={items}
+        user={{id: selfId}}
+        theme={{
+          ...defaultTheme,
+          colors: {...defaultTheme.colors, background: colors.background},
+        }}
+        customBottomComponent={renderNothing}
+        flatListProps={{
+          ref: scroll.listRef,
+          testID: 'message-list',
+          renderItem,
+          contentContainerStyle: styles.content,
+          keyboardShouldPersistTaps: 'handled',
+          initialNumToRender: scroll.initialIndex + ROWS_PER_SCREEN,
+          windowSize: 9,
+          maintainVisibleContentPosition: {
+            minIndexForVisible: 0,
+            autoscrollToTopThreshold: isAtBottom ? BOTTOM_OFFSET : undefined,
+          },
+          viewabilityConfig: VIEWABILITY_CONFIG,
+          scrollEventThrottle: 16,
+          onScroll: handleScroll,
+          onViewableItemsChanged: handleViewableItems,
+          onScrollToIndexFailed: scroll.scrollToEstimate,
+          onStartReachedThreshold: 0.25,
+          onStartReached: () => runAction(loadNewerMessages(conversationId)),
+          onEndReached: () => runAction(loadOlderMessages(conversationId)),
+        }}
+      />
+      {!isAtBottom && <ScrollToBottomButton conversationId={conversationId} />}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: 12},
+  frame: {flex: 1},
+  hidden: {opacity: 0},
+  content: {flexGrow: 1},
 });
 
 export default MessageList;

@@ -23,6 +23,7 @@ const MessageMeta = ({message}) => {
     time,
     ROUTE_STYLES[route]?.label,
     isOutgoing && STATUS_STYLES[status].label,
+    message.expiresInSeconds && 'Disappearing',
   ];
   return (
     <View
@@ -30,6 +31,9 @@ const MessageMeta = ({message}) => {
       role="img"
       aria-label={labelParts.filter(Boolean).join(', ')}
       style={styles.meta}>
+      {Boolean(message.expiresInSeconds) && (
+        <Icon name="timer-outline" size={13} color={color} />
+      )}
       {route && route !== 'queued' && (
         <Icon name={ROUTE_STYLES[route].icon} size={13} color={color} />
       )}

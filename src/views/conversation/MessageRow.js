@@ -1,40 +1,47 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import AppText from '../components/AppText';
-import {formatDay} from '../format/time';
-import {usePlatform} from '../hooks/usePlatform';
-import MessageBubble from './MessageBubble';
-import RetryButton from './RetryButton';
+import {createThemedStyles} from '../theme/themeContext';
+import DaySeparator from './DaySeparator';
+import MemberMessage from './MemberMessage';
 import SystemMessage from './SystemMessage';
+import UnreadDivider from './UnreadDivider';
+import {useIsHighlighted} from './useIsHighlighted';
 
-const MessageRow = ({message, startsDay, endsGroup}) => {
-  const {clock} = usePlatform();
+const MessageRow = ({
+  message,
+  startsDay,
+  startsGroup,
+  endsGroup,
+  unreadCount,
+}) => {
+  const styles = useStyles();
+  const isHighlighted = useIsHighlighted(message);
   return (
-    <View style={endsGroup ? styles.lastInGroup : styles.inGroup}>
-      {startsDay && (
-        <AppText
-          variant="captionStrong"
-          color="textSecondary"
-          isCentered
-          style={styles.day}>
-          {formatDay(message.sentAt, clock.now())}
-        </AppText>
-      )}
-      {message.kind === 'system' ? (
-        <SystemMessage message={message} />
-      ) : (
-        <MessageBubble message={message} hasTail={endsGroup} />
-      )}
-      {message.status === 'failed' && <RetryButton message={message} />}
+    <View style={endsGroup && styles.lastInGroup}>
+      {startsDay && <DaySeparator time={message.sentAt} />}
+      {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
+      <View
+        testID={isHighlighted ? 'highlighted-message' : undefined}
+        style={[styles.message, isHighlighted && styles.highlighted]}>
+        {message.kind === 'system' ? (
+          <SystemMessage message={message} />
+        ) : (
+          <MemberMessage
+            message={message}
+            startsGroup={startsGroup}
+            endsGroup={endsGroup}
+          />
+        )}
+      </View>
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  inGroup: {paddingBottom: 2},
-  lastInGroup: {paddingBottom: 8},
-  day: {paddingVertical: 10},
-});
+const useStyles = createThemedStyles(({tones}) => ({
+  lastInGroup: {paddingBottom: 6},
+  message: {paddingHorizontal: 12, paddingVertical: 1},
+  highlighted: {backgroundColor: tones.warning.fill},
+}));
 
 export default memo(MessageRow);

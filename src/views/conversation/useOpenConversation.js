@@ -1,30 +1,59 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {
   markConversationAsRead,
   selectConversation,
   setActiveConversation,
 } from '../../redux/conversationsSlice';
-import {loadOlderMessages, windowClosed} from '../../redux/messagesSlice';
+import {
+  jumpToMessage,
+  loadInitialMessages,
+  selectMessageWindow,
+  windowClosed,
+  windowOpened,
+} from '../../redux/messagesSlice';
 import {useIsForeground} from '../hooks/useIsForeground';
 import {useRunAction} from '../hooks/useRunAction';
 
-/** Loads the newest messages, and marks them as read while the user can see them. */
-export const useOpenConversation = conversationId => {
+/** Returns null unless unread messages may be on screen. `throughId` is undefined at the bottom. */
+const selectReadPosition = (state, conversationId) => {
+  const conversation = selectConversation(state, conversationId);
+  const {scrollTarget, isAtBottom, newestVisibleId} = selectMessageWindow(
+    state,
+    conversationId,
+  );
+  const isPositioned = !scrollTarget && (isAtBottom || newestVisibleId);
+  return conversation?.unread > 0 && isPositioned
+    ? {conversation, throughId: isAtBottom ? undefined : newestVisibleId}
+    : null;
+};
+
+/** Loads the messages, and marks them as read as far as the user has seen them. */
+export const useOpenConversation = (conversationId, messageId) => {
   const dispatch = useDispatch();
   const runAction = useRunAction();
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
-  const conversation = useSelector(state =>
-    selectConversation(state, conversationId),
+  const readPosition = useSelector(
+    state => selectReadPosition(state, conversationId),
+    shallowEqual,
   );
 
   useEffect(() => {
-    runAction(loadOlderMessages(conversationId));
+    const loadMessages = async () => {
+      const hasJumped =
+        messageId &&
+        (await runAction(jumpToMessage(conversationId, messageId)));
+      if (!hasJumped) {
+        await runAction(loadInitialMessages(conversationId));
+      }
+    };
+    dispatch(windowOpened(conversationId));
+    loadMessages();
     return () => dispatch(windowClosed(conversationId));
-  }, [conversationId, dispatch, runAction]);
+  }, [conversationId, messageId, dispatch, runAction]);
 
   useEffect(() => {
     if (isVisible) {
@@ -34,8 +63,9 @@ export const useOpenConversation = conversationId => {
   }, [conversationId, isVisible, dispatch]);
 
   useEffect(() => {
-    if (isVisible && conversation?.unread > 0) {
-      runAction(markConversationAsRead(conversation.id));
+    if (isVisible && readPosition) {
+      const {conversation, throughId} = readPosition;
+      runAction(markConversationAsRead(conversation.id, {throughId}));
     }
-  }, [conversation, isVisible, runAction]);
+  }, [readPosition, isVisible, runAction]);
 };

@@ -1,0 +1,81 @@
+import {memo} from 'react';
+import {SectionList, StyleSheet} from 'react-native';
+
+import {matchesQuery} from '../../text/search';
+import EmptyState from '../components/EmptyState';
+import ListSkeleton from '../components/ListSkeleton';
+import SectionTitle from '../components/SectionTitle';
+import {useMessageSearch} from '../hooks/useMessageSearch';
+import {usePeople} from '../hooks/usePeople';
+import ChatRow from './ChatRow';
+import MessageResultRow from './MessageResultRow';
+
+const EMPTY_STATES = {
+  complete: {
+    icon: 'magnify',
+    title: 'No results',
+    message: 'Check the spelling or try another word.',
+  },
+  failed: {
+    icon: 'alert-circle-outline',
+    tone: 'error',
+    title: "Couldn't search",
+    message: 'Your messages could not be read. Type the search again.',
+  },
+};
+
+/** The `chats` whose name matches `query`, then their matching messages. */
+const SearchResults = ({query, chats, now, onOpen}) => {
+  const {getName} = usePeople();
+  const {status, results, loadMore} = useMessageSearch(query);
+  const chatIds = new Set(chats.map(({id}) => id));
+  const sections = [
+    {
+      key: 'Chats',
+      data: chats.filter(chat =>
+        matchesQuery(chat.title ?? getName(chat.id), query),
+      ),
+      renderItem: ({item}) => (
+        <ChatRow conversation={item} now={now} onPress={onOpen} />
+      ),
+    },
+    {
+      key: 'Messages',
+      data: results.filter(({conversationId}) => chatIds.has(conversationId)),
+      renderItem: ({item}) => (
+        <MessageResultRow
+          message={item}
+          query={query}
+          now={now}
+          onPress={onOpen}
+        />
+      ),
+    },
+  ].filter(({data}) => data.length > 0);
+
+  if (sections.length === 0) {
+    return status === 'pending' ? (
+      <ListSkeleton />
+    ) : (
+      <EmptyState {...EMPTY_STATES[status]} />
+    );
+  }
+  return (
+    <SectionList
+      sections={sections}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      renderSectionHeader={({section}) => (
+        <SectionTitle style={styles.title}>{section.key}</SectionTitle>
+      )}
+      onEndReached={loadMore}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  title: {paddingHorizontal: 16, paddingTop: 12, paddingBottom: 4},
+});
+
+export default memo(SearchResults);
