@@ -39,7 +39,10 @@ export const createReadReceiptService = services => {
       messages,
       message => message.senderId,
     )) {
-      if (senderId && !storage.contacts.get(senderId).blocked) {
+      if (
+        conversation.memberIds.includes(senderId) &&
+        !storage.contacts.get(senderId).blocked
+      ) {
         outbox.enqueue(transaction, {
           type: READ_TYPE,
           body: {groupId, messageIds: sent.map(({id}) => id)},

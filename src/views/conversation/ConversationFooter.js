@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import {selectContact} from '../../redux/contactsSlice';
 import {selectIsHeldByKeyChange} from '../../redux/verification';
 import ContactRequestCard from '../contacts/ContactRequestCard';
+import GroupFooter from '../groups/GroupFooter';
 import BlockedCard from '../security/BlockedCard';
 import KeyChangeCard from '../security/KeyChangeCard';
 import Composer from './Composer';
@@ -17,7 +18,7 @@ const ConversationFooter = ({conversationId}) => {
 
   // Only a direct chat has a contact's id.
   if (!contact) {
-    return composer;
+    return <GroupFooter conversationId={conversationId} composer={composer} />;
   }
 
   if (contact.blocked) {
