@@ -16,6 +16,7 @@ import {DAY_MS} from '../durations';
  * @typedef {object} AttachmentRecord Kept outside the message, so that its page
  *   stays small and the key never reaches the screens.
  * @property {import('../services/files/fileService').StoredFile} file
+ * @property {string} name
  * @property {string} [thumbnail]
  */
 

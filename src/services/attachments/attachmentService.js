@@ -36,7 +36,11 @@ export const createAttachmentService = async services => {
     file,
     status,
   ) => {
-    writeAttachmentRecord(transaction, {file, thumbnail});
+    writeAttachmentRecord(transaction, {
+      file,
+      name: description.name,
+      thumbnail,
+    });
     return {
       kind,
       attachment: {
@@ -48,15 +52,15 @@ export const createAttachmentService = async services => {
     };
   };
 
-  const getRecord = async (transaction, {attachment}) => {
-    const record = await readAttachmentRecord(transaction, attachment.id);
+  const getRecord = async (transaction, attachmentId) => {
+    const record = await readAttachmentRecord(transaction, attachmentId);
     if (!record) {
       throw new AppError('attachment_deleted', 'message has been deleted');
     }
     return record;
   };
-  const loadRecord = message =>
-    storage.transact(transaction => getRecord(transaction, message));
+  const loadRecord = attachmentId =>
+    storage.transact(transaction => getRecord(transaction, attachmentId));
 
   messaging.registerMessageType({
     type: ATTACHMENT_TYPE,
@@ -82,7 +86,7 @@ export const createAttachmentService = async services => {
     if (!message.attachment) {
       return;
     }
-    const {file} = await getRecord(transaction, message);
+    const {file} = await getRecord(transaction, message.attachment.id);
     await addToAttachmentIndex(transaction, message);
     if (message.isOutgoing) {
       const deliveries = await readDeliveries(transaction, message.id);
@@ -100,7 +104,7 @@ export const createAttachmentService = async services => {
     if (!message.attachment) {
       return;
     }
-    const {file} = await getRecord(transaction, message);
+    const {file} = await getRecord(transaction, message.attachment.id);
     await removeFromAttachmentIndex(transaction, message);
     removeAttachmentRecord(transaction, file.id);
     if (message.isOutgoing) {
@@ -167,18 +171,21 @@ export const createAttachmentService = async services => {
       return messages;
     },
 
-    /** Resolves with the path of the decrypted file of a message whose attachment is ready. */
-    decrypt: async message =>
-      files.decrypt((await loadRecord(message)).file, message.attachment.name),
+    /** Resolves with the path of the decrypted file of an attachment that is ready. */
+    decrypt: async attachmentId => {
+      const {file, name} = await loadRecord(attachmentId);
+      return files.decrypt(file, name);
+    },
 
     /** Resolves with a JPEG in base64, if the attachment has one. */
-    getThumbnail: async message => (await loadRecord(message)).thumbnail,
+    getThumbnail: async attachmentId =>
+      (await loadRecord(attachmentId)).thumbnail,
 
     pauseDownload: message =>
       storage.transact(transaction => downloads.pause(transaction, message)),
     resumeDownload: message =>
       storage.transact(async transaction => {
-        const {file} = await getRecord(transaction, message);
+        const {file} = await getRecord(transaction, message.attachment.id);
         await downloads.resume(transaction, message, file);
       }),
 

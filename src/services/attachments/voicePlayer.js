@@ -45,7 +45,7 @@ export const createVoicePlayer = ({
     await selectMessage(message);
     const {positionSeconds, speed} = playback;
     player ??= await platform.audio
-      .startPlayback(await attachments.decrypt(message), {
+      .startPlayback(await attachments.decrypt(message.attachment.id), {
         onPosition: seconds => updatePlayback({positionSeconds: seconds}),
         onEnd: () => scope.runTask(stopPlayback),
       })

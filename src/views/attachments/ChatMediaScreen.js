@@ -1,0 +1,106 @@
+import {useState} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+
+import {SCREEN_MARGIN} from '../../assets/spacing';
+import {listAttachments} from '../../redux/attachmentsSlice';
+import EmptyState from '../components/EmptyState';
+import ListSkeleton from '../components/ListSkeleton';
+import Screen from '../components/Screen';
+import SegmentedTabs from '../components/SegmentedTabs';
+import {useThunkResult} from '../media/useThunkResult';
+import MediaCard from './MediaCard';
+import MediaTile, {COLUMN_COUNT} from './MediaTile';
+
+const TABS = [
+  {
+    label: 'Media',
+    kinds: ['image', 'video'],
+    noun: 'photos or videos',
+    icon: 'image-multiple-outline',
+    Item: MediaTile,
+    columnCount: COLUMN_COUNT,
+  },
+  {
+    label: 'Files',
+    kinds: ['file'],
+    noun: 'files',
+    icon: 'file-document-outline',
+    Item: MediaCard,
+  },
+  {
+    label: 'Voice',
+    kinds: ['voice'],
+    noun: 'voice messages',
+    icon: 'microphone-outline',
+    Item: MediaCard,
+  },
+];
+
+const ChatMediaScreen = ({navigation, route}) => {
+  const {conversationId} = route.params;
+  const [tab, setTab] = useState(TABS[0]);
+  const {value: entries, error} = useThunkResult(
+    listAttachments,
+    conversationId,
+  );
+  const messageIds = entries
+    ?.filter(({kind}) => tab.kinds.includes(kind))
+    .map(({messageId}) => messageId)
+    .reverse();
+
+  return (
+    <Screen title="Media and files">
+      <SegmentedTabs
+        tabs={TABS}
+        selectedTab={tab}
+        style={styles.tabs}
+        onSelect={setTab}
+      />
+      {!entries && !error && <ListSkeleton />}
+      {error && (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="error"
+          title="Couldn't load these"
+          message="This phone's storage couldn't be read."
+          action={{
+            label: 'Try again',
+            onPress: () => navigation.replace(route.name, route.params),
+          }}
+        />
+      )}
+      {messageIds?.length === 0 && (
+        <EmptyState
+          icon={tab.icon}
+          title={`No ${tab.noun} yet`}
+          message="Those you send and receive in this chat will be here."
+          action={{
+            label: 'Go to chat',
+            variant: 'tonal',
+            onPress: () => navigation.popTo('Conversation', {conversationId}),
+          }}
+        />
+      )}
+      {messageIds?.length > 0 && (
+        <FlatList
+          key={tab.label}
+          data={messageIds}
+          numColumns={tab.columnCount}
+          windowSize={5}
+          keyExtractor={messageId => messageId}
+          contentContainerStyle={styles.list}
+          renderItem={({item}) => (
+            <tab.Item conversationId={conversationId} messageId={item} />
+          )}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  tabs: {margin: SCREEN_MARGIN, marginBottom: 12},
+  list: {paddingHorizontal: SCREEN_MARGIN - 2, paddingBottom: SCREEN_MARGIN},
+});
+
+export default ChatMediaScreen;

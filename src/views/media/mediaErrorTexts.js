@@ -1,0 +1,14 @@
+import {MAX_ATTACHMENT_BYTES} from '../../limits';
+import {formatFileSize} from '../format/fileSize';
+
+export const MEDIA_ERROR_TEXTS = {
+  file_too_large: `That file is too large. You can send up to ${formatFileSize(MAX_ATTACHMENT_BYTES)}.`,
+  media_unreadable: "Couldn't read that file. It may be damaged.",
+  camera_unavailable: "The camera isn't available on this phone.",
+  microphone_unavailable:
+    "Couldn't record. Another app may be using the microphone.",
+  playback_failed: "Couldn't play this voice message.",
+  file_corrupt: 'This file is damaged.',
+  no_viewer:
+    'No app on this phone can open this file. You can still save or share it.',
+};
