@@ -11,6 +11,8 @@ import {createClient} from './src/services/createClient';
 const serverUrl = process.env.LANYARD_SERVER_URL ?? 'http://localhost:8080';
 const platform = createNativePlatform(serverUrl.replace(/\/$/, ''));
 const client = createClient(platform);
+// Android also runs this file with no screen, for a notification action.
+client.start();
 
 const Root = () => <App platform={platform} client={client} />;
 

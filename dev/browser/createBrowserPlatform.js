@@ -3,16 +3,20 @@ import axios from 'axios';
 import {version} from '../../package.json';
 import {createFakeAppState} from '../fakes/appState';
 import {createFakeAppSwitcher} from '../fakes/appSwitcher';
+import {createFakeCallAudio} from '../fakes/callAudio';
 import {createFakeClock} from '../fakes/clock';
 import {createFakeFileTransfer} from '../fakes/fileTransfer';
 import {createFakeKeychain} from '../fakes/keychain';
+import {createFakeKeyguard} from '../fakes/keyguard';
 import {createFakeLinking} from '../fakes/linking';
 import {createFakeNetwork} from '../fakes/network';
 import {createFakeNotifications} from '../fakes/notifications';
 import {createFakePermissions} from '../fakes/permissions';
+import {createFakePushGateway} from '../fakes/pushGateway';
 import {createFakeSodium} from '../fakes/sodium';
 import {createFakeWebrtc} from '../fakes/webrtc';
 import {createBrowserAudio} from './audio';
+import {createAudiblePeerConnection, createBrowserCallMedia} from './callMedia';
 import {createFakeCamera} from './camera';
 import FakeSafeAreaProvider from './FakeSafeAreaProvider';
 import {createBrowserFileExport} from './fileExport';
@@ -41,11 +45,13 @@ export const createBrowserPlatform = async ({
     httpAdapter: axios.getAdapter('xhr'),
   });
   const fileSystem = await createBrowserFileSystem(phoneId);
+  const {mediaCapture, CallVideo} = createBrowserCallMedia();
   const camera = createFakeCamera();
   return {
     appState,
     appSwitcher: createFakeAppSwitcher(appState),
     audio: createBrowserAudio(fileSystem),
+    callAudio: createFakeCallAudio(),
     camera,
     clipboard: {
       getText: () => navigator.clipboard.readText(),
@@ -57,18 +63,22 @@ export const createBrowserPlatform = async ({
     fileSystem,
     fileTransfer: createFakeFileTransfer({fileSystem, network}),
     keychain: createFakeKeychain(createIndexedDbStore(`${phoneId}-keychain`)),
+    keyguard: createFakeKeyguard(),
     keyValueStore: createIndexedDbStore(`${phoneId}-store`),
     ...createBrowserLan({phoneId, network, permissions}),
     linking: createFakeLinking(),
+    mediaCapture,
     mediaPicker: createBrowserMediaPicker(fileSystem),
     mediaProcessor: createBrowserMediaProcessor(fileSystem),
     network,
     notifications: createFakeNotifications(),
     permissions,
+    pushGateway: createFakePushGateway(),
     reportError: console.error,
     share: createBrowserShare(),
     sodium: await createFakeSodium(window.libsodium),
     views: {
+      CallVideo,
       QrScanner: camera.QrScanner,
       SafeAreaProvider: FakeSafeAreaProvider,
       VideoPlayer,
@@ -76,8 +86,7 @@ export const createBrowserPlatform = async ({
     webrtc: createFakeWebrtc({
       network,
       isDirectEnabled,
-      createPeerConnection: configuration =>
-        new RTCPeerConnection(configuration),
+      createPeerConnection: createAudiblePeerConnection,
     }),
   };
 };

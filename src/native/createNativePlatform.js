@@ -5,26 +5,42 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {createAppState} from './appState';
 import {createAppSwitcher} from './appSwitcher';
 import {createAudio} from './audio';
+import {createCallAudio} from './callAudio';
+import CallVideo from './CallVideo';
 import {createClipboard} from './clipboard';
 import {createClock} from './clock';
 import {createFileExport} from './fileExport';
 import {createFileSystem} from './fileSystem';
 import {createFileTransfer} from './fileTransfer';
+import {createForegroundService} from './foregroundService';
 import {createKeychain} from './keychain';
+import {createKeyguard} from './keyguard';
 import {createKeyValueStore} from './keyValueStore';
 import {createLinking} from './linking';
+import {createMediaCapture} from './mediaCapture';
 import {createMediaPicker} from './mediaPicker';
 import {createMediaProcessor} from './mediaProcessor';
 import {createNetwork} from './network';
 import {createNotifications} from './notifications';
 import {createPermissions} from './permissions';
+import {createPushGateway} from './pushGateway';
 import QrScanner from './QrScanner';
 import {createShare} from './share';
 import VideoPlayer from './VideoPlayer';
 import {createWebrtc} from './webrtc';
 
+/** Android gives the app one foreground service, so these two share it. */
+const createBackgroundCapabilities = () => {
+  const foregroundService = createForegroundService();
+  return {
+    callAudio: createCallAudio(foregroundService),
+    pushGateway: createPushGateway(foregroundService),
+  };
+};
+
 /** The phone's capabilities. Each is documented in its own file, and holds no product logic. */
 export const createNativePlatform = serverUrl => ({
+  ...createBackgroundCapabilities(),
   appState: createAppState(),
   appSwitcher: createAppSwitcher(),
   audio: createAudio(),
@@ -35,8 +51,10 @@ export const createNativePlatform = serverUrl => ({
   fileSystem: createFileSystem(sodium),
   fileTransfer: createFileTransfer(),
   keychain: createKeychain(),
+  keyguard: createKeyguard(),
   keyValueStore: createKeyValueStore(),
   linking: createLinking(),
+  mediaCapture: createMediaCapture(),
   mediaPicker: createMediaPicker(),
   mediaProcessor: createMediaProcessor(),
   network: createNetwork(serverUrl),
@@ -47,6 +65,7 @@ export const createNativePlatform = serverUrl => ({
   share: createShare(),
   sodium,
   views: {
+    CallVideo,
     QrScanner,
     SafeAreaProvider,
     VideoPlayer,

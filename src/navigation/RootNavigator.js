@@ -3,12 +3,14 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {useSelector} from 'react-redux';
 
 import {selectAccount} from '../redux/accountSlice';
+import CallHost from '../views/calls/CallHost';
 import {usePlatform} from '../views/hooks/usePlatform';
 import CrashScreen from '../views/startup/CrashScreen';
 import LaunchScreen from '../views/startup/LaunchScreen';
 import UnreadableStoreScreen from '../views/startup/UnreadableStoreScreen';
 import {createThemedStyles} from '../views/theme/themeContext';
 import ContactLinkOpener from './ContactLinkOpener';
+import NotificationOpener from './NotificationOpener';
 import {SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS} from './screens';
 import ScreenStack from './ScreenStack';
 import {usePendingLink} from './usePendingLink';
@@ -25,11 +27,14 @@ const RootNavigator = () => {
         {status === 'unreadable' && <UnreadableStoreScreen />}
         {status === 'signedOut' && <ScreenStack screens={SIGNED_OUT_SCREENS} />}
         {status === 'signedIn' && (
-          <ScreenStack screens={SIGNED_IN_SCREENS}>
-            {link && (
-              <ContactLinkOpener link={link} onOpened={() => setLink(null)} />
-            )}
-          </ScreenStack>
+          <CallHost>
+            <ScreenStack screens={SIGNED_IN_SCREENS}>
+              <NotificationOpener />
+              {link && (
+                <ContactLinkOpener link={link} onOpened={() => setLink(null)} />
+              )}
+            </ScreenStack>
+          </CallHost>
         )}
       </ErrorBoundary>
     </View>

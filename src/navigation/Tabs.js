@@ -1,8 +1,10 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {View} from 'react-native';
 
+import {selectMissedCallCount} from '../redux/callsSlice';
 import {selectContactRequests} from '../redux/contactsSlice';
 import {selectUnreadChatCount} from '../redux/conversationsSlice';
+import CallsScreen from '../views/calls/CallsScreen';
 import ChatsScreen from '../views/chats/ChatsScreen';
 import ContactsScreen from '../views/contacts/ContactsScreen';
 import SettingsScreen from '../views/settings/SettingsScreen';
@@ -17,6 +19,12 @@ const TABS = [
     icon: 'chat',
     component: ChatsScreen,
     selectCount: selectUnreadChatCount,
+  },
+  {
+    name: 'Calls',
+    icon: 'phone',
+    component: CallsScreen,
+    selectCount: selectMissedCallCount,
   },
   {
     name: 'Contacts',

@@ -1,3 +1,4 @@
+import NewCallScreen from '../views/calls/NewCallScreen';
 import NewChatScreen from '../views/chats/NewChatScreen';
 import AddContactScreen from '../views/contacts/AddContactScreen';
 import ContactPreviewScreen from '../views/contacts/ContactPreviewScreen';
@@ -9,6 +10,7 @@ import GroupInfoScreen from '../views/groups/GroupInfoScreen';
 import GroupMembersScreen from '../views/groups/GroupMembersScreen';
 import NameGroupScreen from '../views/groups/NameGroupScreen';
 import NewGroupScreen from '../views/groups/NewGroupScreen';
+import NotificationSettingsScreen from '../views/notifications/NotificationSettingsScreen';
 import CodeScreen from '../views/onboarding/CodeScreen';
 import SignInScreen from '../views/onboarding/SignInScreen';
 import WelcomeScreen from '../views/onboarding/WelcomeScreen';
@@ -45,6 +47,9 @@ export const SIGNED_IN_SCREENS = {
   NameGroup: NameGroupScreen,
   NewChat: NewChatScreen,
   NewGroup: NewGroupScreen,
+  NewCall: NewCallScreen,
+  NewChat: NewChatScreen,
+  NotificationSettings: NotificationSettingsScreen,
   PasteLink: PasteLinkScreen,
   SafetyNumber: SafetyNumberScreen,
   ScanContact: ScanContactScreen,

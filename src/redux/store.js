@@ -2,22 +2,27 @@ import {combineReducers, configureStore} from '@reduxjs/toolkit';
 
 import {accountSlice, clientChanged} from './accountSlice';
 import {appLockSlice} from './appLockSlice';
+import {callLogSlice, callSlice} from './callsSlice';
 import {connectionSlice} from './connectionSlice';
 import {contactsSlice} from './contactsSlice';
 import {conversationsSlice} from './conversationsSlice';
 import {draftsSlice} from './draftsSlice';
 import {messagesSlice} from './messagesSlice';
+import {notificationTargetSlice} from './notificationsSlice';
 import {settingsSlice} from './settingsSlice';
 import {typingSlice} from './typingSlice';
 
 const SLICES = [
   accountSlice,
   appLockSlice,
+  callLogSlice,
+  callSlice,
   connectionSlice,
   contactsSlice,
   conversationsSlice,
   draftsSlice,
   messagesSlice,
+  notificationTargetSlice,
   settingsSlice,
   typingSlice,
 ];

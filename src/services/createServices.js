@@ -2,6 +2,8 @@ import {createTransport, startTransport} from '../transport/createTransport';
 import {createAppLockService} from './account/appLockService';
 import {createDirect} from '../transport/direct/direct';
 import {startKeyMaintenance} from './account/keyMaintenance';
+import {createCallLog} from './calls/callLog';
+import {createCallService} from './calls/callService';
 import {createDiagnosticsService} from './connection/diagnosticsService';
 import {createUnsentMessageService} from './connection/unsentMessageService';
 import {createContactService} from './contacts/contactService';
@@ -18,6 +20,7 @@ import {createReactionService} from './messaging/reactionService';
 import {createReadReceiptService} from './messaging/readReceiptService';
 import {createSearchService} from './messaging/searchService';
 import {createTypingService} from './messaging/typingService';
+import {createNotificationService} from './notifications/notificationService';
 
 // Each factory receives the services above it. A service's optional `start`
 // runs once all of them exist.
@@ -40,6 +43,9 @@ const SERVICE_FACTORIES = {
   typing: createTypingService,
   disappearing: createDisappearingService,
   readReceipts: createReadReceiptService,
+  callLog: createCallLog,
+  calls: createCallService,
+  notifications: createNotificationService,
 };
 
 /** Builds and starts all that runs while an account is signed in. Closing `base.scope` stops it. */

@@ -12,6 +12,7 @@ export const DEFAULT_SETTINGS = {
   diagnostics: false,
   notify: true,
   notificationPreviews: true,
+  notificationPromptDismissed: false,
   backgroundConnection: true,
   colorScheme: 'system',
   accentColor: 'terracotta',

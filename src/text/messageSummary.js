@@ -1,11 +1,13 @@
 // One-line descriptions of messages, for Chats, quotes and notifications.
 import {GROUP_EVENT_DESCRIBERS} from './groupEvents';
+import {describeCallEvent} from './callSummary';
 import {getFirstName} from './names';
 import {describeTimerChange} from './timerSummary';
 
 // Each takes the event and `{getName(identityId), selfId}`, and returns `{icon, text, isAlert}`.
 const EVENT_DESCRIBERS = {
   ...GROUP_EVENT_DESCRIBERS,
+  call: describeCallEvent,
   keyChanged: ({contactId}, {getName}) => ({
     icon: 'key-alert-outline',
     text: `Your safety number with ${getFirstName(getName(contactId))} changed`,
