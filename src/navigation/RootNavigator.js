@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {selectAccount} from '../redux/accountSlice';
 import CallHost from '../views/calls/CallHost';
 import {usePlatform} from '../views/hooks/usePlatform';
+import LanExplanationDialog from '../views/lan/LanExplanationDialog';
 import CrashScreen from '../views/startup/CrashScreen';
 import LaunchScreen from '../views/startup/LaunchScreen';
 import UnreadableStoreScreen from '../views/startup/UnreadableStoreScreen';
@@ -30,6 +31,7 @@ const RootNavigator = () => {
           <CallHost>
             <ScreenStack screens={SIGNED_IN_SCREENS}>
               <NotificationOpener />
+              <LanExplanationDialog />
               {link && (
                 <ContactLinkOpener link={link} onOpened={() => setLink(null)} />
               )}

@@ -11,6 +11,7 @@ import GroupMembersScreen from '../views/groups/GroupMembersScreen';
 import NameGroupScreen from '../views/groups/NameGroupScreen';
 import NewGroupScreen from '../views/groups/NewGroupScreen';
 import NotificationSettingsScreen from '../views/notifications/NotificationSettingsScreen';
+import LanScreen from '../views/lan/LanScreen';
 import CodeScreen from '../views/onboarding/CodeScreen';
 import SignInScreen from '../views/onboarding/SignInScreen';
 import WelcomeScreen from '../views/onboarding/WelcomeScreen';
@@ -44,6 +45,7 @@ export const SIGNED_IN_SCREENS = {
   Conversation: ConversationScreen,
   GroupInfo: GroupInfoScreen,
   GroupMembers: GroupMembersScreen,
+  Lan: LanScreen,
   NameGroup: NameGroupScreen,
   NewChat: NewChatScreen,
   NewGroup: NewGroupScreen,

@@ -7,6 +7,7 @@ import {connectionSlice} from './connectionSlice';
 import {contactsSlice} from './contactsSlice';
 import {conversationsSlice} from './conversationsSlice';
 import {draftsSlice} from './draftsSlice';
+import {lanSlice} from './lanSlice';
 import {messagesSlice} from './messagesSlice';
 import {notificationTargetSlice} from './notificationsSlice';
 import {settingsSlice} from './settingsSlice';
@@ -21,6 +22,7 @@ const SLICES = [
   contactsSlice,
   conversationsSlice,
   draftsSlice,
+  lanSlice,
   messagesSlice,
   notificationTargetSlice,
   settingsSlice,

@@ -4,13 +4,17 @@ import {
   selectActiveContacts,
   selectContactRequests,
 } from '../../redux/contactsSlice';
+import {selectLanContacts} from '../../redux/lanSlice';
 import EmptyState from '../components/EmptyState';
+import RouteBadge from '../components/RouteBadge';
 import Screen from '../components/Screen';
+import LanStatusRow from '../lan/LanStatusRow';
 import ContactList from './ContactList';
 
 const ContactsScreen = ({navigation}) => {
   const contacts = useSelector(selectActiveContacts);
   const requests = useSelector(selectContactRequests);
+  const lanContacts = useSelector(selectLanContacts);
   const addContact = {
     icon: 'account-plus',
     label: 'Add Contact',
@@ -32,13 +36,16 @@ const ContactsScreen = ({navigation}) => {
         />
       ) : (
         <ContactList
+          header={<LanStatusRow />}
           sections={[
             {title: 'Requests', data: requests},
+            {title: 'On this network', data: lanContacts, isLan: true},
             {title: 'All contacts', data: contacts},
           ]}
-          getRowProps={({id, relation}) => ({
+          getRowProps={({id, relation}, {isLan}) => ({
+            ...(isLan && {trailing: <RouteBadge route="lan" />}),
             onPress: () =>
-              relation === 'request'
+              relation === 'request' || isLan
                 ? navigation.navigate('Conversation', {conversationId: id})
                 : navigation.navigate('ContactDetail', {contactId: id}),
           })}
