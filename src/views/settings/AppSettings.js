@@ -4,6 +4,7 @@ import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
 
 const PAGES = [
+  {screen: 'NotificationSettings', icon: 'bell-outline', title: 'Notifications'},
   {screen: 'Appearance', icon: 'palette-outline', title: 'Appearance'},
   {screen: 'About', icon: 'information-outline', title: 'About'},
 ];
