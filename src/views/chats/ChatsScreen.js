@@ -11,6 +11,8 @@ import FloatingButton, {
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
 import {useNow} from '../hooks/useNow';
+import LanBanner from '../lan/LanBanner';
+import NotificationPrompt from '../notifications/NotificationPrompt';
 import ChatActionSheet from './ChatActionSheet';
 import ChatRow from './ChatRow';
 import SearchResults from './SearchResults';
@@ -45,6 +47,7 @@ const ChatsScreen = ({navigation}) => {
           onPress: openAddContact,
         },
       ]}>
+      <LanBanner hasQuietNotice />
       {chats.length === 0 ? (
         <EmptyState
           title="No chats yet"
@@ -57,6 +60,7 @@ const ChatsScreen = ({navigation}) => {
         />
       ) : (
         <>
+          <NotificationPrompt />
           <SearchField
             label="Search chats"
             value={query}

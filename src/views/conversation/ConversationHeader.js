@@ -3,10 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {RADII} from '../../assets/spacing';
+import {selectContact} from '../../redux/contactsSlice';
 import {
   selectConversation,
   selectConversationTitle,
 } from '../../redux/conversationsSlice';
+import {isActiveContact} from '../../storage/contactRepository';
+import {useCallActions} from '../calls/useStartCall';
 import AppText from '../components/AppText';
 import Header from '../components/Header';
 import IdentityAvatar from '../components/IdentityAvatar';
@@ -21,6 +24,10 @@ const ConversationHeader = ({conversationId}) => {
   const isGroup = useSelector(
     state => selectConversation(state, conversationId)?.type === 'group',
   );
+  const canCall = useSelector(state =>
+    isActiveContact(selectContact(state, conversationId)),
+  );
+  const callActions = useCallActions(conversationId);
 
   const openInfo = () =>
     isGroup
@@ -28,7 +35,7 @@ const ConversationHeader = ({conversationId}) => {
       : navigation.navigate('ContactDetail', {contactId: conversationId});
 
   return (
-    <Header>
+    <Header actions={canCall ? callActions : []}>
       <View style={styles.identity}>
         <Touchable
           label={isGroup ? 'Group info' : 'Contact info'}

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import Screen from '../components/Screen';
+import LanBanner from '../lan/LanBanner';
 import ChatSearchFooter from './ChatSearchFooter';
 import ChatSearchHeader from './ChatSearchHeader';
 import ConversationFooter from './ConversationFooter';
@@ -22,6 +23,7 @@ const ConversationScreen = ({route}) => {
   );
   return (
     <Screen key={conversationId} header={header}>
+      <LanBanner />
       <MessageHistory conversationId={conversationId} />
       <View style={styles.footer}>
         {isSearching ? (
