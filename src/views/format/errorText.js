@@ -16,6 +16,7 @@ const ERROR_TEXTS = {
   link_unsupported_version: 'This link needs a newer version of Lanyard.',
   link_own: "That's your own link. Share it so that others can add you.",
   message_too_long: 'A message can have up to 4,000 characters.',
+  message_deleted: 'That message is no longer on this phone.',
   too_large: 'This is too large to send.',
   envelope_too_large: 'This is too large to send.',
   mailbox_full: 'Too many messages are already waiting for them.',
