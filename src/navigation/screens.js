@@ -1,4 +1,7 @@
 import NewCallScreen from '../views/calls/NewCallScreen';
+import AttachmentViewerScreen from '../views/attachments/AttachmentViewerScreen';
+import ChatMediaScreen from '../views/attachments/ChatMediaScreen';
+import SendPreviewScreen from '../views/attachments/SendPreviewScreen';
 import NewChatScreen from '../views/chats/NewChatScreen';
 import AddContactScreen from '../views/contacts/AddContactScreen';
 import ContactPreviewScreen from '../views/contacts/ContactPreviewScreen';
@@ -39,7 +42,9 @@ export const SIGNED_IN_SCREENS = {
   AddMembers: AddMembersScreen,
   Appearance: AppearanceScreen,
   AppLock: AppLockScreen,
+  AttachmentViewer: AttachmentViewerScreen,
   BlockedContacts: BlockedContactsScreen,
+  ChatMedia: ChatMediaScreen,
   ContactDetail: ContactDetailScreen,
   ContactPreview: ContactPreviewScreen,
   Conversation: ConversationScreen,
@@ -56,4 +61,5 @@ export const SIGNED_IN_SCREENS = {
   SafetyNumber: SafetyNumberScreen,
   ScanContact: ScanContactScreen,
   ScanSafetyCode: ScanSafetyCodeScreen,
+  SendPreview: SendPreviewScreen,
 };

@@ -3,6 +3,7 @@ import {combineReducers, configureStore} from '@reduxjs/toolkit';
 import {accountSlice, clientChanged} from './accountSlice';
 import {appLockSlice} from './appLockSlice';
 import {callLogSlice, callSlice} from './callsSlice';
+import {playbackSlice, transfersSlice} from './attachmentsSlice';
 import {connectionSlice} from './connectionSlice';
 import {contactsSlice} from './contactsSlice';
 import {conversationsSlice} from './conversationsSlice';
@@ -25,7 +26,9 @@ const SLICES = [
   lanSlice,
   messagesSlice,
   notificationTargetSlice,
+  playbackSlice,
   settingsSlice,
+  transfersSlice,
   typingSlice,
 ];
 

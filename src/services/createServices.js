@@ -4,12 +4,18 @@ import {createDirect} from '../transport/direct/direct';
 import {startKeyMaintenance} from './account/keyMaintenance';
 import {createCallLog} from './calls/callLog';
 import {createCallService} from './calls/callService';
+import {createAttachmentService} from './attachments/attachmentService';
+import {createVoicePlayer} from './attachments/voicePlayer';
+import {createVoiceRecorder} from './attachments/voiceRecorder';
 import {createDiagnosticsService} from './connection/diagnosticsService';
 import {createUnsentMessageService} from './connection/unsentMessageService';
 import {createContactService} from './contacts/contactService';
 import {createProfileService} from './contacts/profileService';
 import {createConversationService} from './conversations/conversationService';
 import {createTimeline} from './conversations/timeline';
+import {createBlobService} from './files/blobService';
+import {createFileService} from './files/fileService';
+import {createMediaService} from './files/mediaService';
 import {createGroupService} from './groups/groupService';
 import {createLanService} from './lan/lanService';
 import {createDisappearingService} from './messaging/disappearingService';
@@ -26,6 +32,9 @@ import {createNotificationService} from './notifications/notificationService';
 // runs once all of them exist.
 const SERVICE_FACTORIES = {
   appLock: createAppLockService,
+  files: createFileService,
+  blobs: createBlobService,
+  media: createMediaService,
   timeline: createTimeline,
   conversations: createConversationService,
   direct: createDirect,
@@ -36,6 +45,9 @@ const SERVICE_FACTORIES = {
   lan: createLanService,
   messaging: createMessagingService,
   unsentMessages: createUnsentMessageService,
+  attachments: createAttachmentService,
+  voicePlayer: createVoicePlayer,
+  voiceRecorder: createVoiceRecorder,
   history: createHistoryService,
   search: createSearchService,
   drafts: createDraftService,
