@@ -2,11 +2,13 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {selectContact} from '../../redux/contactsSlice';
+import {selectConversation} from '../../redux/conversationsSlice';
 import {getContactName} from '../../text/names';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import {useContactActions} from '../contacts/useContactActions';
+import ChatSettings from '../conversation/ChatSettings';
 import {formatDayAndTime} from '../format/time';
 import {usePlatform} from '../hooks/usePlatform';
 import ContactShortcuts from './ContactShortcuts';
@@ -28,6 +30,9 @@ const ContactDetailScreen = ({navigation, route}) => {
   const {clock} = usePlatform();
   const {confirmBlock, confirmDelete} = useContactActions();
   const contact = useSelector(state => selectContact(state, contactId));
+  const hasChat = useSelector(state =>
+    Boolean(selectConversation(state, contactId)),
+  );
   const [isEditingNickname, setIsEditingNickname] = useState(false);
   const name = getContactName(contact);
   const canDelete = contact.relation !== 'none';
@@ -61,6 +66,7 @@ const ContactDetailScreen = ({navigation, route}) => {
           onPress={() => setIsEditingNickname(true)}
         />
       </RowGroup>
+      {hasChat && <ChatSettings conversationId={contactId} />}
       <RowGroup>
         {!contact.blocked && (
           <Row

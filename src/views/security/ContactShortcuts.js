@@ -5,14 +5,18 @@ import {
   acceptContactRequest,
   addContactFromDirectory,
 } from '../../redux/contactsSlice';
+import {useCallActions} from '../calls/useStartCall';
 import Button from '../components/Button';
+import ButtonRow from '../components/ButtonRow';
 import {useRunAction} from '../hooks/useRunAction';
 import BlockedCard from './BlockedCard';
+import ShortcutButton from './ShortcutButton';
 
 /** The main actions for a person, by their relation to the user. */
 const ContactShortcuts = ({contact}) => {
   const navigation = useNavigation();
   const runAction = useRunAction();
+  const callActions = useCallActions(contact.id);
   if (contact.blocked) {
     return <BlockedCard contact={contact} />;
   }
@@ -35,11 +39,16 @@ const ContactShortcuts = ({contact}) => {
     );
   }
   return (
-    <Button
-      icon="chat"
-      label="Message"
-      onPress={() => navigation.dispatch(openConversation(contact.id))}
-    />
+    <ButtonRow>
+      <ShortcutButton
+        icon="chat-outline"
+        label="Message"
+        onPress={() => navigation.dispatch(openConversation(contact.id))}
+      />
+      {callActions.map(action => (
+        <ShortcutButton key={action.label} {...action} />
+      ))}
+    </ButtonRow>
   );
 };
 

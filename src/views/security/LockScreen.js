@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {RADII, SCREEN_MARGIN} from '../../assets/spacing';
 import {selectAppLock, unlockApp} from '../../redux/appLockSlice';
+import {selectIsCallScreenVisible} from '../../redux/callsSlice';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import ErrorText from '../components/ErrorText';
@@ -28,6 +29,7 @@ const LockScreen = () => {
   const insets = useSafeAreaInsets();
   const dispatch = useDispatch();
   const {isLocked, shouldPrompt} = useSelector(selectAppLock);
+  const isBehindCall = useSelector(selectIsCallScreenVisible);
   const [error, setError] = useState(null);
 
   const requestUnlock = useCallback(() => {
@@ -36,10 +38,10 @@ const LockScreen = () => {
   }, [dispatch]);
 
   useEffect(() => {
-    if (shouldPrompt) {
+    if (shouldPrompt && !isBehindCall) {
       requestUnlock();
     }
-  }, [shouldPrompt, requestUnlock]);
+  }, [shouldPrompt, isBehindCall, requestUnlock]);
 
   useEffect(() => {
     Keyboard.dismiss();
