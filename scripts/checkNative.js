@@ -1,6 +1,7 @@
 // Checks all of the native projects that can be checked without a platform SDK.
 import {runScript} from '../dev/runScript';
 import checkAutolinking from './native/checkAutolinking';
+import checkLanDiscovery from './native/checkLanDiscovery';
 import checkReleaseBundles from './native/checkReleaseBundles';
 import checkSyntax from './native/checkSyntax';
 import checkXcodeProject from './native/checkXcodeProject';
@@ -8,6 +9,7 @@ import checkXcodeProject from './native/checkXcodeProject';
 const CHECKS = {
   'Kotlin, Swift and XML syntax': checkSyntax,
   'Xcode project': checkXcodeProject,
+  'LanDiscovery exports': checkLanDiscovery,
   autolinking: checkAutolinking,
   'release bundles': checkReleaseBundles,
 };

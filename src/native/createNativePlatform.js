@@ -16,6 +16,7 @@ import {createForegroundService} from './foregroundService';
 import {createKeychain} from './keychain';
 import {createKeyguard} from './keyguard';
 import {createKeyValueStore} from './keyValueStore';
+import {createLanDiscovery} from './lanDiscovery';
 import {createLinking} from './linking';
 import {createMediaCapture} from './mediaCapture';
 import {createMediaPicker} from './mediaPicker';
@@ -26,6 +27,7 @@ import {createPermissions} from './permissions';
 import {createPushGateway} from './pushGateway';
 import QrScanner from './QrScanner';
 import {createShare} from './share';
+import {createTcp} from './tcp';
 import VideoPlayer from './VideoPlayer';
 import {createWebrtc} from './webrtc';
 
@@ -53,6 +55,7 @@ export const createNativePlatform = serverUrl => ({
   keychain: createKeychain(),
   keyguard: createKeyguard(),
   keyValueStore: createKeyValueStore(),
+  lanDiscovery: createLanDiscovery(),
   linking: createLinking(),
   mediaCapture: createMediaCapture(),
   mediaPicker: createMediaPicker(),
@@ -64,6 +67,7 @@ export const createNativePlatform = serverUrl => ({
   reportError: error => console.error(error),
   share: createShare(),
   sodium,
+  tcp: createTcp(sodium),
   views: {
     CallVideo,
     QrScanner,
