@@ -1,7 +1,7 @@
 use axum::extract::State;
 use axum::http::StatusCode;
 use serde::Deserialize;
-use sqlx::PgExecutor;
+use sqlx::{PgExecutor, PgPool};
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -10,6 +10,7 @@ use uuid::Uuid;
 use crate::auth::AuthenticatedDevice;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::Json;
+use crate::relay::{CloseReason, close_mailboxes, purge_mailbox};
 use crate::state::AppState;
 use crate::text::validate_display_name;
 
@@ -40,13 +41,45 @@ async fn delete_account(
     State(state): State<AppState>,
     device: AuthenticatedDevice,
 ) -> ApiResult<StatusCode> {
-    sqlx::query!("DELETE FROM accounts WHERE id = $1", device.account_id)
-        .execute(&state.pool)
-        .await?;
-    state
-        .relay
-        .disconnect_device(device.device_id, ApiError::AccountDeleted);
+    let device_ids = delete_account_rows(&state.pool, device.account_id).await?;
+    for &device_id in &device_ids {
+        state
+            .relay
+            .disconnect_device(device_id, CloseReason::AccountDeleted);
+    }
+    // If this is interrupted, the job `purge_closed_mailboxes` completes it.
+    for device_id in device_ids {
+        purge_mailbox(&state.pool, device_id).await?;
+    }
     Ok(StatusCode::NO_CONTENT)
+}
+
+/// Returns the ids of the account's devices, whose mailboxes are closed and remain to be purged.
+async fn delete_account_rows(pool: &PgPool, account_id: Uuid) -> ApiResult<Vec<Uuid>> {
+    let mut transaction = pool.begin().await?;
+    // The lock keeps a concurrent registration from adding a device.
+    let subject = sqlx::query_scalar!(
+        "SELECT subject FROM accounts WHERE id = $1 FOR UPDATE",
+        account_id
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or(ApiError::AccountDeleted)?;
+    let device_ids = sqlx::query_scalar!(
+        "DELETE FROM devices WHERE account_id = $1 RETURNING id",
+        account_id
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    sqlx::query!("DELETE FROM sign_in_challenges WHERE subject = $1", subject)
+        .execute(&mut *transaction)
+        .await?;
+    sqlx::query!("DELETE FROM accounts WHERE id = $1", account_id)
+        .execute(&mut *transaction)
+        .await?;
+    close_mailboxes(&mut transaction, &device_ids).await?;
+    transaction.commit().await?;
+    Ok(device_ids)
 }
 
 pub async fn set_display_name(

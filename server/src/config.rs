@@ -1,4 +1,5 @@
 use std::net::SocketAddr;
+use std::num::NonZeroU32;
 use std::path::PathBuf;
 
 use axum::http::HeaderValue;
@@ -12,6 +13,10 @@ pub struct Config {
     /// PostgreSQL connection URL
     #[arg(long, env, hide_env_values = true)]
     pub database_url: String,
+
+    /// Pooled PostgreSQL connections; the relay's writers open 4 more
+    #[arg(long, env, default_value = "10")]
+    pub database_pool_size: NonZeroU32,
 
     /// Key that signs bearer tokens
     #[arg(long, env, hide_env_values = true)]
@@ -36,6 +41,14 @@ pub struct Config {
     /// Address of the HTTP and WebSocket listener
     #[arg(long, env, default_value = "127.0.0.1:8080")]
     pub bind_address: SocketAddr,
+
+    /// Address of a separate listener for Prometheus metrics
+    #[arg(long, env)]
+    pub metrics_address: Option<SocketAddr>,
+
+    /// Comma-separated servers of the NATS cluster that connects several nodes
+    #[arg(long, env, hide_env_values = true, value_delimiter = ',')]
+    pub nats_url: Vec<String>,
 
     /// Comma-separated browser origins that may call the API
     #[arg(long, env, value_delimiter = ',')]

@@ -14,8 +14,8 @@ use crate::certificate::DeviceCertificate;
 use crate::directory::find_active_certificate;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
-use crate::prekeys::{PrekeyUpload, store_prekeys};
-use crate::relay::{create_mailbox, revoke_mailbox};
+use crate::prekeys::{PrekeyUpload, delete_prekeys, store_prekeys};
+use crate::relay::{CloseReason, close_mailboxes, create_mailbox};
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
@@ -77,7 +77,7 @@ async fn register_device(
     if let Some(device_id) = revoked_device_id {
         state
             .relay
-            .disconnect_device(device_id, ApiError::DeviceRevoked);
+            .disconnect_device(device_id, CloseReason::DeviceRevoked);
     }
     state
         .token_keys
@@ -98,7 +98,9 @@ async fn delete_device(
     let mut transaction = state.pool.begin().await?;
     revoke_device(&mut transaction, id).await?;
     transaction.commit().await?;
-    state.relay.disconnect_device(id, ApiError::DeviceRevoked);
+    state
+        .relay
+        .disconnect_device(id, CloseReason::DeviceRevoked);
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -117,10 +119,10 @@ async fn insert_device(
     )
     .execute(&mut *connection)
     .await?;
-    if result.rows_affected() == 0 {
+    if result.rows_affected() == 0 || !create_mailbox(connection, certificate.device_id).await? {
         return Err(ApiError::CertificateRevoked);
     }
-    Ok(create_mailbox(connection, certificate.device_id).await?)
+    Ok(())
 }
 
 async fn revoke_device(connection: &mut PgConnection, device_id: Uuid) -> sqlx::Result<()> {
@@ -130,5 +132,6 @@ async fn revoke_device(connection: &mut PgConnection, device_id: Uuid) -> sqlx::
     )
     .execute(&mut *connection)
     .await?;
-    revoke_mailbox(connection, device_id).await
+    delete_prekeys(connection, device_id).await?;
+    close_mailboxes(connection, &[device_id]).await
 }

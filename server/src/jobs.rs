@@ -1,20 +1,39 @@
 //! Scheduled maintenance. Every node runs every job, so a batch must tolerate a concurrent one.
 
+use std::sync::Arc;
+
 use futures_util::future::BoxFuture;
+use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{auth, limits};
+use crate::{auth, limits, relay};
 
 struct JobDefinition {
     name: &'static str,
     /// Cron expression whose first field is the second.
     schedule: &'static str,
-    /// Processes at most `JOB_BATCH_LENGTH` rows and returns their count. It repeats until that is zero.
+    /// Returns how many items it processed, and repeats until that is zero.
+    /// None of its transactions changes more than `JOB_BATCH_LENGTH` items.
     run_batch: fn(&AppState) -> BoxFuture<'_, anyhow::Result<u64>>,
 }
 
 const JOBS: &[JobDefinition] = &[
+    JobDefinition {
+        name: "reconcile_connections",
+        schedule: "*/10 * * * * *",
+        run_batch: |state| Box::pin(relay::reconcile_connections(state)),
+    },
+    JobDefinition {
+        name: "delete_expired_envelopes",
+        schedule: "15 */10 * * * *",
+        run_batch: |state| Box::pin(relay::delete_expired_envelopes(state)),
+    },
+    JobDefinition {
+        name: "purge_closed_mailboxes",
+        schedule: "45 */10 * * * *",
+        run_batch: |state| Box::pin(relay::purge_closed_mailboxes(state)),
+    },
     JobDefinition {
         name: "prune_rate_limiters",
         schedule: "0 * * * * *",
@@ -36,11 +55,17 @@ pub(crate) async fn start_scheduler(state: &AppState) -> anyhow::Result<JobSched
     let scheduler = JobScheduler::new().await?;
     for definition in JOBS {
         let state = state.clone();
+        let run_lock = Arc::new(Mutex::new(()));
         let job = Job::new_async(definition.schedule, move |_, _| {
-            let state = state.clone();
+            let (state, run_lock) = (state.clone(), run_lock.clone());
             Box::pin(async move {
+                // A run that outlasts its interval must not overlap the next.
+                let Ok(_guard) = run_lock.try_lock() else {
+                    return;
+                };
                 if let Err(error) = run_job(&state, definition).await {
                     tracing::error!(job = definition.name, %error, "job failed");
+                    state.metrics.count_job_failure(definition.name);
                 }
             })
         })?;

@@ -14,6 +14,7 @@ mod health;
 mod ice;
 pub mod jobs;
 pub mod limits;
+mod metrics;
 mod prekeys;
 mod relay;
 pub mod router;

@@ -19,6 +19,8 @@ pub const MAX_BYTES_PER_GRAPHEME: usize = 36;
 /// One lookup or claim covers a full group.
 pub const MAX_IDS_PER_REQUEST: usize = 256;
 pub const DATABASE_ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+/// Below the 30 s after which Kubernetes sends SIGKILL.
+pub const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 
 // Jobs
 /// Rows per transaction, which bounds how long a job holds its locks.
@@ -42,20 +44,29 @@ pub const PREKEY_CLAIMS_PER_PAIR_PER_HOUR: NonZeroU32 = NonZeroU32::new(10).unwr
 // Relay
 pub const MAX_ENVELOPE_BYTES: usize = 128 * 1024;
 pub const MAX_WEBSOCKET_MESSAGE_BYTES: usize = 1024 * 1024;
+/// Also applies to the ids of an acknowledgement.
 pub const MAX_ENVELOPES_PER_FRAME: usize = 512;
 pub const MAX_ENVELOPES_PER_PAIR: i64 = 20_000;
 pub const MAX_BYTES_PER_PAIR: i64 = 64 * 1024 * 1024;
 pub const MAX_BYTES_PER_MAILBOX: i64 = 1024 * 1024 * 1024;
 /// A full mailbox still accepts senders that hold no more than this, so a flood cannot silence contacts.
 pub const RESERVED_BYTES_PER_SENDER: i64 = 1024 * 1024;
+pub const ENVELOPE_LIFETIME: TimeDelta = TimeDelta::days(30);
 pub const ENVELOPE_BURST: NonZeroU32 = NonZeroU32::new(10_000).unwrap();
 pub const ENVELOPES_PER_SECOND: NonZeroU32 = NonZeroU32::new(500).unwrap();
 /// Envelopes that a connection may hold without acknowledging them.
-pub const DELIVERY_WINDOW: usize = 256;
+pub const DELIVERY_WINDOW: usize = 512;
+/// Applies separately to a connection's queued signals, its queued envelopes and a page of its backlog.
+pub const CONNECTION_QUEUE_BYTES: usize = 256 * 1024;
+/// Senders wait while this much is queued for one writer task.
+pub const WRITER_QUEUE_BYTES: usize = 4 * 1024 * 1024;
+/// Ends a commit on a database connection that has stopped answering.
+pub const COMMIT_TIMEOUT: Duration = Duration::from_secs(15);
 pub const FIRST_FRAME_TIMEOUT: Duration = Duration::from_secs(10);
 /// Clients send a heartbeat every 25 s.
 pub const IDLE_TIMEOUT: Duration = Duration::from_secs(75);
 pub const SOCKET_WRITE_TIMEOUT: Duration = Duration::from_secs(30);
+pub const SOCKET_CLOSE_TIMEOUT: Duration = Duration::from_secs(2);
 
 /// In-memory, so each node counts separately.
 pub(crate) struct RateLimiters {

@@ -1,11 +1,13 @@
 use axum::Router;
 use axum::extract::DefaultBodyLimit;
+use axum::middleware::map_response_with_state;
 use tower_http::cors::{AllowHeaders, Any, CorsLayer};
 use utoipa::OpenApi;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::error::{ApiError, ErrorBody};
+use crate::metrics::count_response;
 use crate::relay::{ClientEvent, ServerEvent};
 use crate::state::AppState;
 use crate::{account, auth, devices, directory, health, ice, limits, prekeys, relay};
@@ -53,5 +55,6 @@ pub(crate) fn build_router(state: AppState) -> Router {
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .layer(DefaultBodyLimit::max(limits::MAX_JSON_BODY_BYTES))
         .layer(cors)
+        .layer(map_response_with_state(state.clone(), count_response))
         .with_state(state)
 }

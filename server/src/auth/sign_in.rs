@@ -91,7 +91,13 @@ pub async fn request_code(
     .await?;
     transaction.commit().await?;
 
-    state.mailer.send_code(email, &code).await?;
+    if let Err(error) = state.mailer.send_code(email, &code).await {
+        // Retries during an outage of the mail server must not use up the hourly limit.
+        sqlx::query!("DELETE FROM sign_in_challenges WHERE id = $1", challenge_id)
+            .execute(&state.pool)
+            .await?;
+        return Err(error);
+    }
     Ok(Json(Challenge { challenge_id }))
 }
 

@@ -4,7 +4,7 @@ mod claim;
 mod upload;
 
 use serde::{Deserialize, Serialize};
-pub use upload::{PrekeyUpload, store_prekeys};
+pub use upload::{PrekeyUpload, delete_prekeys, store_prekeys};
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;

@@ -3,6 +3,7 @@ use axum::http::StatusCode;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use super::{OneTimePrekey, SignedPrekey};
 use crate::auth::AuthenticatedDevice;
@@ -144,6 +145,19 @@ pub async fn store_prekeys(
              (SELECT prekey_id FROM one_time_prekeys WHERE device_id = $1 ORDER BY prekey_id DESC OFFSET $2)",
         certificate.device_id,
         limits::MAX_STORED_ONE_TIME_PREKEYS,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_prekeys(connection: &mut PgConnection, device_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM signed_prekeys WHERE device_id = $1", device_id)
+        .execute(&mut *connection)
+        .await?;
+    sqlx::query!(
+        "DELETE FROM one_time_prekeys WHERE device_id = $1",
+        device_id
     )
     .execute(connection)
     .await?;

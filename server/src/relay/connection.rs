@@ -1,102 +1,73 @@
-//! One device's WebSocket.
+//! The event loop of an authenticated device.
 
-use std::collections::HashSet;
+use std::pin::pin;
 
-use axum::extract::ws::{Message, WebSocket};
-use tokio::sync::mpsc;
-use tokio::time::{Instant, sleep_until, timeout};
+use tokio::time::{Instant, sleep};
 use uuid::Uuid;
 
-use super::enqueue::{NewEnvelope, Outcome};
+use super::batch::Pair;
+use super::dispatcher::Notification;
 use super::events::{
-    ClientEvent, IncomingEnvelopes, IncomingSignal, OutgoingEnvelope, OutgoingSignal, Refusal,
-    RefusalCode, ServerEvent, StorageAck,
+    ClientEvent, IncomingEnvelope, IncomingSignal, OutgoingEnvelope, OutgoingSignal, RefusalCode,
+    ServerEvent,
 };
-use super::mailbox::{delete_envelopes, read_envelopes};
-use super::registry::Subscription;
-use super::writer::OutcomeSender;
-use crate::auth::authenticate_token;
+use super::inbox::{Inbox, PendingEvents};
+use super::mailbox::read_envelopes;
+use super::socket::EventSocket;
+use super::window::DeliveryWindow;
+use super::writer::Operation;
 use crate::error::{ApiError, ApiResult};
 use crate::limits;
 use crate::state::AppState;
 
-/// Five of the largest envelopes stay under `MAX_WEBSOCKET_MESSAGE_BYTES` in base64.
-const ENVELOPES_PER_DELIVERY_FRAME: usize = 5;
-const SOCKET_CLOSED: ApiError = ApiError::Unavailable("connection");
+/// A backlog is read once this many slots are free, so each acknowledgement does not cost a query.
+const MIN_PAGE_LENGTH: usize = limits::DELIVERY_WINDOW / 2;
 
-pub async fn serve_socket(state: AppState, mut socket: WebSocket) {
-    let final_event = match run_connection(state, &mut socket).await {
-        Ok(()) => return,
-        Err(ApiError::DeviceRevoked) => ServerEvent::Revoked,
-        Err(error) => ServerEvent::Error(error.into()),
-    };
-    let _ = send_event(&mut socket, &final_event).await;
-}
-
-async fn run_connection(state: AppState, socket: &mut WebSocket) -> ApiResult<()> {
-    let first_event = timeout(limits::FIRST_FRAME_TIMEOUT, receive_event(socket))
-        .await
-        .map_err(|_| {
-            ApiError::InvalidRequest("no auth event arrived before the deadline".into())
-        })??;
-    let Some(ClientEvent::Auth(credentials)) = first_event else {
-        return Err(ApiError::InvalidRequest(
-            "first event must have type auth".into(),
-        ));
-    };
-    let device_id = authenticate_token(&state, &credentials.token)
-        .await?
-        .device_id;
-    let subscription = state.relay.registry.register_connection(device_id);
-    // A revocation that committed before the registration found no connection to close.
-    authenticate_token(&state, &credentials.token).await?;
-    send_event(socket, &ServerEvent::Ready).await?;
-
-    let (outcome_sender, outcomes) = mpsc::unbounded_channel();
-    let mut connection = Connection {
-        state,
-        socket,
-        device_id,
-        subscription,
-        outcome_sender,
-        cursor: 0,
-        unacknowledged: Vec::new(),
-    };
-    connection.handle_events(outcomes).await
-}
-
-struct Connection<'a> {
-    state: AppState,
-    socket: &'a mut WebSocket,
+pub struct Connection<'a> {
+    state: &'a AppState,
+    socket: &'a mut EventSocket,
     device_id: Uuid,
-    subscription: Subscription,
-    outcome_sender: OutcomeSender,
-    /// Sequence number of the last delivered envelope.
-    cursor: i64,
-    /// Id and sequence number of each delivered envelope that awaits its acknowledgement.
-    unacknowledged: Vec<(Uuid, i64)>,
+    inbox: &'a Inbox,
+    window: DeliveryWindow,
+    /// The highest sequence number that the inbox has reported.
+    last_sequence: i64,
 }
 
-impl Connection<'_> {
-    async fn handle_events(
-        &mut self,
-        mut outcomes: mpsc::UnboundedReceiver<(Uuid, Outcome)>,
-    ) -> ApiResult<()> {
-        let mut idle_deadline = Instant::now() + limits::IDLE_TIMEOUT;
-        self.deliver_envelopes().await?;
+impl<'a> Connection<'a> {
+    pub fn new(
+        state: &'a AppState,
+        socket: &'a mut EventSocket,
+        device_id: Uuid,
+        inbox: &'a Inbox,
+    ) -> Self {
+        Self {
+            state,
+            socket,
+            device_id,
+            inbox,
+            window: DeliveryWindow::default(),
+            last_sequence: 0,
+        }
+    }
+
+    pub async fn handle_events(&mut self) -> ApiResult<()> {
+        self.socket.send_event(ServerEvent::Ready).await?;
+        let mut idle_timeout = pin!(sleep(limits::IDLE_TIMEOUT));
         loop {
-            let mut batch = Vec::new();
+            let can_read_backlog = self.window.cursor < self.last_sequence
+                && self.window.count_free_slots() >= MIN_PAGE_LENGTH;
             tokio::select! {
-                Ok(reason) = &mut self.subscription.close_reason => return Err(reason),
-                _ = outcomes.recv_many(&mut batch, limits::MAX_ENVELOPES_PER_FRAME) => self.send_storage_ack(batch).await?,
-                () = self.subscription.mailbox_changed.notified() => self.deliver_envelopes().await?,
-                Some(signal) = self.subscription.signals.recv() => send_event(self.socket, &signal).await?,
-                () = sleep_until(idle_deadline) => return Ok(()),
-                event = receive_event(self.socket) => {
+                // The inbox is first, so its acknowledgements cannot accumulate. The client precedes
+                // the timeout, so a heartbeat that arrived during a slow write still counts.
+                biased;
+                events = self.inbox.wait_for_events() => self.send_pending_events(events).await?,
+                event = self.socket.receive_event() => {
                     let Some(event) = event? else { return Ok(()) };
-                    idle_deadline = Instant::now() + limits::IDLE_TIMEOUT;
+                    idle_timeout.as_mut().reset(Instant::now() + limits::IDLE_TIMEOUT);
                     self.handle_client_event(event).await?;
                 }
+                () = &mut idle_timeout => return Ok(()),
+                () = std::future::ready(()), if can_read_backlog => self.deliver_backlog_page().await?,
             }
         }
     }
@@ -110,7 +81,7 @@ impl Connection<'_> {
             }
             ClientEvent::Envelope(frame) => self.submit_envelopes(frame.envelopes).await?,
             ClientEvent::Ack(ack) => self.delete_acknowledged(ack.ids).await?,
-            ClientEvent::Heartbeat => send_event(self.socket, &ServerEvent::Heartbeat).await?,
+            ClientEvent::Heartbeat => self.socket.send_event(ServerEvent::Heartbeat).await?,
             ClientEvent::Presence(signal) => self.forward_signal(signal, ServerEvent::Presence),
             ClientEvent::CallOffer(signal) => self.forward_signal(signal, ServerEvent::CallOffer),
             ClientEvent::CallAnswer(signal) => self.forward_signal(signal, ServerEvent::CallAnswer),
@@ -120,40 +91,53 @@ impl Connection<'_> {
         Ok(())
     }
 
-    fn check_size_and_rate(&self, ciphertext: &[u8]) -> Outcome {
+    fn check_size_and_rate(&self, ciphertext: &[u8]) -> Result<(), RefusalCode> {
         if ciphertext.len() > limits::MAX_ENVELOPE_BYTES {
             return Err(RefusalCode::EnvelopeTooLarge);
         }
-        self.state
-            .rate_limiters
-            .envelopes_by_device
+        let limiter = &self.state.rate_limiters.envelopes_by_device;
+        limiter
             .check_key(&self.device_id)
             .map_err(|_| RefusalCode::RateLimited)
     }
 
     async fn submit_envelopes(&mut self, envelopes: Vec<OutgoingEnvelope>) -> ApiResult<()> {
         limits::require_max_items("envelopes", &envelopes, limits::MAX_ENVELOPES_PER_FRAME)?;
-        for OutgoingEnvelope {
-            id,
-            to_device_id,
-            ciphertext,
-        } in envelopes
-        {
-            if let Err(code) = self.check_size_and_rate(&ciphertext) {
-                let _ = self.outcome_sender.send((id, Err(code)));
+        let writers = &self.state.relay.writers;
+        for envelope in envelopes {
+            if let Err(code) = self.check_size_and_rate(&envelope.ciphertext) {
+                self.state.metrics.count_refusals(code, 1);
+                self.inbox.push_outcomes([(envelope.id, Some(code))]);
                 continue;
             }
-            let envelope = NewEnvelope {
-                id,
+            let pair = Pair {
+                recipient_id: envelope.to_device_id,
                 sender_id: self.device_id,
-                recipient_id: to_device_id,
-                ciphertext: ciphertext.0,
             };
-            self.state
-                .relay
-                .writers
-                .submit_envelope(envelope, self.outcome_sender.clone())
-                .await;
+            let operation = Operation::Store {
+                id: envelope.id,
+                ciphertext: envelope.ciphertext.0,
+            };
+            writers.submit_operation(pair, operation).await;
+        }
+        Ok(())
+    }
+
+    /// Ids that this connection did not deliver are ignored.
+    async fn delete_acknowledged(&mut self, ids: Vec<Uuid>) -> ApiResult<()> {
+        limits::require_max_items("ids", &ids, limits::MAX_ENVELOPES_PER_FRAME)?;
+        let writers = &self.state.relay.writers;
+        for id in ids {
+            if let Some(envelope) = self.window.acknowledge_envelope(id) {
+                let pair = Pair {
+                    recipient_id: self.device_id,
+                    sender_id: envelope.sender_id,
+                };
+                let operation = Operation::Delete {
+                    sequence: envelope.sequence,
+                };
+                writers.submit_operation(pair, operation).await;
+            }
         }
         Ok(())
     }
@@ -169,92 +153,48 @@ impl Connection<'_> {
                 from_device_id: self.device_id,
                 ciphertext: signal.ciphertext,
             });
-            self.state
-                .relay
-                .registry
-                .forward_signal(signal.to_device_id, event);
+            self.state.metrics.signals.inc();
+            self.state.relay.dispatcher.broadcast(Notification::Signal {
+                device_id: signal.to_device_id,
+                frame: event.to_json(),
+            });
         }
     }
 
-    async fn send_storage_ack(&mut self, outcomes: Vec<(Uuid, Outcome)>) -> ApiResult<()> {
-        let mut ack = StorageAck::default();
-        for (id, outcome) in outcomes {
-            match outcome {
-                Ok(()) => ack.ids.push(id),
-                Err(code) => ack.refusals.push(Refusal { id, code }),
-            }
+    async fn send_pending_events(&mut self, events: PendingEvents) -> ApiResult<()> {
+        self.last_sequence = events.last_sequence;
+        if !events.ack.ids.is_empty() || !events.ack.refusals.is_empty() {
+            self.socket.send_event(ServerEvent::Ack(events.ack)).await?;
         }
-        send_event(self.socket, &ServerEvent::Ack(ack)).await
+        for frame in events.signal_frames {
+            self.socket.send_frame(frame).await?;
+        }
+        let envelopes = self.window.select_deliverable(events.envelopes);
+        self.deliver_envelopes(envelopes).await
     }
 
-    async fn deliver_envelopes(&mut self) -> ApiResult<()> {
-        let capacity = limits::DELIVERY_WINDOW - self.unacknowledged.len();
-        let mut rows = read_envelopes(&self.state.pool, self.device_id, self.cursor, capacity)
-            .await?
-            .into_iter();
-        while rows.len() > 0 {
-            let envelopes: Vec<_> = rows.by_ref().take(ENVELOPES_PER_DELIVERY_FRAME).collect();
-            for envelope in &envelopes {
-                self.cursor = envelope.sequence;
-                self.unacknowledged.push((envelope.id, envelope.sequence));
-            }
-            send_event(
-                self.socket,
-                &ServerEvent::Envelope(IncomingEnvelopes { envelopes }),
-            )
-            .await?;
+    async fn deliver_backlog_page(&mut self) -> ApiResult<()> {
+        let query = read_envelopes(
+            &self.state.pool,
+            self.device_id,
+            self.window.cursor,
+            self.window.count_free_slots(),
+        );
+        let envelopes = Box::pin(query).await?;
+        if envelopes.is_empty() {
+            self.window.cursor = self.last_sequence;
         }
-        Ok(())
+        self.deliver_envelopes(envelopes).await
     }
 
-    /// Ids that this connection did not deliver are ignored.
-    async fn delete_acknowledged(&mut self, ids: Vec<Uuid>) -> ApiResult<()> {
-        let was_window_full = self.unacknowledged.len() == limits::DELIVERY_WINDOW;
-        let ids = HashSet::<Uuid>::from_iter(ids);
-        let sequences: Vec<i64> = self
-            .unacknowledged
-            .extract_if(.., |(id, _)| ids.contains(id))
-            .map(|(_, sequence)| sequence)
-            .collect();
-        if sequences.is_empty() {
-            return Ok(());
+    async fn deliver_envelopes(&mut self, envelopes: Vec<IncomingEnvelope>) -> ApiResult<()> {
+        for envelope in &envelopes {
+            self.window.record_delivery(envelope);
         }
-        delete_envelopes(&self.state.pool, self.device_id, &sequences).await?;
-        if was_window_full {
-            self.deliver_envelopes().await?;
-        }
-        Ok(())
-    }
-}
-
-/// Returns `None` when the client has closed the socket.
-async fn receive_event(socket: &mut WebSocket) -> ApiResult<Option<ClientEvent>> {
-    loop {
-        return match socket.recv().await {
-            None | Some(Ok(Message::Close(_))) => Ok(None),
-            Some(Ok(Message::Ping(_) | Message::Pong(_))) => continue,
-            Some(Ok(message)) => serde_json::from_slice(&message.into_data())
-                .map(Some)
-                .map_err(|_| {
-                    ApiError::InvalidRequest("frame does not match the ClientEvent schema".into())
-                }),
-            Some(Err(_)) => Err(ApiError::InvalidRequest(format!(
-                "frame is malformed or exceeds {} bytes",
-                limits::MAX_WEBSOCKET_MESSAGE_BYTES
-            ))),
-        };
-    }
-}
-
-async fn send_event(socket: &mut WebSocket, event: &ServerEvent) -> ApiResult<()> {
-    let text = serde_json::to_string(event).expect("server events have only string keys");
-    match timeout(
-        limits::SOCKET_WRITE_TIMEOUT,
-        socket.send(Message::text(text)),
-    )
-    .await
-    {
-        Ok(Ok(())) => Ok(()),
-        _ => Err(SOCKET_CLOSED),
+        self.state
+            .metrics
+            .envelopes_delivered
+            .inc_by(envelopes.len() as u64);
+        self.socket.send_envelopes(envelopes).await
     }
 }

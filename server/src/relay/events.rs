@@ -1,6 +1,7 @@
 //! WebSocket frames. Each variant has its own struct, because utoipa ignores `rename_all_fields`.
 
 use chrono::{DateTime, Utc};
+use prometheus_client::encoding::EncodeLabelValue;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -46,6 +47,12 @@ pub enum ServerEvent {
     Error(ErrorBody),
 }
 
+impl ServerEvent {
+    pub fn to_json(&self) -> String {
+        serde_json::to_string(self).expect("server events have only string keys")
+    }
+}
+
 #[derive(Deserialize, ToSchema)]
 pub struct Credentials {
     pub token: String,
@@ -80,6 +87,14 @@ pub struct IncomingEnvelope {
     pub sequence: i64,
 }
 
+impl IncomingEnvelope {
+    /// Returns an upper bound.
+    pub fn estimate_json_bytes(&self) -> usize {
+        const MAX_METADATA_BYTES: usize = 168;
+        MAX_METADATA_BYTES + self.ciphertext.len().div_ceil(3) * 4
+    }
+}
+
 /// The recipient has committed these envelopes, so the server deletes them.
 #[derive(Deserialize, ToSchema)]
 pub struct DeliveryAck {
@@ -100,8 +115,11 @@ pub struct Refusal {
 }
 
 /// Clients retry `rate_limited` and `unavailable`. The others are final for that device.
-#[derive(Clone, Copy, Serialize, ToSchema)]
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, ToSchema, EncodeLabelValue, sqlx::Type,
+)]
 #[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
 pub enum RefusalCode {
     EnvelopeTooLarge,
     MailboxFull,

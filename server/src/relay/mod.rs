@@ -1,10 +1,22 @@
 //! Stores encrypted envelopes until their recipient acknowledges them, and forwards encrypted signals.
+//!
+//! An envelope goes from the sender's `connection` to a `writer`, which commits it in a `batch`.
+//! The `dispatcher` then tells the `inbox` of the recipient's connection, on any node.
 
+mod batch;
+mod cluster;
+mod committer;
 mod connection;
-mod enqueue;
+mod dispatcher;
 mod events;
+mod inbox;
 mod mailbox;
+mod reconcile;
 mod registry;
+mod retention;
+mod session;
+mod socket;
+mod window;
 mod writer;
 
 use std::sync::Arc;
@@ -13,37 +25,70 @@ use axum::extract::ws::rejection::WebSocketUpgradeRejection;
 use axum::extract::{State, WebSocketUpgrade};
 use axum::response::Response;
 pub use events::{ClientEvent, RefusalCode, ServerEvent};
-pub use mailbox::{create_mailbox, revoke_mailbox};
+pub use inbox::CloseReason;
+pub use mailbox::{close_mailboxes, create_mailbox};
+pub use reconcile::reconcile_connections;
+pub use retention::{delete_expired_envelopes, purge_closed_mailboxes, purge_mailbox};
 use sqlx::PgPool;
+use tokio_util::task::TaskTracker;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use self::registry::Registry;
+use self::cluster::Cluster;
+use self::dispatcher::{Dispatcher, Notification};
+use self::socket::EventSocket;
 use self::writer::WriterPool;
+use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 use crate::limits;
+use crate::metrics::Metrics;
 use crate::state::AppState;
 
 /// The default of 128 KiB would dominate the memory of an idle connection.
 const READ_BUFFER_BYTES: usize = 2048;
 
 pub struct Relay {
-    registry: Arc<Registry>,
+    dispatcher: Arc<Dispatcher>,
     writers: WriterPool,
+    sockets: TaskTracker,
 }
 
 impl Relay {
-    pub fn new(pool: &PgPool) -> Self {
-        let registry = Arc::default();
-        Self {
-            writers: WriterPool::new(pool, &registry),
-            registry,
-        }
+    pub async fn start(
+        config: &Config,
+        pool: &PgPool,
+        metrics: &Arc<Metrics>,
+    ) -> anyhow::Result<Self> {
+        let dispatcher = Arc::new(Dispatcher::start(&config.nats_url).await?);
+        Ok(Self {
+            writers: WriterPool::start(pool, &dispatcher, metrics),
+            dispatcher,
+            sockets: TaskTracker::new(),
+        })
     }
 
-    pub fn disconnect_device(&self, device_id: Uuid, reason: ApiError) {
-        self.registry.close_connection(device_id, reason);
+    /// Waits until `AppState::shutdown` has closed every socket and their last writes are committed.
+    pub async fn stop(&self) {
+        self.sockets.close();
+        self.sockets.wait().await;
+        self.writers.stop().await;
+    }
+
+    pub fn disconnect_device(&self, device_id: Uuid, reason: CloseReason) {
+        self.dispatcher
+            .broadcast(Notification::Disconnect { device_id, reason });
+    }
+
+    pub fn count_connections(&self) -> usize {
+        self.dispatcher.registry.count_connections()
+    }
+
+    pub fn is_nats_connected(&self) -> bool {
+        self.dispatcher
+            .cluster
+            .as_ref()
+            .is_some_and(Cluster::is_connected)
     }
 }
 
@@ -57,10 +102,14 @@ async fn open_relay(
     State(state): State<AppState>,
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
 ) -> ApiResult<Response> {
+    let tracker_token = state.relay.sockets.token();
     Ok(upgrade
         .map_err(|_| ApiError::InvalidRequest("request is not a WebSocket upgrade".into()))?
         .read_buffer_size(READ_BUFFER_BYTES)
         .max_frame_size(limits::MAX_WEBSOCKET_MESSAGE_BYTES)
         .max_message_size(limits::MAX_WEBSOCKET_MESSAGE_BYTES)
-        .on_upgrade(|socket| connection::serve_socket(state, socket)))
+        .on_upgrade(async move |socket| {
+            session::serve_socket(&state, &mut EventSocket(socket)).await;
+            drop(tracker_token);
+        }))
 }

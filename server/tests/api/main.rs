@@ -2,4 +2,15 @@
 
 mod support;
 
+mod account;
+mod devices;
+mod directory;
 mod health;
+mod ice;
+mod malformed_input;
+mod metrics;
+mod openapi;
+mod prekeys;
+mod relay;
+mod sign_in;
+mod tokens;

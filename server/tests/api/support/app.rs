@@ -12,6 +12,7 @@ use tokio::task::JoinHandle;
 
 use super::http::ApiClient;
 use super::mail_sink::MailSink;
+use super::wait_until;
 
 pub const TOKEN_SECRET: &str = "test-token-secret-of-at-least-32-bytes";
 
@@ -58,7 +59,7 @@ impl TestApp {
     }
 
     /// Shuts the server down gracefully.
-    pub async fn stop(mut self) {
+    pub async fn stop(&mut self) {
         self.state.shutdown.cancel();
         (&mut self.server_task).await.unwrap().unwrap();
     }
@@ -80,6 +81,10 @@ impl TestApp {
             .fetch_one(&self.state.pool)
             .await
             .unwrap()
+    }
+
+    pub async fn wait_for_row_count(&self, relation: &str, expected_count: i64) {
+        wait_until(async || self.count_rows(relation).await == expected_count).await;
     }
 }
 

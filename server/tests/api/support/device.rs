@@ -68,6 +68,14 @@ impl TestApp {
         self.register_device_with_email(&generate_email()).await
     }
 
+    /// Returns a connected sender and a recipient that is offline.
+    pub async fn create_pair(&self) -> (TestSocket, TestDevice) {
+        (
+            self.register_device().await.connect().await,
+            self.register_device().await,
+        )
+    }
+
     pub async fn register_device_with_email(&self, email: &str) -> TestDevice {
         let verification = self.verify_email(email).await;
         let keys = DeviceKeys::generate(verification.identity_id);

@@ -9,7 +9,7 @@ use std::time::{Duration, Instant};
 
 pub use app::{TOKEN_SECRET, TestApp};
 pub use device::{TestDevice, generate_email};
-pub use http::RequestExt;
+pub use http::{ApiClient, RequestExt};
 pub use keys::{DeviceKeys, encode_base64};
 pub use socket::{TestSocket, build_envelope};
 
@@ -25,4 +25,11 @@ pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
         );
         tokio::time::sleep(Duration::from_millis(10)).await;
     }
+}
+
+/// Advances tokio's clock, which the server's timeouts use.
+pub async fn advance_clock(duration: Duration) {
+    tokio::time::pause();
+    tokio::time::advance(duration).await;
+    tokio::time::resume();
 }

@@ -1,3 +1,4 @@
+use std::collections::HashMap;
 use std::net::SocketAddr;
 
 use futures_util::{SinkExt, StreamExt};
@@ -75,22 +76,20 @@ impl TestSocket {
     pub async fn send_envelopes(&mut self, envelopes: &[Value]) -> Vec<String> {
         self.send_event(json!({"type": "envelope", "envelopes": envelopes}))
             .await;
-        let mut outcomes = Vec::new();
+        let mut outcomes = HashMap::new();
         while outcomes.len() < envelopes.len() {
             let ack = self.expect_event("ack").await;
-            let ids = ack["ids"].as_array().unwrap();
-            outcomes.extend(ids.iter().map(|id| json!({"id": id, "code": "stored"})));
-            outcomes.extend_from_slice(ack["refusals"].as_array().unwrap());
+            for id in ack["ids"].as_array().unwrap() {
+                outcomes.insert(id.clone(), "stored".to_owned());
+            }
+            for refusal in ack["refusals"].as_array().unwrap() {
+                let code = refusal["code"].as_str().unwrap();
+                outcomes.insert(refusal["id"].clone(), code.to_owned());
+            }
         }
         envelopes
             .iter()
-            .map(|envelope| {
-                outcomes
-                    .iter()
-                    .find(|outcome| outcome["id"] == envelope["id"])
-                    .unwrap()
-            })
-            .map(|outcome| outcome["code"].as_str().unwrap().to_owned())
+            .map(|envelope| outcomes[&envelope["id"]].clone())
             .collect()
     }
 
@@ -107,6 +106,18 @@ impl TestSocket {
             envelopes.extend_from_slice(event["envelopes"].as_array().unwrap());
         }
         assert_eq!(envelopes.len(), expected_count);
+        envelopes
+    }
+
+    /// Receives envelopes and acknowledges each frame.
+    pub async fn drain_envelopes(&mut self, expected_count: usize) -> Vec<Value> {
+        let mut envelopes = Vec::new();
+        while envelopes.len() < expected_count {
+            let event = self.expect_event("envelope").await;
+            let frame = event["envelopes"].as_array().unwrap();
+            self.acknowledge_envelopes(frame).await;
+            envelopes.extend_from_slice(frame);
+        }
         envelopes
     }
 
