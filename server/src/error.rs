@@ -34,6 +34,10 @@ pub enum ApiError {
     CertificateRevoked,
     #[error("a newer connection of this device replaced this one")]
     ConnectionReplaced,
+    #[error("id belongs to a blob with another owner, size or access key")]
+    BlobConflict,
+    #[error("stored blobs would exceed the account's quota of {0} bytes")]
+    QuotaExceeded(i64),
     #[error("{0}")]
     TooLarge(String),
     #[error("too many incorrect codes")]
@@ -71,6 +75,8 @@ impl ApiError {
             Self::MethodNotAllowed => (StatusCode::METHOD_NOT_ALLOWED, "method_not_allowed"),
             Self::CertificateRevoked => (StatusCode::CONFLICT, "certificate_revoked"),
             Self::ConnectionReplaced => (StatusCode::CONFLICT, "connection_replaced"),
+            Self::BlobConflict => (StatusCode::CONFLICT, "blob_conflict"),
+            Self::QuotaExceeded(_) => (StatusCode::FORBIDDEN, "quota_exceeded"),
             Self::TooLarge(_) => (StatusCode::PAYLOAD_TOO_LARGE, "too_large"),
             Self::TooManyAttempts => (StatusCode::TOO_MANY_REQUESTS, "too_many_attempts"),
             Self::RateLimited(_) => (StatusCode::TOO_MANY_REQUESTS, "rate_limited"),
@@ -79,6 +85,12 @@ impl ApiError {
             }
             Self::Internal(_) => (StatusCode::INTERNAL_SERVER_ERROR, "internal"),
         }
+    }
+}
+
+impl From<std::io::Error> for ApiError {
+    fn from(error: std::io::Error) -> Self {
+        Self::Internal(error.into())
     }
 }
 

@@ -7,7 +7,7 @@ use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
-use crate::{auth, limits, relay};
+use crate::{auth, blobs, limits, relay};
 
 struct JobDefinition {
     name: &'static str,
@@ -48,6 +48,11 @@ const JOBS: &[JobDefinition] = &[
         name: "delete_expired_registration_tokens",
         schedule: "0 10 * * * *",
         run_batch: |state| Box::pin(auth::delete_expired_registration_tokens(state)),
+    },
+    JobDefinition {
+        name: "delete_expired_blobs",
+        schedule: "30 */5 * * * *",
+        run_batch: |state| Box::pin(blobs::delete_expired_blobs(state)),
     },
 ];
 

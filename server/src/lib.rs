@@ -3,6 +3,7 @@
 mod account;
 mod auth;
 mod binary;
+mod blobs;
 mod certificate;
 mod client_address;
 pub mod config;

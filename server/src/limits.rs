@@ -68,6 +68,18 @@ pub const IDLE_TIMEOUT: Duration = Duration::from_secs(75);
 pub const SOCKET_WRITE_TIMEOUT: Duration = Duration::from_secs(30);
 pub const SOCKET_CLOSE_TIMEOUT: Duration = Duration::from_secs(2);
 
+// Blobs
+/// 100 MiB of plaintext in 400 chunks, each with a 24-byte nonce and a 16-byte tag.
+pub const MAX_BLOB_BYTES: i32 = 100 * 1024 * 1024 + 400 * 40;
+pub const BLOB_PART_BYTES: i32 = 4 * 1024 * 1024;
+pub const BLOB_PART_TIMEOUT: Duration = Duration::from_secs(15 * 60);
+pub const MAX_BLOB_BYTES_PER_ACCOUNT: i64 = 5 * 1024 * 1024 * 1024;
+/// A smaller blob uses this much quota, which bounds an account's file count.
+pub const MIN_CHARGED_BLOB_BYTES: i32 = 256 * 1024;
+pub const BLOB_LIFETIME: TimeDelta = TimeDelta::days(30);
+/// Counted from the last request of an incomplete upload.
+pub const ABANDONED_UPLOAD_LIFETIME: TimeDelta = TimeDelta::days(1);
+
 /// In-memory, so each node counts separately.
 pub(crate) struct RateLimiters {
     pub codes_by_ip: DefaultKeyedRateLimiter<IpAddr>,

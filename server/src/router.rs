@@ -10,7 +10,7 @@ use crate::error::{ApiError, ErrorBody};
 use crate::metrics::count_response;
 use crate::relay::{ClientEvent, ServerEvent};
 use crate::state::AppState;
-use crate::{account, auth, devices, directory, health, ice, limits, prekeys, relay};
+use crate::{account, auth, blobs, devices, directory, health, ice, limits, prekeys, relay};
 
 #[derive(OpenApi)]
 #[openapi(
@@ -24,6 +24,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         .merge(account::router())
         .merge(auth::router())
+        .merge(blobs::router())
         .merge(devices::router())
         .merge(directory::router())
         .merge(health::router())

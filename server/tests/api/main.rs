@@ -3,6 +3,7 @@
 mod support;
 
 mod account;
+mod blobs;
 mod devices;
 mod directory;
 mod health;
