@@ -2,7 +2,7 @@ import {isActiveContact} from '../../storage/contactRepository';
 import {containsAll} from './graph';
 import {extendHistory, findInviterId} from './history';
 import {deriveRosterHash, hashOperation, isSignedBy} from './operations';
-import {canVouchFor, isAdmin, isMember} from './roster';
+import {canVouchFor, isMember} from './roster';
 import {OPERATIONS_TYPE, operationsSchema} from './rosterExchange';
 
 /** Authenticates the roster operations that peers send, and merges them into the history. */
@@ -64,13 +64,11 @@ export const createOperationReceiver = ({
     if (isFromMember && next.nodes.length > previous.nodes.length) {
       const events = await state.commitChange(transaction, previous, next);
       exchange.forwardToInvitees(transaction, previous, next, heads);
-      // No author notifies a member whose addition was voided, so the admins do.
+      // No author notifies a member whose addition was voided, so everyone who listed them does.
       const voidedIds = events
         .filter(({type, authorId}) => type === 'memberRemoved' && !authorId)
         .map(({memberId}) => memberId);
-      if (isAdmin(next.roster, selfId)) {
-        exchange.sendRemovalNotice(transaction, previous, next, voidedIds);
-      }
+      exchange.sendRemovalNotice(transaction, previous, next, voidedIds);
     }
     // Another member's copy of the history can overtake a contact's invitation.
     if (

@@ -7,6 +7,7 @@ import {isAdmin, isMember} from '../../redux/groups';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
+import ChatSettings from '../conversation/ChatSettings';
 import FormerMemberCard from './FormerMemberCard';
 import GroupSummary from './GroupSummary';
 import MemberSection from './MemberSection';
@@ -42,6 +43,7 @@ const GroupInfoScreen = ({route}) => {
       actions={canEdit ? [renameAction] : []}>
       <GroupSummary group={group} />
       {!isMember(group, selfId) && <FormerMemberCard group={group} />}
+      <ChatSettings conversationId={conversationId} />
       {group.memberIds.length > 0 && (
         <MemberSection group={group} canEdit={canEdit} />
       )}
