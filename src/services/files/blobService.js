@@ -67,6 +67,8 @@ export const createBlobService = ({platform, api, files}) => {
           Range: `bytes=${offset}-${offset + length - 1}`,
         },
         adapter: fileTransfer.createDownloadAdapter(rangePath),
+        // The only body that the adapter returns is an error's.
+        responseType: 'json',
         timeout: TRANSFER_TIMEOUT_MS,
         signal,
       });

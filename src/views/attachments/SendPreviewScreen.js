@@ -3,11 +3,10 @@ import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {sendAttachments} from '../../redux/attachmentsSlice';
-import {selectConversation} from '../../redux/conversationsSlice';
+import {selectConversationTitle} from '../../redux/conversationsSlice';
 import {discardMedia} from '../../redux/mediaThunks';
 import EmptyState from '../components/EmptyState';
 import {formatFileSize} from '../format/fileSize';
-import {usePeople} from '../hooks/usePeople';
 import {usePlatform} from '../hooks/usePlatform';
 import {useRunAction} from '../hooks/useRunAction';
 import MediaView from '../media/MediaView';
@@ -29,9 +28,8 @@ const SendPreviewScreen = ({navigation, route}) => {
   const dispatch = useDispatch();
   const runAction = useRunAction();
   const {fileSystem} = usePlatform();
-  const {getName} = usePeople();
-  const groupTitle = useSelector(
-    state => selectConversation(state, conversationId)?.title,
+  const title = useSelector(state =>
+    selectConversationTitle(state, conversationId),
   );
   const [items, setItems] = useState(pickedItems);
   const [index, setIndex] = useState(0);
@@ -78,7 +76,7 @@ const SendPreviewScreen = ({navigation, route}) => {
 
   return (
     <ViewerFrame
-      title={`To ${groupTitle ?? getName(conversationId)}`}
+      title={`To ${title}`}
       subtitle={describeItems(items)}
       actions={items.length > 1 ? [removeAction] : []}>
       {isPicture(item) ? (
