@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {selectContact} from '../../redux/contactsSlice';
-import {selectConversation} from '../../redux/conversationsSlice';
+import {isActiveContact} from '../../storage/contactRepository';
 import {getContactName} from '../../text/names';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
@@ -30,9 +30,6 @@ const ContactDetailScreen = ({navigation, route}) => {
   const {clock} = usePlatform();
   const {confirmBlock, confirmDelete} = useContactActions();
   const contact = useSelector(state => selectContact(state, contactId));
-  const hasChat = useSelector(state =>
-    Boolean(selectConversation(state, contactId)),
-  );
   const [isEditingNickname, setIsEditingNickname] = useState(false);
   const name = getContactName(contact);
   const canDelete = contact.relation !== 'none';
@@ -66,7 +63,7 @@ const ContactDetailScreen = ({navigation, route}) => {
           onPress={() => setIsEditingNickname(true)}
         />
       </RowGroup>
-      {hasChat && <ChatSettings conversationId={contactId} />}
+      {isActiveContact(contact) && <ChatSettings conversationId={contactId} />}
       <RowGroup>
         {!contact.blocked && (
           <Row
