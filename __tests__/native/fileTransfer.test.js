@@ -24,6 +24,7 @@ const runDownload = (getResult, signal) => {
     path: {id: 'blob-id'},
     headers: {Range: 'bytes=0-9'},
     adapter: createFileTransfer().createDownloadAdapter('/cache/range'),
+    responseType: 'json',
     signal,
   });
 };

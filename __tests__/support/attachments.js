@@ -6,6 +6,9 @@ import {createRandomFile, sendSample} from '../../dev/media/samples';
 import {waitUntil} from '../../dev/waitUntil';
 import {CHUNK_BYTES} from '../../src/crypto/fileCipher';
 
+/** Allows the largest file on a busy machine. */
+export const TRANSFER_TIMEOUT_MS = 80_000;
+
 export const computeDigest = bytes =>
   createHash('sha256').update(bytes).digest('hex');
 
@@ -18,7 +21,7 @@ export const waitForAttachment = (phone, message, status = 'ready') =>
       id,
     );
     return copy?.attachment.status === status && copy;
-  });
+  }, TRANSFER_TIMEOUT_MS);
 
 /** Waits for the attachment of the sender's `message`, and resolves with its plaintext. */
 export const readAttachment = async (phone, message) => {

@@ -48,7 +48,12 @@ export const createFileTransfer = () => ({
 
   createDownloadAdapter: path => async config => {
     const {statusCode, body} = await downloadToFile(config, path);
-    const response = {status: statusCode, data: body, headers: {}, config};
+    const response = {
+      status: statusCode,
+      data: body ?? '',
+      headers: {},
+      config,
+    };
     if (!config.validateStatus(statusCode)) {
       throw new axios.AxiosError(
         `download failed with status ${statusCode}`,
