@@ -46,8 +46,6 @@ const SERVICE_FACTORIES = {
   messaging: createMessagingService,
   unsentMessages: createUnsentMessageService,
   attachments: createAttachmentService,
-  voicePlayer: createVoicePlayer,
-  voiceRecorder: createVoiceRecorder,
   history: createHistoryService,
   search: createSearchService,
   drafts: createDraftService,
@@ -57,6 +55,8 @@ const SERVICE_FACTORIES = {
   readReceipts: createReadReceiptService,
   callLog: createCallLog,
   calls: createCallService,
+  voicePlayer: createVoicePlayer,
+  voiceRecorder: createVoiceRecorder,
   notifications: createNotificationService,
 };
 

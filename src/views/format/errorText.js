@@ -19,6 +19,7 @@ const ERROR_TEXTS = {
   message_deleted: 'That message is no longer on this phone.',
   too_large: 'This is too large to send.',
   envelope_too_large: 'This is too large to send.',
+  quota_exceeded: 'Too many of your files are still waiting to be downloaded.',
   mailbox_full: 'Too many messages are already waiting for them.',
   unknown_recipient: 'This account no longer exists.',
   recipient_revoked: "They aren't signed in on any phone.",
