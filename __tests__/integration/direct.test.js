@@ -134,6 +134,7 @@ describe('when no address connects', () => {
     [alice, bob].forEach(ignoreRemoteCandidates);
     alice.services.direct.tryNow(bob.id);
     await waitUntil(() => alice.services.router.isDirectAttemptRunning(bob.id));
+    await waitUntil(() => bob.services.router.isDirectAttemptRunning(alice.id));
   });
 
   test('a message waits for the running attempt, then takes the relay', async () => {
@@ -195,6 +196,22 @@ describe('when the link is silently dead', () => {
 
     const message = await waitForMessage(bob, alice.id, {body: 'hi'});
     expect(message.route).toBe('relay');
+  });
+
+  test('the receipt for a relayed envelope does not try the dead link', async () => {
+    alice.platform.webrtc.setDroppingMessages(true);
+    const bobLink = bob.services.links.find(alice.id, 'direct');
+    const sendEnvelopes = jest.spyOn(bobLink, 'sendEnvelopes');
+    const frameSent = waitForEnvelopeFrame(alice, bob);
+    await alice.services.messaging.sendText(bob.id, 'hi');
+    await frameSent;
+
+    [bob, alice].forEach(({platform}) =>
+      platform.clock.advance(ACK_TIMEOUT_MS),
+    );
+
+    await waitForMessage(alice, bob.id, {status: 'delivered', route: 'relay'});
+    expect(sendEnvelopes).not.toHaveBeenCalled();
   });
 
   test('a lost acknowledgement gives one message, with the route that carried it', async () => {

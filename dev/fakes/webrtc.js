@@ -12,7 +12,7 @@ export const createFakeWebrtc = ({
 
   const closeDataChannels = () =>
     openDataChannels.forEach(dataChannel => dataChannel.close());
-  network?.subscribe(({isOnline}) => !isOnline && closeDataChannels());
+  network.subscribe(({isOnline}) => !isOnline && closeDataChannels());
 
   const interceptDataChannel = dataChannel => {
     const sendMessage = dataChannel.send.bind(dataChannel);

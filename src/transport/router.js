@@ -28,6 +28,12 @@ export const createRouter = ({platform, scope, relay, links}) => {
 
   scope.addCleanup(links.subscribe(changed.emit));
   scope.addCleanup(relay.subscribe(() => changed.emit(null)));
+  // A peer that takes the relay has given up its links, and so should the receipt.
+  scope.addCleanup(
+    relay.onEnvelopes(envelopes =>
+      envelopes.forEach(({fromDeviceId}) => links.skipSilent(fromDeviceId)),
+    ),
+  );
 
   return {
     getRoute,

@@ -15,6 +15,7 @@ import {createLinks} from '../../../src/transport/link/links';
 import {
   ACK_TIMEOUT_MS,
   HEARTBEAT_INTERVAL_MS,
+  LATE_ACK_MS,
   MAX_UNANSWERED_REQUESTS,
 } from '../../../src/transport/link/peerLink';
 
@@ -160,6 +161,42 @@ test('a link is skipped from a missed acknowledgement to its next frame', async 
 
   await receiveFrame({type: 'heartbeat'});
   expect(findLink()).toBe(link);
+});
+
+test("one missed acknowledgement skips the contact's other silent link too", async () => {
+  await addResponsiveLink();
+  const {link} = await addResponsiveLink();
+  const result = link.sendEnvelopes([createEnvelope()]);
+
+  clock.advance(ACK_TIMEOUT_MS);
+
+  await expect(result).rejects.toMatchObject({code: 'timeout'});
+  expect(findLink()).toBeNull();
+});
+
+test('another link stays in use if it answers while the acknowledgement is late', async () => {
+  const other = await addResponsiveLink();
+  other.channel.send.mockImplementation(() =>
+    other.receiveFrame({type: 'heartbeat'}),
+  );
+  const {link} = await addResponsiveLink();
+  const result = link.sendEnvelopes([createEnvelope()]);
+
+  clock.advance(LATE_ACK_MS);
+  clock.advance(ACK_TIMEOUT_MS - LATE_ACK_MS);
+
+  await expect(result).rejects.toMatchObject({code: 'timeout'});
+  expect(findLink()).toBe(other.link);
+});
+
+test('a heartbeat that requests a reply gets one that requests none', async () => {
+  const {receiveFrame, listSentFrames} = await addResponsiveLink();
+
+  await receiveFrame({type: 'heartbeat', isReplyRequested: true});
+
+  expect(listSentFrames()).toEqual([
+    {type: 'heartbeat', body: new Uint8Array()},
+  ]);
 });
 
 test('closing the channel rejects a pending send', async () => {

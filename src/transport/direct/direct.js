@@ -145,8 +145,9 @@ export const createDirect = services => {
     /** Calls the listener as `dispatcher.onAttempt` does, for each attempt that the peer answered. */
     onAttempt: attempted.subscribe,
 
-    /** Probes the contact without waiting for its cooldown. */
+    /** Probes the contact without waiting for its cooldown or an earlier probe. */
     tryNow: contactId => {
+      attempts.get(contactId)?.abort();
       cooldowns.get(contactId)?.close();
       probeContact(contactId);
     },

@@ -21,7 +21,7 @@ const createHeaderSchema = (type, fields) =>
 const requestId = z.int();
 
 const headerSchema = z.discriminatedUnion('type', [
-  createHeaderSchema('heartbeat'),
+  createHeaderSchema('heartbeat', {isReplyRequested: z.boolean().optional()}),
   createHeaderSchema('signal', {ciphertext: z.string()}),
   createHeaderSchema('envelope', {
     requestId,

@@ -22,6 +22,11 @@ export const createLinks = ({platform, scope, storage}) => {
   const closeForbiddenLinks = () =>
     openLinks.filter(link => !isPermitted(link)).forEach(link => link.close());
 
+  const listDeviceLinks = deviceId =>
+    openLinks.filter(link => link.certificate.deviceId === deviceId);
+  const skipSilentLinks = deviceId =>
+    listDeviceLinks(deviceId).forEach(link => link.skipIfSilent());
+
   const emitChange = link => {
     changed.emit(link.contactId);
     if (link.isResponsive() && openLinks.includes(link)) {
@@ -34,6 +39,7 @@ export const createLinks = ({platform, scope, storage}) => {
   return {
     /** Starts a link on a Channel that has authenticated `contact`. */
     add: ({channel, route, contact}) => {
+      const {deviceId} = contact.certificate;
       const linkScope = scope.createChild();
       const link = createPeerLink({
         platform,
@@ -44,6 +50,10 @@ export const createLinks = ({platform, scope, storage}) => {
         handleFrame: (source, frame) =>
           frameHandlers.get(frame.type)?.(source, frame),
         onChange: emitChange,
+        // A contact's links tend to die together, so a send waits for one timeout in all.
+        onAckLate: () =>
+          listDeviceLinks(deviceId).forEach(other => other.requestHeartbeat()),
+        onAckMissed: () => skipSilentLinks(deviceId),
       });
       openLinks = [link, ...openLinks];
       linkScope.addCleanup(() => {
@@ -66,6 +76,9 @@ export const createLinks = ({platform, scope, storage}) => {
       ) ?? null,
 
     list: () => openLinks,
+
+    /** Calls `skipIfSilent` on each link to the device. */
+    skipSilent: skipSilentLinks,
 
     /** `handler(link, frame)` returns the fields of the response frame, if the type has one. */
     setFrameHandler: (type, handler) => {

@@ -19,6 +19,7 @@ import {
  */
 
 export const ACK_TIMEOUT_MS = 3 * SECOND_MS;
+export const LATE_ACK_MS = 2 * SECOND_MS;
 export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS;
 /** Bounds the memory that a peer can claim by requesting faster than it reads. */
@@ -39,6 +40,7 @@ const splitIntoFrames = envelopes =>
 /**
  * Speaks peer link frames over `channel`, as a Transport that lives as long as
  * `scope`. `handleFrame(link, frame)` returns the fields of the response.
+ * An unacknowledged envelope calls `onAckLate`, and at its timeout `onAckMissed`.
  */
 export const createPeerLink = ({
   platform: {clock, sodium},
@@ -48,6 +50,8 @@ export const createPeerLink = ({
   contact,
   handleFrame,
   onChange,
+  onAckLate,
+  onAckMissed,
 }) => {
   const pendingRequests = new Map();
   // Two queues, so that text never waits behind file chunks.
@@ -113,6 +117,23 @@ export const createPeerLink = ({
     }).finally(requestScope.close);
   };
 
+  const sendEnvelopeFrame = async envelopes => {
+    const cancelTimer = scope.setTimeout(onAckLate, LATE_ACK_MS);
+    try {
+      await sendRequest({
+        type: 'envelope',
+        envelopes: envelopes.map(({id, ciphertext}) => ({id, ciphertext})),
+      });
+    } catch (error) {
+      if (error.code === 'timeout') {
+        onAckMissed();
+      }
+      throw error;
+    } finally {
+      cancelTimer();
+    }
+  };
+
   const link = {
     route,
     contactId: contact.id,
@@ -122,13 +143,19 @@ export const createPeerLink = ({
     /** The arrival of the last frame that was not a heartbeat. */
     getLastActivityAt: () => lastActivityAt,
     close: scope.close,
+    requestHeartbeat: () =>
+      sendFrame({type: 'heartbeat', isReplyRequested: true}),
+    /** Without a frame in the last LATE_ACK_MS, the link is not used until it answers a heartbeat. */
+    skipIfSilent: () => {
+      if (isResponsive && clock.now() - lastFrameAt >= LATE_ACK_MS) {
+        setResponsive(false);
+        link.requestHeartbeat();
+      }
+    },
     sendRequest,
     sendEnvelopes: async envelopes => {
       for (const batch of splitIntoFrames(envelopes)) {
-        await sendRequest({
-          type: 'envelope',
-          envelopes: batch.map(({id, ciphertext}) => ({id, ciphertext})),
-        });
+        await sendEnvelopeFrame(batch);
       }
       return [];
     },
@@ -162,6 +189,10 @@ export const createPeerLink = ({
     lastFrameAt = clock.now();
     setResponsive(true);
     if (frame.type === 'heartbeat') {
+      // A frame that is being written serves as the reply.
+      if (frame.isReplyRequested && !isWriting) {
+        sendFrame({type: 'heartbeat'});
+      }
       return;
     }
     lastActivityAt = lastFrameAt;
