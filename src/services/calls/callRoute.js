@@ -7,15 +7,17 @@ const CANDIDATE_ADDRESS_INDEX = 4;
 export const isPrivateCandidate = candidateLine =>
   PRIVATE_ADDRESS.test(candidateLine.split(' ')[CANDIDATE_ADDRESS_INDEX]);
 
-const getIpv6Prefix = address => address?.match(/^([\da-f]+:){4}/i)?.[0];
+/** The /24 of an IPv4 address, or the /64 of an IPv6 address. */
+const getSubnetPrefix = address =>
+  address?.match(/^(\d+\.){3}|^([\da-f]+:){4}/i)?.[0];
 
 const isOnLocalNetwork = (local, remote) => {
-  const prefix = getIpv6Prefix(remote.address);
+  const prefix = getSubnetPrefix(remote.address);
   return (
     // Carriers assign private addresses too.
     local.networkType !== 'cellular' &&
     (PRIVATE_ADDRESS.test(remote.address) ||
-      (prefix !== undefined && prefix === getIpv6Prefix(local.address)))
+      (prefix !== undefined && prefix === getSubnetPrefix(local.address)))
   );
 };
 

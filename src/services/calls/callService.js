@@ -69,11 +69,17 @@ export const createCallService = services => {
     store.update(cameraFields);
   };
 
+  /** For changes that follow a system prompt, during which another call can start. */
+  const updateCall = (id, changes) => {
+    if (store.get()?.id === id) {
+      store.update(changes);
+    }
+  };
+
   const setCameraOn = async isRequested => {
-    const callId = store.get()?.id;
-    const cameraFields = await requestCamera(platform, isRequested);
-    if (store.get()?.id === callId && isCapturing(store.get())) {
-      store.update(cameraFields);
+    const call = store.get();
+    if (isCapturing(call)) {
+      updateCall(call.id, await requestCamera(platform, isRequested));
     }
   };
 
@@ -115,10 +121,12 @@ export const createCallService = services => {
 
     /** The chats lie behind the call screen, so a locked phone is unlocked first. */
     setMinimized: async isMinimized => {
-      const isAllowed =
-        !isMinimized || (await platform.keyguard.requestDismiss());
-      if (isAllowed && isCapturing(store.get())) {
-        store.update({isMinimized});
+      if (!isCapturing(store.get())) {
+        return;
+      }
+      const {id} = store.get();
+      if (!isMinimized || (await platform.keyguard.requestDismiss())) {
+        updateCall(id, {isMinimized});
       }
     },
   };

@@ -60,6 +60,15 @@ export const startLocalMedia = (
     }
   };
 
+  const switchCamera = async isFront => {
+    try {
+      await mediaCapture.switchCamera(tracks.video, {isFrontCamera: isFront});
+      isFrontCamera = isFront;
+    } catch {
+      store.update({isFrontCamera, errorCode: 'camera_unavailable'});
+    }
+  };
+
   const syncCamera = async () => {
     const call = store.get();
     // The system stops a background app's camera, which would freeze the peer's picture.
@@ -71,8 +80,7 @@ export const startLocalMedia = (
       onTracksChanged();
       store.update({localVideoUrl: null});
     } else if (tracks.video && call.isFrontCamera !== isFrontCamera) {
-      isFrontCamera = call.isFrontCamera;
-      await mediaCapture.switchCamera(tracks.video, {isFrontCamera});
+      await switchCamera(call.isFrontCamera);
     }
   };
 

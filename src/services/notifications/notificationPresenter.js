@@ -1,13 +1,18 @@
 import {createSerialQueue} from '../../async/serialQueue';
+import {SECOND_MS} from '../../durations';
 import {getContactName} from '../../text/names';
 import {INCOMING_CALL_ID, arePreviewsEnabled} from './notificationContent';
+
+/** A burst of messages in one chat, such as a backlog, makes one sound. */
+const MIN_SOUND_INTERVAL_MS = 3 * SECOND_MS;
 
 /** Displays, updates and cancels notifications in order, as the settings and the permission allow. */
 export const createNotificationPresenter = services => {
   const {platform, scope, storage, selfId} = services;
-  const {notifications, permissions} = platform;
+  const {clock, notifications, permissions} = platform;
   const runSerially = createSerialQueue();
   const pendingRefreshes = new Map();
+  const soundTimes = new Map();
   const people = {
     selfId,
     getName: id =>
@@ -24,12 +29,19 @@ export const createNotificationPresenter = services => {
       (await permissions.check('notifications')) === 'granted' &&
       (await describe({people, hasPreview: arePreviewsEnabled(settings)}));
     if (!notification) {
+      soundTimes.delete(id);
       await notifications.cancel(id);
     } else if (
       (isNew || (await notifications.isDisplayed(id))) &&
       !scope.isClosed()
     ) {
-      await notifications.display({...notification, isSilent: !isNew});
+      const isSilent =
+        !isNew ||
+        clock.now() - (soundTimes.get(id) ?? 0) < MIN_SOUND_INTERVAL_MS;
+      if (!isSilent) {
+        soundTimes.set(id, clock.now());
+      }
+      await notifications.display({...notification, isSilent});
     }
   };
 
