@@ -1,5 +1,7 @@
 // The page around the phones: their switches and the mail sink's inbox.
 
+import {createNotificationTray} from './notificationTray.js';
+
 const PHONE_IDS = ['left', 'right'];
 const MAIL_POLL_INTERVAL_MS = 1000;
 
@@ -12,6 +14,8 @@ const SWITCHES = {
   Direct: (platform, isOn) => platform.webrtc.setDirectEnabled(isOn),
   'Local network': createPermissionSwitch('localNetwork'),
   Camera: createPermissionSwitch('camera'),
+  Microphone: createPermissionSwitch('microphone'),
+  Notifications: createPermissionSwitch('notifications'),
 };
 
 const createElement = (tagName, properties) =>
@@ -36,6 +40,7 @@ const addPhone = phoneId => {
     );
     section.querySelector('form').append(label);
   }
+  section.querySelector('form').after(createNotificationTray(frame));
   document.getElementById('phones').append(section);
 };
 
