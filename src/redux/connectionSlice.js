@@ -3,17 +3,31 @@ import {createSnapshotSlice} from './mirrorSlices';
 
 export const connectionSlice = createSnapshotSlice({
   name: 'connection',
-  initialState: {isRelayConnected: false, linkedRoutes: {}},
-  getSnapshot: ({relay, links, router}) => ({
+  initialState: {
+    isOnline: true,
+    isRelayConnected: false,
+    linkedRoutes: {},
+    directStates: {},
+  },
+  getSnapshot: ({platform, relay, links, router, direct}) => ({
+    isOnline: platform.network.getState().isOnline,
     isRelayConnected: relay.isConnected(),
     linkedRoutes: Object.fromEntries(
       links
         .list()
         .map(({contactId}) => [contactId, router.getRoute(contactId)]),
     ),
+    directStates: direct.getStates(),
   }),
-  subscribe: ({router}, listener) => router.subscribe(listener),
+  subscribe: ({platform, router, direct}, listener) => {
+    const cleanups = [platform.network, router, direct].map(source =>
+      source.subscribe(listener),
+    );
+    return () => cleanups.forEach(runCleanup => runCleanup());
+  },
 });
+
+export const selectConnection = connectionSlice.selectSnapshot;
 
 export const selectIsRelayConnected = state =>
   state.connection.isRelayConnected;
@@ -26,4 +40,8 @@ export const selectLiveRoute = ({connection}, contactId) =>
 /** Skips the backoff of one recipient, or of all for null. */
 export const trySendingNow = createServiceThunk(({dispatcher}, recipientId) =>
   dispatcher.tryNow(recipientId),
+);
+
+export const tryDirectNow = createServiceThunk(({direct}, contactId) =>
+  direct.tryNow(contactId),
 );
