@@ -3,6 +3,7 @@ import AttachmentViewerScreen from '../views/attachments/AttachmentViewerScreen'
 import ChatMediaScreen from '../views/attachments/ChatMediaScreen';
 import SendPreviewScreen from '../views/attachments/SendPreviewScreen';
 import NewChatScreen from '../views/chats/NewChatScreen';
+import DiagnosticsScreen from '../views/connection/DiagnosticsScreen';
 import AddContactScreen from '../views/contacts/AddContactScreen';
 import ContactPreviewScreen from '../views/contacts/ContactPreviewScreen';
 import PasteLinkScreen from '../views/contacts/PasteLinkScreen';
@@ -13,11 +14,13 @@ import GroupInfoScreen from '../views/groups/GroupInfoScreen';
 import GroupMembersScreen from '../views/groups/GroupMembersScreen';
 import NameGroupScreen from '../views/groups/NameGroupScreen';
 import NewGroupScreen from '../views/groups/NewGroupScreen';
+import MessageInfoScreen from '../views/messageInfo/MessageInfoScreen';
 import NotificationSettingsScreen from '../views/notifications/NotificationSettingsScreen';
 import LanScreen from '../views/lan/LanScreen';
 import CodeScreen from '../views/onboarding/CodeScreen';
 import SignInScreen from '../views/onboarding/SignInScreen';
 import WelcomeScreen from '../views/onboarding/WelcomeScreen';
+import OutboxScreen from '../views/outbox/OutboxScreen';
 import AppLockScreen from '../views/security/AppLockScreen';
 import BlockedContactsScreen from '../views/security/BlockedContactsScreen';
 import ContactDetailScreen from '../views/security/ContactDetailScreen';
@@ -48,15 +51,18 @@ export const SIGNED_IN_SCREENS = {
   ContactDetail: ContactDetailScreen,
   ContactPreview: ContactPreviewScreen,
   Conversation: ConversationScreen,
+  Diagnostics: DiagnosticsScreen,
   GroupInfo: GroupInfoScreen,
   GroupMembers: GroupMembersScreen,
   Lan: LanScreen,
+  MessageInfo: MessageInfoScreen,
   NameGroup: NameGroupScreen,
   NewChat: NewChatScreen,
   NewGroup: NewGroupScreen,
   NewCall: NewCallScreen,
   NewChat: NewChatScreen,
   NotificationSettings: NotificationSettingsScreen,
+  Outbox: OutboxScreen,
   PasteLink: PasteLinkScreen,
   SafetyNumber: SafetyNumberScreen,
   ScanContact: ScanContactScreen,

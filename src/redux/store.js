@@ -7,10 +7,12 @@ import {playbackSlice, transfersSlice} from './attachmentsSlice';
 import {connectionSlice} from './connectionSlice';
 import {contactsSlice} from './contactsSlice';
 import {conversationsSlice} from './conversationsSlice';
+import {diagnosticsSlice} from './diagnosticsSlice';
 import {draftsSlice} from './draftsSlice';
 import {lanSlice} from './lanSlice';
 import {messagesSlice} from './messagesSlice';
 import {notificationTargetSlice} from './notificationsSlice';
+import {outboxSlice} from './outboxSlice';
 import {settingsSlice} from './settingsSlice';
 import {typingSlice} from './typingSlice';
 
@@ -22,10 +24,12 @@ const SLICES = [
   connectionSlice,
   contactsSlice,
   conversationsSlice,
+  diagnosticsSlice,
   draftsSlice,
   lanSlice,
   messagesSlice,
   notificationTargetSlice,
+  outboxSlice,
   playbackSlice,
   settingsSlice,
   transfersSlice,

@@ -2,12 +2,14 @@ import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import DeleteAccountRow from '../security/DeleteAccountRow';
 import AppSettings from './AppSettings';
+import ConnectionSettings from './ConnectionSettings';
 import PrivacySettings from './PrivacySettings';
 import SecuritySettings from './SecuritySettings';
 
 const SettingsScreen = () => (
   <Screen isTab isScrollable title="Settings">
     <SecuritySettings />
+    <ConnectionSettings />
     <PrivacySettings />
     <AppSettings />
     <RowGroup title="Account">
