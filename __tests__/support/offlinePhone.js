@@ -77,6 +77,7 @@ export const createOfflinePhone = async (overrides = {}) => {
       );
     },
 
+    run: async (task, argument) => task(phone, argument),
     restart: async () => {
       await client.stop();
       await client.start();

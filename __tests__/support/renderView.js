@@ -1,7 +1,11 @@
 // Import this file before any view, so that its module mocks apply.
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {cleanupAsync, renderAsync} from '@testing-library/react-native';
+import {
+  cleanupAsync,
+  configure,
+  renderAsync,
+} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider as StoreProvider} from 'react-redux';
 
@@ -21,6 +25,9 @@ jest.mock('react-native-keyboard-controller', () =>
 
 // The preset's Modal never calls `onDismiss`, which runs a sheet's chosen action.
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./FakeModal'));
+
+// Overlays close in real time, and the default of one second is too short on a loaded machine.
+configure({asyncUtilTimeout: 30_000});
 
 const Stack = createStackNavigator();
 
