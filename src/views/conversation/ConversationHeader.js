@@ -14,7 +14,8 @@ import AppText from '../components/AppText';
 import Header from '../components/Header';
 import IdentityAvatar from '../components/IdentityAvatar';
 import Touchable from '../components/Touchable';
-import ConversationStatus from './ConversationStatus';
+import ConnectionStatus from '../connection/ConnectionStatus';
+import {useTypingText} from './useTypingText';
 
 const ConversationHeader = ({conversationId}) => {
   const navigation = useNavigation();
@@ -27,6 +28,7 @@ const ConversationHeader = ({conversationId}) => {
   const canCall = useSelector(state =>
     isActiveContact(selectContact(state, conversationId)),
   );
+  const typingText = useTypingText(conversationId);
   const callActions = useCallActions(conversationId);
 
   const openInfo = () =>
@@ -49,7 +51,10 @@ const ConversationHeader = ({conversationId}) => {
               {title}
             </AppText>
           </Touchable>
-          <ConversationStatus conversationId={conversationId} />
+          <ConnectionStatus
+            conversationId={conversationId}
+            statusText={typingText}
+          />
         </View>
       </View>
     </Header>
