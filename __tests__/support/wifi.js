@@ -3,12 +3,19 @@ import {createFakeWifi} from '../../dev/node/wifi';
 import {startWifiBridge} from '../../dev/services/wifiBridge';
 import {waitUntil} from '../../dev/waitUntil';
 
+const runOnPhone = async (phone, task, argument) =>
+  phone.page ? phone.run(task, argument) : task(phone, argument);
+
 /** Gives `phone` a new address on `wifi`. */
 export const addToWifi = async (wifi, phone) => {
   const station = phone.page
     ? (await startWifiBridge(wifi)).addStation()
     : wifi.createStation();
-  await phone.run(({platform}, value) => platform.wifi.join(value), station);
+  await runOnPhone(
+    phone,
+    ({platform}, value) => platform.wifi.join(value),
+    station,
+  );
 };
 
 /** Puts `phones` on one new fake Wi-Fi, and resolves with it. */
@@ -22,10 +29,11 @@ export const joinWifi = async (...phones) => {
 
 /** Closes the phone's LAN sockets and moves it to a network without peers. */
 export const leaveWifi = phone =>
-  phone.run(({platform}) => platform.wifi.leave());
+  runOnPhone(phone, ({platform}) => platform.wifi.leave());
 
 export const hasLanLink = (phone, peer) =>
-  phone.run(
+  runOnPhone(
+    phone,
     ({services}, peerId) => services.router.getRoute(peerId) === 'lan',
     peer.id,
   );
@@ -34,4 +42,13 @@ export const waitForLanLink = (first, second) =>
   waitUntil(
     async () =>
       (await hasLanLink(first, second)) && (await hasLanLink(second, first)),
+  );
+
+export const waitForLanStatus = (phone, expectedStatus) =>
+  waitUntil(() =>
+    runOnPhone(
+      phone,
+      ({services}, status) => services.lan.getState().status === status,
+      expectedStatus,
+    ),
   );

@@ -22,8 +22,9 @@ export const createFakeLan = ({network, permissions}) => {
   const disconnected = createEmitter();
   let joinedStation = ISOLATED_STATION;
 
+  // As on iOS, the first use of the network is what shows the system prompt.
   const isGranted = async () =>
-    (await permissions.check(PERMISSION_NAME)) === 'granted';
+    (await permissions.request(PERMISSION_NAME)) === 'granted';
 
   const getStation = async () =>
     (await isGranted()) && network.getState().hasWifi

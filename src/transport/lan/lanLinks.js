@@ -18,8 +18,15 @@ export const createLanLinks = ({storage, links}) => {
     });
 
   // An empty batch of envelopes asks for nothing but an acknowledgement.
-  const probeLink = link =>
-    link.sendRequest({type: 'envelope', envelopes: []}).catch(link.close);
+  const probeLink = link => {
+    const lastFrameAt = link.getLastFrameAt();
+    link.sendRequest({type: 'envelope', envelopes: []}).catch(() => {
+      // A late acknowledgement among other frames only means a slow network.
+      if (link.getLastFrameAt() === lastFrameAt) {
+        link.close();
+      }
+    });
+  };
 
   return {
     /** `address` is where the contact listens. */
