@@ -9,7 +9,7 @@ const getObject = (id, {getName, selfId}) =>
   id === selfId ? 'you' : getName(id);
 
 /** Returns "Ana", "Ana and Ben", "Ana, Ben and Cy" or "Ana, Ben and 5 others". */
-export const formatNameList = names => {
+const formatNameList = names => {
   const items =
     names.length > MAX_LISTED_NAMES
       ? [

@@ -5,7 +5,7 @@ import {countJsonBytes} from './operations';
 
 /** Four times the largest history, which is held until its last part arrives. */
 export const MAX_HELD_BYTES = 8 * 1024 * 1024;
-export const MAX_HELD_COUNT = 1024;
+const MAX_HELD_COUNT = 1024;
 /** Equal to the relay's lifetime for the envelope that a payload may be waiting for. */
 export const HELD_LIFETIME_MS = 30 * DAY_MS;
 
