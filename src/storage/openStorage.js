@@ -5,6 +5,7 @@ import {createEncryptedStore} from './encryptedStore';
 import {loadStoreKey} from './installation';
 import {createMessageRepository} from './messageRepository';
 import {migrateStore} from './migrations';
+import {openOutboxRepository} from './outboxRepository';
 import {createPrekeyRepository} from './prekeyRepository';
 import {createReceivedIdRepository} from './receivedIdRepository';
 import {openSettingsRepository} from './settingsRepository';
@@ -34,7 +35,7 @@ export const openStorage = async platform => {
     counters: await openDocument(store, 'counters', {payloadOrder: 0}),
     contacts: await openContactRepository(store),
     conversations: await openCollection(store, 'conversations'),
-    outboxEntries: await openCollection(store, 'outbox'),
+    outboxEntries: await openOutboxRepository(store),
     heldEnvelopes: await openCollection(store, 'heldEnvelopes'),
     messages: createMessageRepository(),
     prekeys: createPrekeyRepository(platform),

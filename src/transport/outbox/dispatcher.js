@@ -1,11 +1,22 @@
 import {ignoreTransientError} from '../../api/createApi';
-import {groupItems} from '../../arrays';
+import {groupItems, splitIntoBatches} from '../../arrays';
 import {createEmitter} from '../../async/emitter';
 import {createBatchSender} from './batchSender';
 import {getHoldReason} from './holdReason';
 import {createRetrySchedule} from './retrySchedule';
 
-const MAX_ENTRIES_PER_RECIPIENT = 32;
+const MAX_ENTRIES_PER_BATCH = 32;
+
+/**
+ * Splits `entries` without separating those of one recipient. A batch is
+ * encrypted in one transaction, so a large group does not hold the thread.
+ */
+const splitByRecipient = entries =>
+  splitIntoBatches(
+    groupItems(entries, entry => entry.recipientId).values(),
+    MAX_ENTRIES_PER_BATCH,
+    group => group.length,
+  ).map(groups => groups.flat());
 
 /**
  * Decides when, and over which transport, waiting outbox entries leave. Each
@@ -61,10 +72,7 @@ export const createDispatcher = dependencies => {
     const entries = [];
     for (const id of outbox.getWaitingIds(contact.id)) {
       const entry = storage.outboxEntries.get(id);
-      if (
-        canLeave(entry) &&
-        entries.push(entry) === MAX_ENTRIES_PER_RECIPIENT
-      ) {
+      if (canLeave(entry) && entries.push(entry) === MAX_ENTRIES_PER_BATCH) {
         break;
       }
     }
@@ -126,12 +134,14 @@ export const createDispatcher = dependencies => {
       .transact(transaction => sessions.listMissing(transaction, certificates))
       .catch(() => []);
     const missingIds = new Set(missing.map(({identityId}) => identityId));
-    groupItems(entries, entry =>
-      missingIds.has(entry.recipientId)
-        ? batchSender.establishSessions
-        : batchSender.sendEntries,
-    ).forEach((group, attempt) =>
-      scope.runTask(() => runAttempt(transport, group, attempt)),
+    const lacksSession = entry => missingIds.has(entry.recipientId);
+    const startAttempt = (batch, attempt) =>
+      scope.runTask(() => runAttempt(transport, batch, attempt));
+    if (missingIds.size > 0) {
+      startAttempt(entries.filter(lacksSession), batchSender.establishSessions);
+    }
+    splitByRecipient(entries.filter(entry => !lacksSession(entry))).forEach(
+      batch => startAttempt(batch, batchSender.sendEntries),
     );
   };
 
