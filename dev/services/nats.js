@@ -5,9 +5,12 @@ import {PrerequisiteError} from '../runScript';
 import {waitUntil} from '../waitUntil';
 
 const RANDOM_PORT = '-1';
+const USER = 'lanyard';
+const PASSWORD = 'development';
+const OPTIONS = ['--addr', '127.0.0.1', '--user', USER, '--pass', PASSWORD];
 
 const startNatsProcess = async port => {
-  const child = spawn('nats-server', ['--addr', '127.0.0.1', '--port', port], {
+  const child = spawn('nats-server', [...OPTIONS, '--port', port], {
     // Debian installs nats-server in /usr/sbin.
     env: {PATH: `${process.env.PATH}:/usr/sbin`},
     stdio: ['ignore', 'ignore', 'pipe'],
@@ -43,7 +46,7 @@ const startNatsProcess = async port => {
 export const startNats = async () => {
   let server = await startNatsProcess(RANDOM_PORT);
   return {
-    url: `nats://127.0.0.1:${server.port}`,
+    url: `nats://${USER}:${PASSWORD}@127.0.0.1:${server.port}`,
     stop: () => server.stop(),
     /** Starts the stopped server again at the same address. */
     start: async () => {

@@ -1,0 +1,40 @@
+import {execFile} from 'node:child_process';
+import {chown, mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir, userInfo} from 'node:os';
+import path from 'node:path';
+import {promisify} from 'node:util';
+
+const runProgram = promisify(execFile);
+// PostgreSQL refuses to run as root.
+const NOBODY = {uid: 65534, gid: 65534};
+
+/** A PostgreSQL server that a test may stop. It listens only on a Unix socket. */
+export const startPostgresCluster = async () => {
+  const directory = await mkdtemp(path.join(tmpdir(), 'lanyard-postgres-'));
+  const {uid, gid} = process.getuid() === 0 ? NOBODY : userInfo();
+  await chown(directory, uid, gid);
+  const {stdout: binaryDirectory} = await runProgram('pg_config', ['--bindir']);
+  const runControlCommand = (...args) =>
+    runProgram(path.join(binaryDirectory.trim(), 'pg_ctl'), args, {
+      cwd: directory,
+      env: {PGDATA: 'data'},
+      uid,
+      gid,
+    });
+  const start = () =>
+    runControlCommand('start', '-l', 'log', '-o', `-h '' -k ${directory}`);
+  const crash = () => runControlCommand('stop', '--mode=immediate');
+
+  await runControlCommand('init', '-o', '-U postgres -A trust -E UTF8 -N');
+  await start();
+  return {
+    url: `postgres://postgres@localhost/postgres?host=${directory}`,
+    start,
+    /** Stops without a checkpoint, so the next start recovers from the WAL. */
+    crash,
+    dispose: async () => {
+      await crash();
+      await rm(directory, {recursive: true});
+    },
+  };
+};
