@@ -23,7 +23,9 @@ const NotificationOpener = () => {
       return;
     }
     if (conversationId) {
-      navigation.dispatch(openConversation(conversationId));
+      // Outside a screen, `dispatch` would pass the state of the focused tab navigator.
+      const createAction = openConversation(conversationId);
+      navigation.dispatch(createAction(navigation.getRootState()));
     } else if (target.tab) {
       navigation.dispatch(StackActions.popTo('Tabs', {screen: target.tab}));
     }
