@@ -47,7 +47,7 @@ const ChatsScreen = ({navigation}) => {
           onPress: openAddContact,
         },
       ]}>
-      <LanBanner hasQuietNotice />
+      {!deferredQuery && <LanBanner hasQuietNotice />}
       {chats.length === 0 ? (
         <EmptyState
           title="No chats yet"
@@ -60,7 +60,7 @@ const ChatsScreen = ({navigation}) => {
         />
       ) : (
         <>
-          <NotificationPrompt />
+          {!deferredQuery && <NotificationPrompt />}
           <SearchField
             label="Search chats"
             value={query}

@@ -1,26 +1,18 @@
 import {Chat, defaultTheme} from '@flyerhq/react-native-chat-ui';
-import {useCallback, useMemo} from 'react';
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 
 import {selectSelfId} from '../../redux/accountSlice';
-import {
-  loadNewerMessages,
-  loadOlderMessages,
-  selectMessageWindow,
-  windowUpdated,
-} from '../../redux/messagesSlice';
-import {useRunAction} from '../hooks/useRunAction';
+import {selectMessageWindow} from '../../redux/messagesSlice';
 import {useTheme} from '../theme/themeContext';
 import {createListItems} from './listItems';
 import MessageRow from './MessageRow';
 import ScrollToBottomButton from './ScrollToBottomButton';
 import {useScrollTarget} from './useScrollTarget';
+import {useViewport} from './useViewport';
 
-/** Within this scroll offset the list follows new messages. */
-const BOTTOM_OFFSET = 80;
 const ROWS_PER_SCREEN = 20;
-const VIEWABILITY_CONFIG = {viewAreaCoveragePercentThreshold: 10};
 
 const renderItem = ({item}) => <MessageRow {...item.rowProps} />;
 const renderNothing = () => null;
@@ -33,31 +25,18 @@ const selectListState = (state, conversationId) => {
 
 const MessageList = ({conversationId}) => {
   const {colors} = useTheme();
-  const dispatch = useDispatch();
-  const runAction = useRunAction();
   const selfId = useSelector(selectSelfId);
-  const {messages, unreadDivider, scrollTarget, hasNewer, isAtBottom} =
-    useSelector(state => selectListState(state, conversationId), shallowEqual);
+  const listState = useSelector(
+    state => selectListState(state, conversationId),
+    shallowEqual,
+  );
+  const {messages, unreadDivider, scrollTarget, isAtBottom} = listState;
   const items = useMemo(
     () => createListItems(messages, unreadDivider),
     [messages, unreadDivider],
   );
   const scroll = useScrollTarget(conversationId, scrollTarget, items);
-
-  const handleScroll = ({nativeEvent}) => {
-    const isNowAtBottom =
-      !hasNewer && nativeEvent.contentOffset.y < BOTTOM_OFFSET;
-    if (isNowAtBottom !== isAtBottom) {
-      dispatch(windowUpdated(conversationId, {isAtBottom: isNowAtBottom}));
-    }
-  };
-
-  const handleViewableItems = useCallback(
-    ({viewableItems: [newest]}) =>
-      newest &&
-      dispatch(windowUpdated(conversationId, {newestVisibleId: newest.key})),
-    [conversationId, dispatch],
-  );
+  const viewportProps = useViewport(conversationId, listState);
 
   return (
     <View style={[styles.frame, !scroll.isPositioned && styles.hidden]}>
@@ -77,18 +56,8 @@ const MessageList = ({conversationId}) => {
           keyboardShouldPersistTaps: 'handled',
           initialNumToRender: scroll.initialIndex + ROWS_PER_SCREEN,
           windowSize: 9,
-          maintainVisibleContentPosition: {
-            minIndexForVisible: 0,
-            autoscrollToTopThreshold: isAtBottom ? BOTTOM_OFFSET : undefined,
-          },
-          viewabilityConfig: VIEWABILITY_CONFIG,
-          scrollEventThrottle: 16,
-          onScroll: handleScroll,
-          onViewableItemsChanged: handleViewableItems,
           onScrollToIndexFailed: scroll.scrollToEstimate,
-          onStartReachedThreshold: 0.25,
-          onStartReached: () => runAction(loadNewerMessages(conversationId)),
-          onEndReached: () => runAction(loadOlderMessages(conversationId)),
+          ...viewportProps,
         }}
       />
       {!isAtBottom && <ScrollToBottomButton conversationId={conversationId} />}

@@ -1,0 +1,77 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {setUpViews} from '../../support/renderView';
+import {DAY_MS, MINUTE_MS} from '../../../src/durations';
+import ConversationScreen from '../../../src/views/conversation/ConversationScreen';
+import {createListItems} from '../../../src/views/conversation/listItems';
+import * as bubbleModule from '../../../src/views/conversation/MessageBubble';
+import {createNumberedMessages, seedMessages} from '../../support/seedMessages';
+
+const context = setUpViews();
+
+const openChat = async messages => {
+  const conversationId = await context.phone.addContact('Maya Okafor');
+  await seedMessages(context.phone, conversationId, messages);
+  await context.renderScreen(ConversationScreen, {conversationId});
+  await screen.findByTestId('message-list');
+  return conversationId;
+};
+
+test('a new message renders only its bubble and the one that loses its tail', async () => {
+  const renderBubble = jest.spyOn(bubbleModule, 'default');
+  const conversationId = await openChat(createNumberedMessages(10));
+  renderBubble.mockClear();
+
+  await act(() => context.phone.receiveText(conversationId, 'New'));
+
+  expect(
+    new Set(renderBubble.mock.calls.map(([{message}]) => message.body)),
+  ).toEqual(new Set(['Message 10', 'New']));
+});
+
+test('the unread divider counts the unread messages', async () => {
+  await openChat(
+    createNumberedMessages(3, number => number > 1 && {status: 'delivered'}),
+  );
+
+  expect(screen.getByText('2 unread messages')).toBeOnTheScreen();
+});
+
+test('a failed message gives its reason', async () => {
+  await openChat([
+    {
+      body: 'hi',
+      isOutgoing: true,
+      status: 'failed',
+      failureReason: 'unknown_recipient',
+    },
+  ]);
+
+  expect(screen.getByText('This account no longer exists.')).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    'the same sender a minute later',
+    'maya',
+    MINUTE_MS,
+    {startsGroup: false, startsDay: false},
+  ],
+  [
+    'the same sender after a pause',
+    'maya',
+    6 * MINUTE_MS,
+    {startsGroup: true, startsDay: false},
+  ],
+  ['another sender', 'jonas', MINUTE_MS, {startsGroup: true, startsDay: false}],
+  ['the next day', 'maya', DAY_MS, {startsGroup: true, startsDay: true}],
+])('the row of a message from %s', (_, senderId, delayMs, expectedProps) => {
+  const noon = new Date(2027, 0, 9, 12).getTime();
+
+  const [newest] = createListItems([
+    {id: 'first', senderId: 'maya', sentAt: noon},
+    {id: 'second', senderId, sentAt: noon + delayMs},
+  ]);
+
+  expect(newest.rowProps).toMatchObject(expectedProps);
+});
