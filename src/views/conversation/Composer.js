@@ -1,6 +1,9 @@
 import {View} from 'react-native';
 
 import {RADII} from '../../assets/spacing';
+import AttachButton from '../attachments/AttachButton';
+import CameraButton from '../attachments/CameraButton';
+import VoiceRecorder from '../attachments/VoiceRecorder';
 import IconButton from '../components/IconButton';
 import {createThemedStyles} from '../theme/themeContext';
 import ComposerInput from './ComposerInput';
@@ -10,6 +13,7 @@ import {useDraft} from './useDraft';
 const Composer = ({conversationId}) => {
   const styles = useStyles();
   const draft = useDraft(conversationId);
+  const target = {conversationId, replyToId: draft.quote?.messageId};
 
   return (
     <View style={styles.composer}>
@@ -18,15 +22,21 @@ const Composer = ({conversationId}) => {
       )}
       <View style={styles.controls}>
         <View style={styles.field}>
+          <AttachButton {...target} />
           <ComposerInput draft={draft} />
+          {draft.isEmpty && <CameraButton {...target} />}
         </View>
-        <IconButton
-          isFilled
-          icon="arrow-up"
-          label="Send"
-          disabled={!draft.canSend}
-          onPress={draft.submitText}
-        />
+        {draft.isEmpty ? (
+          <VoiceRecorder {...target} />
+        ) : (
+          <IconButton
+            isFilled
+            icon="arrow-up"
+            label="Send"
+            disabled={!draft.canSend}
+            onPress={draft.submitText}
+          />
+        )}
       </View>
     </View>
   );
