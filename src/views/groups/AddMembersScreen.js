@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {selectConversation} from '../../redux/conversationsSlice';
 import {addGroupMembers} from '../../redux/groups';
 import {useRunAction} from '../hooks/useRunAction';
-import {GROUP_ERROR_TEXTS} from './groupTexts';
+import {GROUP_ERROR_TEXTS} from './groupErrorTexts';
 import MemberPicker from './MemberPicker';
 
 const AddMembersScreen = ({navigation, route}) => {

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
+import {formatCount} from '../../text/counts';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import IdentityAvatar from '../components/IdentityAvatar';
-import {formatMemberCount} from './groupTexts';
 
 const GroupSummary = ({group}) => (
   <View style={styles.summary}>
@@ -12,7 +12,7 @@ const GroupSummary = ({group}) => (
       {group.title}
     </AppText>
     <AppText variant="secondary" color="textSecondary" isCentered>
-      {`${formatMemberCount(group.memberIds.length)} · `}
+      {`${formatCount(group.memberIds.length, 'member')} · `}
       <Icon name="lock" size={14} color="textSecondary" />
       {' End-to-end encrypted'}
     </AppText>

@@ -13,7 +13,7 @@ import Icon from '../components/Icon';
 import Screen from '../components/Screen';
 import ContactList from '../contacts/ContactList';
 import {useFeedback} from '../hooks/useFeedback';
-import {GROUP_ERROR_TEXTS} from './groupTexts';
+import {GROUP_ERROR_TEXTS} from './groupErrorTexts';
 import MemberChip from './MemberChip';
 
 /** A screen for choosing contacts who are not among `memberIds` yet. */

@@ -5,7 +5,7 @@ import {isAdmin} from '../../redux/groups';
 import IconTile from '../components/IconTile';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
-import {GROUP_ERROR_TEXTS} from './groupTexts';
+import {GROUP_ERROR_TEXTS} from './groupErrorTexts';
 import MemberRow from './MemberRow';
 import MemberSheet from './MemberSheet';
 import {useMemberSheet} from './useMemberSheet';

@@ -3,13 +3,14 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {SCREEN_MARGIN} from '../../assets/spacing';
 import {openConversation} from '../../navigation/actions';
 import {createGroup} from '../../redux/groups';
+import {formatCount} from '../../text/counts';
 import Button from '../components/Button';
 import Screen from '../components/Screen';
 import SectionTitle from '../components/SectionTitle';
 import TextField from '../components/TextField';
 import {usePeople} from '../hooks/usePeople';
 import {useRunAction} from '../hooks/useRunAction';
-import {GROUP_ERROR_TEXTS, formatMemberCount} from './groupTexts';
+import {GROUP_ERROR_TEXTS} from './groupErrorTexts';
 import MemberRow from './MemberRow';
 import {useGroupNameForm} from './useGroupNameForm';
 
@@ -49,7 +50,7 @@ const NameGroupScreen = ({navigation, route}) => {
               {...fieldProps}
             />
             <SectionTitle style={styles.sectionTitle}>
-              {formatMemberCount(memberIds.length)}
+              {formatCount(memberIds.length, 'member')}
             </SectionTitle>
           </View>
         }

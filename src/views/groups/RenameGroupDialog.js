@@ -2,7 +2,7 @@ import {renameGroup} from '../../redux/groups';
 import Dialog from '../components/Dialog';
 import TextField from '../components/TextField';
 import {useRunAction} from '../hooks/useRunAction';
-import {GROUP_ERROR_TEXTS} from './groupTexts';
+import {GROUP_ERROR_TEXTS} from './groupErrorTexts';
 import {useGroupNameForm} from './useGroupNameForm';
 
 const RenameGroupDialog = ({group, isVisible, onClose}) => {

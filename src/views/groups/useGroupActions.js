@@ -10,7 +10,7 @@ import {
 import {useFeedback} from '../hooks/useFeedback';
 import {usePeople} from '../hooks/usePeople';
 import {useRunAction} from '../hooks/useRunAction';
-import {GROUP_ERROR_TEXTS} from './groupTexts';
+import {GROUP_ERROR_TEXTS} from './groupErrorTexts';
 
 /** The changes to `group` that cannot be undone. */
 export const useGroupActions = group => {

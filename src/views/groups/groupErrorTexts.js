@@ -6,6 +6,3 @@ export const GROUP_ERROR_TEXTS = {
   group_history_full: 'This group has had too many changes. Start a new group.',
   contact_not_accepted: 'Only your contacts can be added.',
 };
-
-export const formatMemberCount = count =>
-  count === 1 ? '1 member' : `${count} members`;
