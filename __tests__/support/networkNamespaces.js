@@ -5,16 +5,8 @@ import {once} from 'node:events';
 
 const INTERFACE_NAME = 'wifi0';
 
-const getEnterArguments = ({pid}) => [
-  '--target',
-  String(pid),
-  '--user',
-  '--net',
-  '--preserve-credentials',
-];
-
 /** Starts a process that keeps a namespace alive until its standard input closes. */
-const startHolder = async (command, commandArguments) => {
+const startHolder = async ([command, ...commandArguments]) => {
   const holder = spawn(
     command,
     [...commandArguments, 'sh', '-c', 'echo; exec cat'],
@@ -31,26 +23,32 @@ const startHolder = async (command, commandArguments) => {
   return holder;
 };
 
-const runIpCommand = (holder, command) =>
-  execFileSync(
-    'nsenter',
-    [...getEnterArguments(holder), 'ip', ...command.split(' ')],
-    {encoding: 'utf8'},
+/** Resolves with an empty network namespace. Only namespaces that descend from the same `parent` can be linked. */
+export const createNamespace = async parent => {
+  const holder = await startHolder(
+    parent
+      ? [...parent.commandPrefix, 'unshare', '--net']
+      : ['unshare', '--user', '--map-root-user', '--net'],
   );
-
-const configureNamespace = (holder, host) => {
-  runIpCommand(holder, `address add ${host}/24 dev ${INTERFACE_NAME}`);
-  runIpCommand(holder, `link set ${INTERFACE_NAME} up`);
-  runIpCommand(holder, `route add 224.0.0.0/4 dev ${INTERFACE_NAME}`);
+  const enterArguments = [
+    `--target=${holder.pid}`,
+    '--user',
+    '--net',
+    '--preserve-credentials',
+  ];
   return {
-    host,
-    listRoutes: () =>
-      JSON.parse(runIpCommand(holder, '-json route')).map(({dst}) => dst),
+    pid: holder.pid,
+    commandPrefix: ['nsenter', ...enterArguments],
+    /** Splits `command` at spaces, runs it without a shell, and returns its output. */
+    runCommand: command =>
+      execFileSync('nsenter', [...enterArguments, ...command.split(' ')], {
+        encoding: 'utf8',
+      }),
     /** Starts Node in the namespace, with an IPC channel. */
     spawnNode: nodeArguments =>
       spawn(
         'nsenter',
-        [...getEnterArguments(holder), process.execPath, ...nodeArguments],
+        [...enterArguments, process.execPath, ...nodeArguments],
         {
           stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
         },
@@ -59,21 +57,25 @@ const configureNamespace = (holder, host) => {
   };
 };
 
+const configureNamespace = (namespace, host) => {
+  const {runCommand} = namespace;
+  runCommand(`ip address add ${host}/24 dev ${INTERFACE_NAME}`);
+  runCommand(`ip link set ${INTERFACE_NAME} up`);
+  runCommand(`ip route add 224.0.0.0/4 dev ${INTERFACE_NAME}`);
+  return {
+    ...namespace,
+    host,
+    listRoutes: () =>
+      JSON.parse(runCommand('ip -json route')).map(({dst}) => dst),
+  };
+};
+
 /** Resolves with two network namespaces that are linked to each other and to nothing else. */
 export const createLinkedNamespaces = async () => {
-  const first = await startHolder('unshare', [
-    '--user',
-    '--map-root-user',
-    '--net',
-  ]);
-  const second = await startHolder('nsenter', [
-    ...getEnterArguments(first),
-    'unshare',
-    '--net',
-  ]);
-  runIpCommand(
-    first,
-    `link add ${INTERFACE_NAME} type veth peer name ${INTERFACE_NAME} netns ${second.pid}`,
+  const first = await createNamespace();
+  const second = await createNamespace(first);
+  first.runCommand(
+    `ip link add ${INTERFACE_NAME} type veth peer name ${INTERFACE_NAME} netns ${second.pid}`,
   );
   return [
     configureNamespace(first, '192.0.2.1'),
