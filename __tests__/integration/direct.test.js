@@ -7,6 +7,7 @@ import {DIRECT_SIGNALS} from '../../src/transport/direct/directSignals';
 import {ACK_TIMEOUT_MS} from '../../src/transport/link/peerLink';
 import {
   connectDirectly,
+  countRelayedEnvelopes,
   deliverText,
   enableDirect,
   ignoreRemoteCandidates,
@@ -37,16 +38,14 @@ const getDirectState = () => alice.services.direct.getStates()[bob.id];
 describe('connecting', () => {
   test('messages cross a data channel, and no envelope reaches the server', async () => {
     await connectDirectly(alice, bob);
-    const countRelayedEnvelopes = () =>
-      context.backend.query('SELECT sum(last_sequence) FROM mailboxes');
-    const countBefore = await countRelayedEnvelopes();
+    const countBefore = await countRelayedEnvelopes(context.backend);
 
     const question = await deliverText(alice, bob, 'Are you there?');
     const reply = await deliverText(bob, alice, 'Yes');
     await waitForEmptyOutboxes(alice, bob);
 
     expect([question.route, reply.route]).toEqual(['direct', 'direct']);
-    expect(await countRelayedEnvelopes()).toEqual(countBefore);
+    expect(await countRelayedEnvelopes(context.backend)).toEqual(countBefore);
   });
 
   test('opening a chat opens a link', async () => {

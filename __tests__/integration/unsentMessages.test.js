@@ -1,6 +1,7 @@
 import {waitUntil} from '../../dev/waitUntil';
 import {DAY_MS} from '../../src/durations';
 import {deliverText} from '../support/direct';
+import {createGroup} from '../support/groups';
 import {connectPhones, listTexts, waitForMessage} from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 import {joinWifi, waitForLanLink} from '../support/wifi';
@@ -85,10 +86,7 @@ test('cancelling a message that has left is refused, and keeps it', async () => 
 test('cancelling keeps a group message that one member already has', async () => {
   const carol = await createPhone('Carol');
   await connectPhones(alice, carol);
-  const groupId = await alice.services.groups.create('Ridge trip', [
-    bob.id,
-    carol.id,
-  ]);
+  const groupId = await createGroup(alice, [bob, carol]);
   await joinWifi(alice, bob);
   await waitForLanLink(alice, bob);
   const {id} = await sendOffline(groupId, 'hi');

@@ -50,3 +50,11 @@ export const deliverText = async (sender, recipient, text) => {
   const {id} = await sender.services.messaging.sendText(recipient.id, text);
   return waitForMessage(sender, recipient.id, {id, status: 'delivered'});
 };
+
+/** Counts every envelope that the server has stored, including those since acknowledged. */
+export const countRelayedEnvelopes = async backend => {
+  const [{sum}] = await backend.query(
+    'SELECT sum(last_sequence) FROM mailboxes',
+  );
+  return Number(sum);
+};
