@@ -6,6 +6,14 @@ import {getHoldReason} from './holdReason';
 import {createRetrySchedule} from './retrySchedule';
 
 const MAX_ENTRIES_PER_BATCH = 32;
+/** A larger payload counts as several entries of a batch. */
+const TYPICAL_PAYLOAD_BYTES = 2048;
+
+const sumWeights = entries =>
+  entries.reduce(
+    (sum, {byteCount}) => sum + Math.ceil(byteCount / TYPICAL_PAYLOAD_BYTES),
+    0,
+  );
 
 /**
  * Splits `entries` without separating those of one recipient. A batch is
@@ -15,7 +23,7 @@ const splitByRecipient = entries =>
   splitIntoBatches(
     groupItems(entries, entry => entry.recipientId).values(),
     MAX_ENTRIES_PER_BATCH,
-    group => group.length,
+    sumWeights,
   ).map(groups => groups.flat());
 
 /**

@@ -10,6 +10,7 @@ import {createOutboxIndex} from './outboxIndex';
  * @property {string} id
  * @property {string} recipientId
  * @property {object} payload
+ * @property {number} byteCount The payload's size as JSON.
  * @property {?object} context Local data for the payload type's `onProgress`. An
  *   entry with a context also stays after a failure, for a manual retry.
  * @property {'waiting'|'sent'|'failed'} state
@@ -58,7 +59,7 @@ export const createOutbox = ({
         `${type} payload has ${byteCount} bytes; the limit is ${MAX_PAYLOAD_BYTES}`,
       );
     }
-    return payload;
+    return {payload, byteCount};
   };
 
   const reportProgress = async (transaction, entries, progress) => {
@@ -106,12 +107,13 @@ export const createOutbox = ({
         requiresConfirmedPin = false,
       },
     ) => {
-      const payload = createPayload(transaction, type, body);
+      const {payload, byteCount} = createPayload(transaction, type, body);
       const entries = recipientIds.map(recipientId =>
         outboxEntries.put(transaction, {
           id: getEntryId(payload.id, recipientId),
           recipientId,
           payload,
+          byteCount,
           context: context && {...context, payloadId: payload.id},
           state: 'waiting',
           envelope: null,
