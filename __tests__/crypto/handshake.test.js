@@ -105,14 +105,17 @@ test("an initiator without its certificate's device key fails authentication", (
 });
 
 test('a handshake with another certificate than the pinned one is rejected', () => {
-  const impostor = createEndpoint(
+  const unpinnedSender = createEndpoint(
     sodium,
     createDevice(sodium, alice.device.certificate.identityId),
     bob.device,
   );
-  impostor.startSession();
+  unpinnedSender.startSession();
 
-  expectCryptoError(() => transferText(impostor, bob), 'certificate_mismatch');
+  expectCryptoError(
+    () => transferText(unpinnedSender, bob),
+    'certificate_mismatch',
+  );
 });
 
 test('a message for the same keys under another identityId fails authentication', () => {

@@ -50,15 +50,15 @@ const refreshWithAnswer = certificatePromise => {
   return alice.services.pins.refresh([bob.id]);
 };
 
-test("a stranger's handshake that claims a contact's identityId is dropped", async () => {
-  const stranger = await context.createPhone('Mallory');
-  const {localDevice, contacts, messaging} = stranger.services;
+test("an unknown peer's handshake that claims a contact's identityId is dropped", async () => {
+  const unknownPeer = await context.createPhone('Mallory');
+  const {localDevice, contacts, messaging} = unknownPeer.services;
   localDevice.certificate = claimIds(localDevice, {identityId: bob.id});
   const expectedContact = getContact(alice, bob);
 
   await contacts.addFromLink(alice.services.contacts.getOwnLink());
   await messaging.sendText(alice.id, 'forged');
-  await waitForMessage(stranger, alice.id, {status: 'sent'});
+  await waitForMessage(unknownPeer, alice.id, {status: 'sent'});
   await deliverText(bob, alice, 'genuine');
   await waitUntil(
     () => alice.services.storage.heldEnvelopes.list().length === 0,

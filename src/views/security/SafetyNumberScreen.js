@@ -29,23 +29,7 @@ const SafetyNumberScreen = ({navigation, route}) => {
   const name = getFirstName(getContactName(contact));
 
   return (
-    <Screen
-      isScrollable
-      title={`Verify ${name}`}
-      footer={
-        <>
-          <Button
-            icon="qrcode-scan"
-            label="Scan their code"
-            onPress={() => navigation.navigate('ScanSafetyCode', {contactId})}
-          />
-          <Button
-            variant="tonal"
-            label={verified ? 'Clear verification' : 'Mark as verified'}
-            onPress={() => runAction(setVerified(contactId, !verified))}
-          />
-        </>
-      }>
+    <Screen isScrollable title={`Verify ${name}`}>
       {keyChangedAt !== initialKeyChangedAt && !verified && (
         <NoticeCard
           icon="key-alert"
@@ -69,6 +53,19 @@ const SafetyNumberScreen = ({navigation, route}) => {
         Scan the code on {name}'s phone, or read the numbers to each other. If
         they match, only the two of you can read your messages.
       </AppText>
+      {/* Not a fixed footer, which would hide digits on a small phone. */}
+      <View style={styles.buttons}>
+        <Button
+          icon="qrcode-scan"
+          label="Scan their code"
+          onPress={() => navigation.navigate('ScanSafetyCode', {contactId})}
+        />
+        <Button
+          variant="tonal"
+          label={verified ? 'Clear verification' : 'Mark as verified'}
+          onPress={() => runAction(setVerified(contactId, !verified))}
+        />
+      </View>
     </Screen>
   );
 };
@@ -77,6 +74,7 @@ const styles = StyleSheet.create({
   card: {paddingTop: 12},
   status: {alignItems: 'center'},
   explanation: {paddingHorizontal: 12, paddingTop: 4},
+  buttons: {gap: 12, marginTop: 'auto'},
 });
 
 export default SafetyNumberScreen;
