@@ -17,7 +17,7 @@ const NotificationPrompt = () => {
     <Banner
       tone="accent"
       icon="bell-ring-outline"
-      message="Get alerts for new messages and calls"
+      message="Get message and call alerts"
       action={{label: 'Turn on', onPress: requestPermission}}
       onDismiss={() =>
         runAction(updateSettings({notificationPromptDismissed: true}))
