@@ -1,0 +1,50 @@
+// Arguments: host, server URL. A whole client that the parent controls over IPC.
+import {once} from 'node:events';
+
+import {createFakeNetwork} from '../../dev/fakes/network';
+import {createNodeWebrtc} from '../../dev/node/webrtc';
+import {waitUntil} from '../../dev/waitUntil';
+import {deliverText} from './direct';
+import {createPhone, waitForEmptyOutboxes} from './phones';
+
+const [bindAddress, url] = process.argv.slice(2);
+
+const mailSink = {
+  getLatestCode: async email => {
+    process.send(email);
+    const [code] = await once(process, 'message');
+    return code;
+  },
+};
+
+const COMMANDS = {
+  addContact: async (phone, peer) => {
+    await phone.services.contacts.addFromLink(peer.link);
+    return waitForEmptyOutboxes(phone);
+  },
+  /** Resolves once the peer has answered the probe. */
+  openChat: ({services: {conversations, router}}, peer) => {
+    conversations.setActiveId(peer.id);
+    return waitUntil(
+      () => router.getRoute(peer.id, {canWaitForDirect: true}) === 'direct',
+    );
+  },
+  deliverText: (phone, peer) => deliverText(phone, peer, 'hi'),
+};
+
+const startPhone = async () => {
+  const phone = await createPhone({url, mailSink}, 'Sam', {
+    webrtc: createNodeWebrtc({
+      bindAddress,
+      network: createFakeNetwork({}),
+      isDirectEnabled: true,
+    }),
+  });
+  process.once('disconnect', () => phone.dispose().then(process.exit));
+  process.on('message', async ({command, peer}) =>
+    process.send(await COMMANDS[command](phone, peer)),
+  );
+  process.send({id: phone.id, link: phone.services.contacts.getOwnLink()});
+};
+
+startPhone();
