@@ -43,7 +43,7 @@ export const createFakeLan = ({network, permissions}) => {
   };
 
   const joinStation = station => {
-    network.setState({hasWifi: false});
+    disconnected.emit();
     joinedStation = station;
     network.setState({hasWifi: true, networkId: `wifi/${station.host}`});
   };

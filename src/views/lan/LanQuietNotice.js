@@ -15,7 +15,7 @@ const LanQuietNotice = () => {
   return (
     <View style={styles.notice}>
       <Touchable label={summary} style={styles.link} onPress={openLanScreen}>
-        <Icon name="wifi" size={18} color="textSecondary" />
+        <Icon name="wifi" size={20} color="textSecondary" />
         <AppText variant="secondary" color="textSecondary" style={styles.text}>
           {summary}
         </AppText>
@@ -34,16 +34,14 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: -8,
-    paddingTop: 4,
-    paddingStart: SCREEN_MARGIN + 4,
-    paddingEnd: 8,
+    paddingStart: SCREEN_MARGIN,
+    paddingEnd: 4,
   },
   link: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    gap: 12,
     minHeight: TOUCH_TARGET,
   },
   text: {flexShrink: 1},
