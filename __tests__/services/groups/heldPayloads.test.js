@@ -17,11 +17,15 @@ const setUpHeldPayloads = async () => {
     clock,
     listIds: () => heldPayloads.list().map(({id}) => id),
     removeExpired: () => store.transact(heldPayloads.removeExpired),
-    holdPayload: (senderId, id, content = '') =>
+    changePin: contact =>
+      store.transact(transaction =>
+        heldPayloads.removeUnconfirmed(transaction, contact),
+      ),
+    holdPayload: (senderId, id, {content = '', signature = 'pin'} = {}) =>
       store.transact(transaction =>
         heldPayloads.add(transaction, {
           id,
-          sender: {id: senderId},
+          sender: {id: senderId, certificate: {signature}},
           body: {group: {id: 'group'}, content},
         }),
       ),
@@ -33,7 +37,7 @@ test("past the limit, a flood displaces its own oldest payloads and nobody else'
   await holdPayload('ana', 1);
 
   for (const id of [1, 2, 3]) {
-    await holdPayload('eve', id, 'x'.repeat(MAX_HELD_BYTES / 3));
+    await holdPayload('eve', id, {content: 'x'.repeat(MAX_HELD_BYTES / 3)});
   }
 
   expect(listIds()).toEqual(['ana/1', 'eve/2', 'eve/3']);
@@ -49,4 +53,18 @@ test('a payload expires after its lifetime', async () => {
   await removeExpired();
 
   expect(listIds()).toEqual(['ana/2']);
+});
+
+test('a pin change discards only what arrived under an unconfirmed pin', async () => {
+  const {holdPayload, changePin, listIds} = await setUpHeldPayloads();
+  await holdPayload('ana', 1, {signature: 'confirmed'});
+  await holdPayload('ana', 2, {signature: 'from a link'});
+
+  await changePin({
+    id: 'ana',
+    certificate: {signature: 'new'},
+    previousCertificate: {signature: 'confirmed'},
+  });
+
+  expect(listIds()).toEqual(['ana/1']);
 });

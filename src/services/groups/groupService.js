@@ -25,10 +25,7 @@ export const createGroupService = async services => {
   conversations.registerType('group', groupChat);
 
   pins.onChanged(async (transaction, contact) => {
-    // The replaced pin was never confirmed, so its payloads may be an impostor's.
-    if (!contact.previousCertificate) {
-      heldPayloads.removeBySender(transaction, contact.id);
-    }
+    heldPayloads.removeUnconfirmed(transaction, contact);
     const sharedGroups = repository
       .list(transaction)
       .filter(

@@ -45,6 +45,7 @@ export const openHeldPayloads = async ({platform: {clock}, storage}) => {
         id: `${sender.id}/${payload.id}`,
         groupId: payload.body.group.id,
         senderId: sender.id,
+        pinSignature: sender.certificate.signature,
         payload,
         weight: Math.max(MIN_WEIGHT, countJsonBytes(payload)),
         expiresAt: clock.now() + HELD_LIFETIME_MS,
@@ -60,12 +61,24 @@ export const openHeldPayloads = async ({platform: {clock}, storage}) => {
           .filter(({expiresAt}) => expiresAt <= clock.now()),
       ),
 
-    removeBySender: (transaction, senderId) =>
+    /** After a pin change, removes what arrived under a pin that the directory never confirmed. */
+    removeUnconfirmed: (
+      transaction,
+      {id, certificate, previousCertificate},
+    ) => {
+      const validSignatures = [
+        certificate.signature,
+        previousCertificate?.signature,
+      ];
       removeEntries(
         transaction,
         collection
           .list(transaction)
-          .filter(entry => entry.senderId === senderId),
-      ),
+          .filter(
+            ({senderId, pinSignature}) =>
+              senderId === id && !validSignatures.includes(pinSignature),
+          ),
+      );
+    },
   };
 };
