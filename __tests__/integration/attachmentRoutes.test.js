@@ -45,6 +45,12 @@ const startStalledTransfer = async () => {
   return {alice, bob, message, digest, stall};
 };
 
+const requestFirstChunk = async (phone, sender, blobId) => {
+  const link = phone.services.links.find(sender.id, 'lan');
+  return (await link.sendRequest({type: 'chunkRequest', blobId, index: 0}))
+    .body;
+};
+
 const ROUTE_CONNECTORS = {
   lan: connectOverLan,
   direct: connectDirectly,
@@ -207,11 +213,23 @@ test('a contact who is not a recipient gets no chunk', async () => {
   await sendChunks(alice, bob.id, 1);
   await waitForMessage(alice, bob.id, {status: 'sent'});
 
-  const {body} = await carol.services.links.find(alice.id, 'lan').sendRequest({
-    type: 'chunkRequest',
-    blobId: listUploads()[0].path.id,
-    index: 0,
-  });
+  const body = await requestFirstChunk(carol, alice, listUploads()[0].path.id);
+
+  expect(body).toHaveLength(0);
+});
+
+test('a removed member gets no further chunk', async () => {
+  const {alice, bob, groupId} = await createGroupOfThree(context);
+  await connectOverLan(alice, bob);
+  const listUploads = recordApiCalls(alice, uploadBlobPart);
+  const stall = stallChunks(alice, 0);
+  await sendChunks(alice, groupId, 1);
+  await waitForPercentage(bob, 0);
+  await waitForMessage(alice, groupId, {kind: 'file', status: 'delivered'});
+  await alice.services.groups.removeMember(groupId, bob.id);
+  stall.resume();
+
+  const body = await requestFirstChunk(bob, alice, listUploads()[0].path.id);
 
   expect(body).toHaveLength(0);
 });

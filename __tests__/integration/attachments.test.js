@@ -170,6 +170,7 @@ describe('file names', () => {
       expect(openedPath).toBe(
         path.join(
           bob.platform.fileSystem.cacheDirectory,
+          'decrypted',
           attachment.id,
           expectedName,
         ),

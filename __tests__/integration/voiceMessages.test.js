@@ -2,6 +2,7 @@ import {sendSampleVoice} from '../../dev/media/samples';
 import {MINUTE_MS, SECOND_MS} from '../../src/durations';
 import {MAX_VOICE_SECONDS} from '../../src/limits';
 import {waitForAttachment} from '../support/attachments';
+import {createCallingContacts, ringPhone} from '../support/calls';
 import {setUpPhones} from '../support/setUpPhones';
 
 const context = setUpPhones();
@@ -38,6 +39,19 @@ describe('recording', () => {
 
     expect(recording.isStopped()).toBe(true);
     expect((await recording.finish()).sizeBytes).toBeGreaterThan(0);
+  });
+
+  test('a call stops the microphone and prevents another recording', async () => {
+    const {alice, bob} = await createCallingContacts(context);
+    const {voiceRecorder} = alice.services;
+    const recording = await voiceRecorder.startRecording();
+
+    await ringPhone(bob, alice);
+
+    expect(recording.isStopped()).toBe(true);
+    await expect(voiceRecorder.startRecording()).rejects.toMatchObject({
+      code: 'audio_in_call',
+    });
   });
 });
 

@@ -1,3 +1,4 @@
+import {measureStorageUsage} from '../services/attachments/storageUsage';
 import {INITIAL_PLAYBACK} from '../services/attachments/voicePlayer';
 import {createServiceThunk} from './createServiceThunk';
 import {createSnapshotSlice} from './mirrorSlices';
@@ -53,24 +54,9 @@ export const exportAttachment = createServiceThunk(
     platform.fileExport[method]({path: await attachments.decrypt(id), mime}),
 );
 
-/** Calls `listener` with the message now and after each change, or with null once it is deleted. Returns the function that unsubscribes. */
-export const watchMessage = createServiceThunk(
-  ({scope, storage, messaging}, conversationId, messageId, listener) => {
-    const watchScope = scope.createChild();
-    const loadMessage = () =>
-      watchScope.runTask(async () =>
-        listener(await messaging.getMessage(conversationId, messageId)),
-      );
-    watchScope.addCleanup(
-      storage.messages.subscribe(
-        changes =>
-          changes.some(({message}) => message.id === messageId) &&
-          loadMessage(),
-      ),
-    );
-    loadMessage();
-    return watchScope.close;
-  },
+export const loadStorageUsage = createServiceThunk(measureStorageUsage);
+export const removeDecryptedCopies = createServiceThunk(({files}) =>
+  files.removeDecryptedCopies(),
 );
 
 export const startRecording = createServiceThunk(({voiceRecorder}) =>

@@ -65,7 +65,11 @@ export const removeAttachmentRecord = (transaction, attachmentId) =>
 export const addToAttachmentIndex = (transaction, message) =>
   updateIndex(transaction, message, entries => [
     ...entries,
-    {messageId: message.id, kind: message.kind},
+    {
+      messageId: message.id,
+      attachmentId: message.attachment.id,
+      kind: message.kind,
+    },
   ]);
 
 export const removeFromAttachmentIndex = (transaction, message) =>
@@ -73,7 +77,7 @@ export const removeFromAttachmentIndex = (transaction, message) =>
     entries.filter(({messageId}) => messageId !== message.id),
   );
 
-/** Resolves with `[{messageId, kind}]`, oldest first. */
+/** Resolves with `[{messageId, attachmentId, kind}]`, oldest first. */
 export const readAttachmentIndex = async (transaction, conversationId) => {
   const weeks = (await transaction.get(getIndexName(conversationId))) ?? [];
   const pages = await transaction.getMany(

@@ -92,6 +92,7 @@ export const createAttachmentService = async services => {
       const deliveries = await readDeliveries(transaction, message.id);
       offers.add(transaction, {
         file,
+        conversationId: message.conversationId,
         payloadId: message.payloadId,
         recipientIds: Object.keys(deliveries),
       });
@@ -189,7 +190,7 @@ export const createAttachmentService = async services => {
         await downloads.resume(transaction, message, file);
       }),
 
-    /** Resolves with `[{messageId, kind}]` for a conversation's attachments, oldest first. */
+    /** Resolves with `[{messageId, attachmentId, kind}]` for a conversation's attachments, oldest first. */
     list: conversationId =>
       storage.transact(transaction =>
         readAttachmentIndex(transaction, conversationId),

@@ -45,6 +45,32 @@ export const createDownloads = async services => {
       attachment: {...attachment, status},
     });
 
+  const sendFileReceived = (
+    transaction,
+    {blobId},
+    {conversationId, senderId},
+  ) => {
+    if (
+      storage.conversations.get(conversationId).memberIds.includes(senderId)
+    ) {
+      outbox.enqueue(transaction, {
+        type: FILE_RECEIVED_TYPE,
+        body: {blobId},
+        recipientIds: [senderId],
+      });
+    }
+  };
+
+  /** A file from a group that the user has since left is still downloaded. */
+  const isPermitted = ({conversationId, senderId}) => {
+    const conversation = storage.conversations.get(conversationId);
+    const isAccepted =
+      conversation.type === 'group'
+        ? !conversation.isRequest
+        : conversations.isAccepted(conversation);
+    return isAccepted && !storage.contacts.get(senderId).blocked;
+  };
+
   const finishDownload = async (transaction, {id, file, message}, status) => {
     const isCurrent = downloads.get(id, transaction) !== null;
     if (isCurrent) {
@@ -52,24 +78,14 @@ export const createDownloads = async services => {
       await setStatus(transaction, message, status);
     }
     if (isCurrent && status === 'ready') {
-      outbox.enqueue(transaction, {
-        type: FILE_RECEIVED_TYPE,
-        body: {blobId: file.blobId},
-        recipientIds: [message.senderId],
-      });
+      sendFileReceived(transaction, file, message);
     } else {
       await files.remove(file);
     }
   };
 
   const getTransport = ({message, isPaused, isOffered}) => {
-    if (
-      isPaused ||
-      storage.contacts.get(message.senderId).blocked ||
-      !conversations.isAccepted(
-        storage.conversations.get(message.conversationId),
-      )
-    ) {
+    if (isPaused || !isPermitted(message)) {
       return null;
     }
     if (isOffered) {

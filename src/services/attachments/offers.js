@@ -13,6 +13,7 @@ import {createUploads} from './uploads';
  * @typedef {object} Offer A sent file that some recipient does not have yet.
  * @property {string} id The blob id.
  * @property {import('../files/fileService').StoredFile} file
+ * @property {string} conversationId
  * @property {string} payloadId Identifies the message's outbox entries.
  * @property {string[]} recipientIds Those who have not sent `fileReceived`.
  * @property {number} createdAt
@@ -37,14 +38,17 @@ export const createOffers = async services => {
   const {clock} = platform;
   const offers = await openCollection(storage, 'attachmentOffers');
 
-  /** Lists unblocked recipients by the committed state of their outbox entry, which its receipt removes. */
+  /** A recipient who is blocked, or no longer in the group, gets nothing further. */
+  const isEligible = ({conversationId, recipientIds}, id) =>
+    recipientIds.includes(id) &&
+    storage.conversations.get(conversationId).memberIds.includes(id) &&
+    !storage.contacts.get(id)?.blocked;
+
+  /** Lists eligible recipients by the committed state of their outbox entry, which its receipt removes. */
   const listRecipientIds = (offer, entryState) =>
     offer.recipientIds.filter(id => {
       const entry = storage.outboxEntries.get(getEntryId(offer.payloadId, id));
-      return (
-        (entry?.state ?? 'sent') === entryState &&
-        !storage.contacts.get(id)?.blocked
-      );
+      return (entry?.state ?? 'sent') === entryState && isEligible(offer, id);
     });
 
   /** Notifies the recipients for whom the message has already left. */
@@ -68,7 +72,8 @@ export const createOffers = async services => {
   const serveChunk = async ({contactId}, {blobId, index}) => {
     const offer = offers.get(blobId);
     if (
-      !offer?.recipientIds.includes(contactId) ||
+      !offer ||
+      !isEligible(offer, contactId) ||
       index >= countChunks(offer.file.sizeBytes)
     ) {
       return {};
@@ -120,10 +125,11 @@ export const createOffers = async services => {
   });
 
   return {
-    add: (transaction, {file, payloadId, recipientIds}) =>
+    add: (transaction, {file, conversationId, payloadId, recipientIds}) =>
       offers.put(transaction, {
         id: file.blobId,
         file,
+        conversationId,
         payloadId,
         recipientIds,
         createdAt: clock.now(),

@@ -56,6 +56,9 @@ export const createUploads = (
           failWaitingEntries(transaction, offer, error.code),
         );
       }
+      if (!options.signal.aborted && !(error instanceof AppError)) {
+        throw error;
+      }
       // Even after a refusal, a recipient who has the message from a link still needs the file.
       if (needsUpload(offer)) {
         throw new AppError('unavailable', 'upload failed', {cause: error});

@@ -1,6 +1,7 @@
 import {AppError} from '../../AppError';
 import {createEmitter} from '../../async/emitter';
 import {createSerialQueue} from '../../async/serialQueue';
+import {assertNoCall, onActiveCall} from './callGuard';
 
 const SPEEDS = [1, 1.5, 2];
 const IDLE = {messageId: null, isPlaying: false, positionSeconds: 0};
@@ -14,6 +15,7 @@ export const createVoicePlayer = ({
   timeline,
   conversations,
   attachments,
+  calls,
 }) => {
   const changed = createEmitter();
   const runSerially = createSerialQueue();
@@ -42,6 +44,7 @@ export const createVoicePlayer = ({
   };
 
   const playMessage = async message => {
+    assertNoCall(calls);
     await selectMessage(message);
     const {positionSeconds, speed} = playback;
     player ??= await platform.audio
@@ -64,6 +67,7 @@ export const createVoicePlayer = ({
       scope.runTask(stopPlayback);
     }
   });
+  onActiveCall(calls, () => scope.runTask(pausePlayback));
   conversations.onActiveChanged(() => scope.runTask(pausePlayback));
   scope.addCleanup(() => stopPlayback().catch(platform.reportError));
 

@@ -1,6 +1,7 @@
 import {AppError} from '../../AppError';
 import {SECOND_MS} from '../../durations';
 import {MAX_VOICE_SECONDS} from '../../limits';
+import {assertNoCall, onActiveCall} from './callGuard';
 import {WAVEFORM_LENGTH, convertToLevel, resampleLevels} from './waveform';
 
 /**
@@ -11,13 +12,19 @@ import {WAVEFORM_LENGTH, convertToLevel, resampleLevels} from './waveform';
  * @property {() => Promise<import('../files/mediaService').PreparedMedia>} finish
  */
 
-export const createVoiceRecorder = ({platform, scope, files, voicePlayer}) => {
+export const createVoiceRecorder = ({
+  platform,
+  scope,
+  files,
+  calls,
+  voicePlayer,
+}) => {
   const {appState, audio, clock, fileSystem} = platform;
 
   return {
     /**
-     * The microphone stops by itself at the time limit and when the app leaves the
-     * foreground. What it recorded is kept for `finish`.
+     * The microphone stops by itself at the time limit, at a call and when the app
+     * leaves the foreground. What it recorded is kept for `finish`.
      *
      * @returns {Promise<Recording>}
      */
@@ -25,6 +32,7 @@ export const createVoiceRecorder = ({platform, scope, files, voicePlayer}) => {
       const {mime, extension} = audio.recordingFormat;
       const path = files.createTemporaryPath(extension);
       const levels = [];
+      assertNoCall(calls);
       await voicePlayer.pause();
       const recorder = await audio
         .startRecording(path, decibels => levels.push(convertToLevel(decibels)))
@@ -48,6 +56,7 @@ export const createVoiceRecorder = ({platform, scope, files, voicePlayer}) => {
         recordingScope.close,
         MAX_VOICE_SECONDS * SECOND_MS,
       );
+      recordingScope.addCleanup(onActiveCall(calls, recordingScope.close));
       recordingScope.addCleanup(
         appState.subscribe(
           isForeground => !isForeground && recordingScope.close(),

@@ -36,11 +36,12 @@ export const filePointerSchema = z.object({
 /** Encrypted files on this phone, and their decrypted copies in the cache. Works one chunk at a time. */
 export const createFileService = async ({platform: {fileSystem, sodium}}) => {
   const directory = `${fileSystem.dataDirectory}/files`;
+  const copiesDirectory = `${fileSystem.cacheDirectory}/decrypted`;
   const decryptions = new Map();
   await fileSystem.makeDirectory(directory);
 
   const getEncryptedPath = file => `${directory}/${file.id}`;
-  const getCopyDirectory = file => `${fileSystem.cacheDirectory}/${file.id}`;
+  const getCopyDirectory = file => `${copiesDirectory}/${file.id}`;
   const createTemporaryPath = (extension = '') =>
     `${fileSystem.cacheDirectory}/${generateId(sodium)}${extension}`;
 
@@ -55,6 +56,9 @@ export const createFileService = async ({platform: {fileSystem, sodium}}) => {
   };
 
   const createFromPointer = pointer => ({...pointer, id: generateId(sodium)});
+
+  const getStoredSize = async file =>
+    (await fileSystem.getSize(getEncryptedPath(file))) ?? 0;
 
   const readChunk = (file, index) =>
     fileSystem.read(
@@ -154,6 +158,13 @@ export const createFileService = async ({platform: {fileSystem, sodium}}) => {
       await fileSystem.remove(getEncryptedPath(file));
     },
 
+    getStoredSize,
+    measureDecryptedCopies: () => fileSystem.getDirectorySize(copiesDirectory),
+    removeDecryptedCopies: async () => {
+      await Promise.allSettled([...decryptions.values()]);
+      await fileSystem.remove(copiesDirectory);
+    },
+
     readChunk,
     /** Chunks are written in order, so the size on disk records a download's progress. */
     writeChunk: (file, index, ciphertext) =>
@@ -163,8 +174,7 @@ export const createFileService = async ({platform: {fileSystem, sodium}}) => {
         ciphertext,
       ),
     countStoredChunks: async file => {
-      const storedBytes =
-        (await fileSystem.getSize(getEncryptedPath(file))) ?? 0;
+      const storedBytes = await getStoredSize(file);
       return storedBytes >= getEncryptedSize(file.sizeBytes)
         ? countChunks(file.sizeBytes)
         : Math.floor(storedBytes / ENCRYPTED_CHUNK_BYTES);

@@ -7,13 +7,13 @@ import AppText from '../components/AppText';
 import {formatDayAndTime} from '../format/time';
 import {usePeople} from '../hooks/usePeople';
 import {usePlatform} from '../hooks/usePlatform';
+import {useStoredMessage} from '../hooks/useStoredMessage';
 import MediaView from '../media/MediaView';
 import Pager from '../media/Pager';
 import {useThunkResult} from '../media/useThunkResult';
 import ViewerFrame from '../media/ViewerFrame';
 import {isPicture} from './attachmentFormat';
 import {useExportActions} from './useExportActions';
-import {useMessage} from './useMessage';
 import ViewerContent from './ViewerContent';
 
 /** Pages through a conversation's photos and videos, starting at `messageId`. */
@@ -22,7 +22,7 @@ const AttachmentViewerScreen = ({navigation, route}) => {
   const {clock} = usePlatform();
   const {getName} = usePeople();
   const [messageId, setMessageId] = useState(route.params.messageId);
-  const message = useMessage(conversationId, messageId);
+  const {message} = useStoredMessage({conversationId, messageId});
   const {saveFile, shareFile} = useExportActions(message?.attachment);
   const {value: entries = []} = useThunkResult(listAttachments, conversationId);
   const messageIds = entries.filter(isPicture).map(entry => entry.messageId);

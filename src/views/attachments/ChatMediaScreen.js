@@ -6,7 +6,8 @@ import {listAttachments} from '../../redux/attachmentsSlice';
 import EmptyState from '../components/EmptyState';
 import ListSkeleton from '../components/ListSkeleton';
 import Screen from '../components/Screen';
-import SegmentedTabs from '../components/SegmentedTabs';
+import SegmentedControl from '../components/SegmentedControl';
+import ReadErrorState from '../media/ReadErrorState';
 import {useThunkResult} from '../media/useThunkResult';
 import MediaCard from './MediaCard';
 import MediaTile, {COLUMN_COUNT} from './MediaTile';
@@ -38,7 +39,8 @@ const TABS = [
 
 const ChatMediaScreen = ({navigation, route}) => {
   const {conversationId} = route.params;
-  const [tab, setTab] = useState(TABS[0]);
+  const [tabIndex, setTabIndex] = useState(0);
+  const tab = TABS[tabIndex];
   const {value: entries, error} = useThunkResult(
     listAttachments,
     conversationId,
@@ -50,25 +52,15 @@ const ChatMediaScreen = ({navigation, route}) => {
 
   return (
     <Screen title="Media and files">
-      <SegmentedTabs
-        tabs={TABS}
-        selectedTab={tab}
+      <SegmentedControl
+        label="Kind"
+        options={TABS.map(({label}, index) => ({label, value: index}))}
+        value={tabIndex}
         style={styles.tabs}
-        onSelect={setTab}
+        onChange={setTabIndex}
       />
       {!entries && !error && <ListSkeleton />}
-      {error && (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="error"
-          title="Couldn't load these"
-          message="This phone's storage couldn't be read."
-          action={{
-            label: 'Try again',
-            onPress: () => navigation.replace(route.name, route.params),
-          }}
-        />
-      )}
+      {error && <ReadErrorState />}
       {messageIds?.length === 0 && (
         <EmptyState
           icon={tab.icon}

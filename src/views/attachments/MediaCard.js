@@ -6,10 +6,10 @@ import AppText from '../components/AppText';
 import {formatListTime} from '../format/time';
 import {usePeople} from '../hooks/usePeople';
 import {usePlatform} from '../hooks/usePlatform';
+import {useStoredMessage} from '../hooks/useStoredMessage';
 import {createThemedStyles} from '../theme/themeContext';
 import {getDetailColor} from './attachmentFormat';
 import FileAttachment from './FileAttachment';
-import {useMessage} from './useMessage';
 import VoiceAttachment from './VoiceAttachment';
 
 /** A file or voice message in the lists of ChatMedia. */
@@ -17,9 +17,9 @@ const MediaCard = ({conversationId, messageId}) => {
   const styles = useStyles();
   const {clock} = usePlatform();
   const {getName} = usePeople();
-  const message = useMessage(conversationId, messageId);
+  const {message, isLoading} = useStoredMessage({conversationId, messageId});
   if (!message) {
-    return message === undefined && <View style={styles.card} />;
+    return isLoading && <View style={styles.card} />;
   }
   const Attachment =
     message.kind === 'voice' ? VoiceAttachment : FileAttachment;

@@ -5,10 +5,10 @@ import {RADII} from '../../assets/spacing';
 import Touchable from '../components/Touchable';
 import {formatDayAndTime, formatDuration} from '../format/time';
 import {usePlatform} from '../hooks/usePlatform';
+import {useStoredMessage} from '../hooks/useStoredMessage';
 import {createThemedStyles} from '../theme/themeContext';
 import AttachmentImage from './AttachmentImage';
 import PictureLabel from './PictureLabel';
-import {useMessage} from './useMessage';
 
 export const COLUMN_COUNT = 3;
 
@@ -17,7 +17,7 @@ const MediaTile = ({conversationId, messageId}) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const {clock} = usePlatform();
-  const message = useMessage(conversationId, messageId);
+  const {message} = useStoredMessage({conversationId, messageId});
   const isVideo = message?.kind === 'video';
   return (
     <View style={styles.cell}>

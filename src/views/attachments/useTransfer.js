@@ -5,7 +5,8 @@ import {
   resumeDownload,
   selectTransferPercentage,
 } from '../../redux/attachmentsSlice';
-import {selectContactsById} from '../../redux/contactsSlice';
+import {selectContact} from '../../redux/contactsSlice';
+import {selectConversation} from '../../redux/conversationsSlice';
 import {deleteMessage} from '../../redux/messagesSlice';
 import {formatFileSize, formatPartialSize} from '../format/fileSize';
 import {useFeedback} from '../hooks/useFeedback';
@@ -41,7 +42,8 @@ export const useTransfer = message => {
   const percentage = useSelector(state => selectTransferPercentage(state, id));
   const isRequest = useSelector(
     state =>
-      selectContactsById(state)[message.conversationId]?.relation === 'request',
+      selectConversation(state, message.conversationId)?.isRequest ||
+      selectContact(state, message.conversationId)?.relation === 'request',
   );
 
   const cancelSending = async () =>

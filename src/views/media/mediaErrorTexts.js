@@ -7,6 +7,7 @@ export const MEDIA_ERROR_TEXTS = {
   camera_unavailable: "The camera isn't available on this phone.",
   microphone_unavailable:
     "Couldn't record. Another app may be using the microphone.",
+  audio_in_call: 'Voice messages are available after the call.',
   playback_failed: "Couldn't play this voice message.",
   file_corrupt: 'This file is damaged.',
   no_viewer:
