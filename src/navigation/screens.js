@@ -28,6 +28,7 @@ import SafetyNumberScreen from '../views/security/SafetyNumberScreen';
 import ScanSafetyCodeScreen from '../views/security/ScanSafetyCodeScreen';
 import AboutScreen from '../views/settings/AboutScreen';
 import AppearanceScreen from '../views/settings/AppearanceScreen';
+import StorageScreen from '../views/settings/StorageScreen';
 import Tabs from './Tabs';
 
 // The first screen of each stack is its initial one.
@@ -68,4 +69,5 @@ export const SIGNED_IN_SCREENS = {
   ScanContact: ScanContactScreen,
   ScanSafetyCode: ScanSafetyCodeScreen,
   SendPreview: SendPreviewScreen,
+  Storage: StorageScreen,
 };

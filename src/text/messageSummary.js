@@ -1,4 +1,5 @@
 // One-line descriptions of messages, for Chats, quotes and notifications.
+import {formatDuration} from './duration';
 import {GROUP_EVENT_DESCRIBERS} from './groupEvents';
 import {describeCallEvent} from './callSummary';
 import {getFirstName} from './names';
@@ -23,8 +24,13 @@ const KIND_SUMMARIES = {
   text: {},
   image: {icon: 'image', label: 'Photo'},
   video: {icon: 'video', label: 'Video'},
-  file: {icon: 'file-document', label: 'File'},
-  voice: {icon: 'microphone', label: 'Voice message'},
+  file: {icon: 'file-document', label: 'File', describe: ({name}) => name},
+  voice: {
+    icon: 'microphone',
+    label: 'Voice message',
+    describe: ({durationSeconds = 0}) =>
+      `Voice message · ${formatDuration(durationSeconds)}`,
+  },
 };
 
 /** Returns `{icon, text, isAlert}` for a message or a quote. */
@@ -32,6 +38,7 @@ export const summarizeMessage = (message, people) => {
   if (message.kind === 'system') {
     return EVENT_DESCRIBERS[message.event.type](message.event, people);
   }
-  const {icon, label} = KIND_SUMMARIES[message.kind];
-  return {icon, text: message.body ?? label};
+  const {icon, label, describe} = KIND_SUMMARIES[message.kind];
+  const description = message.attachment && describe?.(message.attachment);
+  return {icon, text: message.body ?? description ?? label};
 };

@@ -41,8 +41,4 @@ export const formatDayAndTime = (time, now) =>
 
 export const isSameDay = (first, second) => moment(first).isSame(second, 'day');
 
-/** "0:42" or "1:02:05". */
-export const formatDuration = seconds =>
-  moment
-    .utc(Math.round(seconds) * 1000)
-    .format(seconds < 3600 ? 'm:ss' : 'H:mm:ss');
+export {formatDuration} from '../../text/duration';

@@ -4,8 +4,13 @@ import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
 
 const PAGES = [
-  {screen: 'NotificationSettings', icon: 'bell-outline', title: 'Notifications'},
+  {
+    screen: 'NotificationSettings',
+    icon: 'bell-outline',
+    title: 'Notifications',
+  },
   {screen: 'Appearance', icon: 'palette-outline', title: 'Appearance'},
+  {screen: 'Storage', icon: 'chart-donut', title: 'Storage'},
   {screen: 'About', icon: 'information-outline', title: 'About'},
 ];
 
