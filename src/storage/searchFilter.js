@@ -1,10 +1,9 @@
 /* eslint-disable no-bitwise */
-// A Bloom filter of the word prefixes in one page of messages. It is a string
-// of six bits a character, so a search tests it without decoding it.
-import {isUnspaced} from '../text/searchWords';
+// A Bloom filter of word prefixes. It is a string of six bits a character,
+// so a search tests it without decoding it.
 
-/** A page of ordinary chat has about 700 prefixes, which gives about 5% false positives for each prefix tested. */
-const FILTER_LENGTH = 768;
+/** With the 200 prefixes of a typical page's shard, about 7% of absent prefixes pass. */
+const FILTER_LENGTH = 192;
 const HASH_COUNT = 3;
 const MAX_PREFIX_LENGTH = 8;
 
@@ -20,18 +19,10 @@ const GOLDEN_RATIO_MULTIPLIER = 0x9e3779b1;
 export const EMPTY_FILTER =
   String.fromCharCode(EMPTY_CODE).repeat(FILTER_LENGTH);
 
-const extendHash = (hash, character) =>
-  Math.imul(hash ^ character.codePointAt(0), FNV_PRIME);
-
-/** Hashes each prefix of `word`, or each character if it can match at any position. */
-const hashWord = word => {
-  const characters = [...word];
-  if (isUnspaced(word)) {
-    return characters.map(character => extendHash(FNV_OFFSET_BASIS, character));
-  }
+const hashPrefixes = word => {
   let hash = FNV_OFFSET_BASIS;
-  return characters.slice(0, MAX_PREFIX_LENGTH).map(character => {
-    hash = extendHash(hash, character);
+  return [...word].slice(0, MAX_PREFIX_LENGTH).map(character => {
+    hash = Math.imul(hash ^ character.codePointAt(0), FNV_PRIME);
     return hash;
   });
 };
@@ -39,7 +30,7 @@ const hashWord = word => {
 /** Returns the indexes of the bits that `words` set in a filter. */
 export const getFilterBits = words => {
   const bits = [];
-  for (let hash of words.flatMap(hashWord)) {
+  for (let hash of words.flatMap(hashPrefixes)) {
     for (let round = 0; round < HASH_COUNT; round += 1) {
       hash = Math.imul(hash ^ (hash >>> 15), GOLDEN_RATIO_MULTIPLIER);
       bits.push((hash >>> 8) % BIT_COUNT);

@@ -12,7 +12,7 @@ import {
 } from '../../text/searchWords';
 
 // One step is a transaction of a few milliseconds.
-const SEGMENTS_PER_STEP = 48;
+const SEGMENTS_PER_STEP = 64;
 const PAGES_PER_STEP = 8;
 
 /** Finds messages in short steps, so that typing and deliveries run in between. */
