@@ -1,6 +1,10 @@
 // Import this file before any view, so that its module mocks apply.
-import {NavigationContainer} from '@react-navigation/native';
-import {createStackNavigator} from '@react-navigation/stack';
+import {
+  NavigationContainer,
+  StackRouter,
+  createNavigatorFactory,
+  useNavigationBuilder,
+} from '@react-navigation/native';
 import {
   cleanupAsync,
   configure,
@@ -29,7 +33,17 @@ jest.mock('react-native/Libraries/Modal/Modal', () => require('./FakeModal'));
 // Overlays close in real time, and the default of one second is too short on a loaded machine.
 configure({asyncUtilTimeout: 30_000});
 
-const Stack = createStackNavigator();
+// The app's stack navigator animates on timers, which would update it outside `act`.
+const UnanimatedNavigator = props => {
+  const {state, descriptors, NavigationContent} = useNavigationBuilder(
+    StackRouter,
+    props,
+  );
+  const {key} = state.routes[state.index];
+  return <NavigationContent>{descriptors[key].render()}</NavigationContent>;
+};
+
+const Stack = createNavigatorFactory(UnanimatedNavigator)();
 
 const createFakeClipboard = () => {
   let clipboardText = '';
@@ -71,8 +85,7 @@ export const setUpViews = (getOverrides = () => ({})) => {
                     onUnhandledAction={({type, payload}) =>
                       context.navigations.push(payload ?? {type})
                     }>
-                    <Stack.Navigator
-                      screenOptions={{headerShown: false, animation: 'none'}}>
+                    <Stack.Navigator>
                       <Stack.Screen
                         name="Subject"
                         component={component}

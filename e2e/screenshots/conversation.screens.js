@@ -1,0 +1,134 @@
+import {waitForMessage} from '../../__tests__/support/phones';
+import {waitForGroup} from '../../__tests__/support/groups';
+import {
+  createNumberedMessages,
+  seedMessages,
+} from '../../__tests__/support/seedMessages';
+import {DAY_MS} from '../../src/durations';
+import {MAX_MESSAGE_LENGTH} from '../../src/limits';
+import {captureScreen} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+import {exchangeLinks} from '../support/phoneDriver';
+
+const LONG_PRESS = {delay: 800};
+
+const createHistory = () => [
+  {
+    body: 'Are you around this week?',
+    isOutgoing: true,
+    status: 'failed',
+    failureReason: 'queue_expired',
+    route: null,
+    sentAt: Date.now() - 12 * DAY_MS,
+  },
+  {body: 'Boarding the ferry now', route: 'direct'},
+  {body: 'The timetable is at example.com/ferries if you need it'},
+  {body: 'سأصل إلى Central Station عند الساعة السابعة، انتظرني هناك'},
+  {body: '🙌', isOutgoing: true, route: 'lan'},
+];
+
+test('a conversation and its message menu', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const sam = await openPhone('Sam Rivera');
+  const maya = await createNodePhone('Maya Okafor');
+  await exchangeLinks(sam, maya);
+  await seedMessages(sam, maya.id, createHistory());
+  await sam.openChat('Maya Okafor');
+  await maya.services.messaging.sendText(sam.id, 'Found you. No signal here');
+  await sam.getMessage('Found you').click(LONG_PRESS);
+  await captureScreen(sam, 'message-menu', {isMain: true});
+  await sam.press('Reply');
+  await sam.getButton('Cancel reply').waitFor();
+  await sam.getField('Message').fill('Nearly there. Save me a bunk!');
+  await captureScreen(sam, 'message-reply');
+  await sam.press('Send');
+  const {id} = await waitForMessage(maya, sam.id, {isOutgoing: false});
+  await maya.services.reactions.toggleReaction(sam.id, id, '❤️');
+  await sam.getText('Save me a bunk').last().click(LONG_PRESS);
+  await sam.press('More emoji');
+  await sam.getField('Search emoji').waitFor();
+  await captureScreen(sam, 'emoji-picker', {isMain: true});
+  await sam.getField('Search emoji').fill('tent');
+  await sam.press('tent');
+  maya.services.typing.reportKeystroke(sam.id);
+  await captureScreen(sam, 'conversation', {isMain: true});
+  await sam.press(/^Reactions:/);
+  await captureScreen(sam, 'message-reactions');
+  await sam.press('You, Tap to remove');
+  await sam.getField('Message').fill('word '.repeat(MAX_MESSAGE_LENGTH / 4));
+  await captureScreen(sam, 'message-too-long');
+});
+
+test('unread messages, search and chat settings', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const sam = await openPhone('Sam Rivera');
+  const maya = await createNodePhone('Maya Okafor');
+  await exchangeLinks(sam, maya);
+  await seedMessages(
+    sam,
+    maya.id,
+    createNumberedMessages(60, number => ({
+      status: number > 20 ? 'delivered' : 'read',
+      ...(number % 15 === 0 && {
+        body: 'I left the trail map at the hut. Maybe Jonas has one?',
+      }),
+    })),
+  );
+  await sam.getButton(/^Maya Okafor,/).click(LONG_PRESS);
+  await captureScreen(sam, 'chat-menu');
+  await sam.press('Mute');
+  await sam.openChat('Maya Okafor');
+  await sam.getButton(/^Scroll to the newest message, 2/).waitFor();
+  await captureScreen(sam, 'conversation-unread');
+  await sam.press('Back');
+  await sam.getField('Search chats').fill('ma');
+  await sam.getText('Messages').waitFor();
+  await captureScreen(sam, 'chats-search', {isMain: true});
+  await sam.openChat('Maya Okafor');
+  await sam.press('Contact info');
+  await sam.press('Disappearing messages, Off');
+  await captureScreen(sam, 'chat-timer');
+  await sam.page.getByRole('radio', {name: '1 week'}).click();
+  await sam.getButton('Disappearing messages, 1 week').waitFor();
+  await sam.press('Search in chat');
+  await sam.getField('Search this chat').fill('trail map');
+  await sam.press('Older result');
+  await captureScreen(sam, 'conversation-search');
+});
+
+test('a group conversation', async ({openPhone, createNodePhone}) => {
+  const sam = await openPhone('Sam Rivera');
+  const maya = await createNodePhone('Maya Okafor');
+  const jonas = await createNodePhone('Jonas Berg');
+  await exchangeLinks(maya, sam);
+  await exchangeLinks(maya, jonas);
+  const groupId = await maya.services.groups.create('Ridge trip', [
+    sam.id,
+    jonas.id,
+  ]);
+  await waitForGroup([jonas], groupId);
+  await sam.openChat('Ridge trip');
+  await maya.services.messaging.sendText(groupId, 'We leave at seven');
+  const {id} = await maya.services.messaging.sendText(
+    groupId,
+    'Who has a stove?',
+  );
+  await waitForMessage(jonas, groupId, {id});
+  await jonas.services.reactions.toggleReaction(groupId, id, '🙋');
+  await jonas.services.messaging.sendText(groupId, 'I can bring mine', {
+    replyToId: id,
+  });
+  await sam.getMessage('I can bring mine').waitFor();
+  await maya.services.disappearing.setTimer(groupId, DAY_MS / 1000);
+  await sam.getText('disappear after 1 day').last().waitFor();
+  await sam.sendText('The door code is 4821');
+  maya.services.typing.reportKeystroke(groupId);
+  await captureScreen(sam, 'conversation-group');
+  await sam.getField('Message').fill('And the key is under');
+  await sam.press('Back');
+  await captureScreen(sam, 'chats-draft');
+});
