@@ -112,6 +112,12 @@ export const createPins = ({
           await setPin(transaction, {...entry, pinSource: 'directory'});
         }
       }
+      // A group can list a deleted account, whose copies would wait for a pin for days.
+      const unreachable = identityIds
+        .filter(id => !contacts.get(id, transaction)?.certificate)
+        .flatMap(id => outbox.listEntries(id, transaction))
+        .filter(({state}) => state === 'waiting');
+      await outbox.markFailed(transaction, unreachable, 'unknown_recipient');
       return staleIds;
     });
   };
