@@ -7,11 +7,11 @@ import {createInitiation, readInitiation} from '../../src/crypto/lanHandshake';
 import {expectCryptoError, flipBit} from '../support/cryptoAssertions';
 
 const TIMESTAMP = 1_800_000_000_123;
-let sodium, dialer, listener, stranger;
+let sodium, dialer, listener, unknownPeer;
 
 beforeAll(async () => {
   sodium = await loadSodium();
-  [dialer, listener, stranger] = Array.from({length: 3}, () =>
+  [dialer, listener, unknownPeer] = Array.from({length: 3}, () =>
     generateLocalDevice(sodium, randomUUID()),
   );
 });
@@ -62,7 +62,7 @@ test('every link and direction has its own key', () => {
 });
 
 test('only the intended listener can read an initiation', () => {
-  const impostor = {...stranger, certificate: listener.certificate};
+  const impostor = {...unknownPeer, certificate: listener.certificate};
 
   expectCryptoError(
     () => acceptDial(startDial().initiation, impostor),
@@ -72,7 +72,7 @@ test('only the intended listener can read an initiation', () => {
 
 test('a dialer cannot claim a device key without its private key', () => {
   const {initiation} = startDial({
-    ...stranger,
+    ...unknownPeer,
     certificate: dialer.certificate,
   });
 

@@ -39,27 +39,27 @@ const createContactOutsideTags = async () => {
 
 test('a record without a matching tag is never dialled', async () => {
   const {alice, bob} = await context.createContacts();
-  const stranger = await context.createPhone();
-  await scanCode(stranger, alice);
+  const unknownPeer = await context.createPhone();
+  await scanCode(unknownPeer, alice);
   const connect = jest.spyOn(alice.platform.tcp, 'connect');
-  const wifi = await joinWifi(stranger, alice);
-  await waitForRecord(wifi, stranger);
+  const wifi = await joinWifi(unknownPeer, alice);
+  await waitForRecord(wifi, unknownPeer);
 
   await addToWifi(wifi, bob);
   await waitForLanLink(alice, bob);
 
   expect(listDialedHosts(connect)).not.toContain(
-    stranger.platform.wifi.getHost(),
+    unknownPeer.platform.wifi.getHost(),
   );
 });
 
 test('a contact is found among more records than are kept', async () => {
   const {alice, bob} = await context.createContacts();
   const wifi = await joinWifi(alice);
-  const crowd = wifi.createStation();
+  const otherStation = wifi.createStation();
   const txt = createTxtRecord(alice.platform.sodium, {tagKeys: []});
   for (let index = 0; index <= MAX_RECORDS; index += 1) {
-    crowd.advertise({name: `stranger-${index}`, port: 5000, txt});
+    otherStation.advertise({name: `unknown-${index}`, port: 5000, txt});
   }
 
   await addToWifi(wifi, bob);

@@ -33,12 +33,12 @@ const crossInitiations = phones => {
     const {connect} = tcp;
     tcp.connect = async target => {
       const socket = await connect(target);
-      const write = async bytes => {
+      const delayWrite = async bytes => {
         writers.add(tcp);
         await waitUntil(() => writers.size === phones.length);
         await socket.write(bytes);
       };
-      return {...socket, write};
+      return {...socket, write: delayWrite};
     };
   }
 };

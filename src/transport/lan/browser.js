@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {hasMatchingTag, parseTxtRecord} from '../../crypto/lanRecord';
 import {formatAddress} from './address';
 
-/** Records of strangers are kept, because the user may add one of them next. */
+/** Records of unknown peers are kept, because the user may add one of them next. */
 export const MAX_RECORDS = 512;
 const MAX_ADDRESSES_PER_CONTACT = 8;
 
