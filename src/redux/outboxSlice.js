@@ -7,7 +7,8 @@ export const outboxSlice = createSnapshotSlice({
   name: 'outbox',
   initialState: {messages: [], delays: {}},
   getSnapshot: ({unsentMessages}) => ({
-    messages: unsentMessages.list(),
+    // Immer skips a frozen array, and would otherwise visit every message.
+    messages: Object.freeze(unsentMessages.list()),
     delays: unsentMessages.getDelays(),
   }),
   subscribe: ({unsentMessages}, listener) => unsentMessages.subscribe(listener),

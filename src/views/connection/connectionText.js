@@ -48,7 +48,7 @@ export const describeConnection = ({
   return {
     lan: {
       title: `${name} is on this Wi-Fi`,
-      message: 'Messages go straight to their phone, even without internet.',
+      message: 'Messages reach them even without internet.',
     },
     direct: {
       title: `Connected directly to ${name}`,

@@ -34,6 +34,7 @@ const OutboxCard = ({unsentMessage}) => {
       title: 'Stop sending this message?',
       message: "If no one has it yet, it's also removed from the chat.",
       confirmLabel: "Don't send",
+      cancelLabel: 'Keep',
       isDestructive: true,
     });
     if (isConfirmed) {
