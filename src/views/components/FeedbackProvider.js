@@ -41,6 +41,7 @@ const FeedbackProvider = ({children}) => {
           isVisible={question.answer === null}
           title={question.title}
           message={question.message}
+          cancelLabel={question.cancelLabel}
           confirm={{
             label: question.confirmLabel,
             variant: question.isDestructive ? 'destructive' : 'filled',

@@ -4,6 +4,6 @@ export const FeedbackContext = createContext(null);
 
 /**
  * Returns `showToast(text)` and `confirmAction({title, message, confirmLabel,
- * isDestructive})`, which resolves with the user's answer.
+ * cancelLabel, isDestructive})`, which resolves with the user's answer.
  */
 export const useFeedback = () => useContext(FeedbackContext);
