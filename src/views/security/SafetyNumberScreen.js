@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {SCREEN_MARGIN} from '../../assets/spacing';
 import {selectContact, setVerified} from '../../redux/contactsSlice';
 import {getSafetyNumber} from '../../redux/verification';
 import {getContactName, getFirstName} from '../../text/names';
@@ -29,7 +30,16 @@ const SafetyNumberScreen = ({navigation, route}) => {
   const name = getFirstName(getContactName(contact));
 
   return (
-    <Screen isScrollable title={`Verify ${name}`}>
+    <Screen
+      isScrollable
+      title={`Verify ${name}`}
+      footer={
+        <Button
+          icon="qrcode-scan"
+          label="Scan their code"
+          onPress={() => navigation.navigate('ScanSafetyCode', {contactId})}
+        />
+      }>
       {keyChangedAt !== initialKeyChangedAt && !verified && (
         <NoticeCard
           icon="key-alert"
@@ -53,19 +63,13 @@ const SafetyNumberScreen = ({navigation, route}) => {
         Scan the code on {name}'s phone, or read the numbers to each other. If
         they match, only the two of you can read your messages.
       </AppText>
-      {/* Not a fixed footer, which would hide digits on a small phone. */}
-      <View style={styles.buttons}>
-        <Button
-          icon="qrcode-scan"
-          label="Scan their code"
-          onPress={() => navigation.navigate('ScanSafetyCode', {contactId})}
-        />
-        <Button
-          variant="tonal"
-          label={verified ? 'Clear verification' : 'Mark as verified'}
-          onPress={() => runAction(setVerified(contactId, !verified))}
-        />
-      </View>
+      {/* A second button in the footer would hide digits on a small phone. */}
+      <Button
+        variant="tonal"
+        label={verified ? 'Clear verification' : 'Mark as verified'}
+        style={styles.markButton}
+        onPress={() => runAction(setVerified(contactId, !verified))}
+      />
     </Screen>
   );
 };
@@ -74,7 +78,7 @@ const styles = StyleSheet.create({
   card: {paddingTop: 12},
   status: {alignItems: 'center'},
   explanation: {paddingHorizontal: 12, paddingTop: 4},
-  buttons: {gap: 12, marginTop: 'auto'},
+  markButton: {marginTop: 'auto', marginBottom: -SCREEN_MARGIN},
 });
 
 export default SafetyNumberScreen;
