@@ -1,5 +1,3 @@
-import {createFakeWebrtc} from './webrtc';
-
 const HOST_ADDRESSES = ['192.168.1.20', '2001:db8::20'];
 const RELAY_ADDRESS = '203.0.113.7';
 
@@ -45,9 +43,6 @@ const createMediaPeerConnection = configuration => {
     remoteDescription: null,
     addTransceiver: kind => transceivers.push(createTransceiver(kind)),
     getTransceivers: () => transceivers,
-    createDataChannel: () => {
-      throw new Error('a fake media connection has no data channels');
-    },
     createOffer: async options => ({
       type: 'offer',
       sdp: options?.iceRestart ? 'restart' : 'initial',
@@ -93,11 +88,16 @@ const createMediaPeerConnection = configuration => {
 /** A `webrtc` capability for calls between phones in Node, whose own peer connections have no media. */
 export const createFakeMediaWebrtc = () => {
   const connections = [];
-  const webrtc = createFakeWebrtc({
+  return {
     createPeerConnection: configuration => {
+      // The Direct route sets no policy. Refusing its connections keeps it off, as in other tests.
+      if (!configuration.iceTransportPolicy) {
+        throw new Error('a fake media connection has no data channels');
+      }
       connections.push(createMediaPeerConnection(configuration));
       return connections.at(-1);
     },
-  });
-  return {...webrtc, connections};
+
+    connections,
+  };
 };
