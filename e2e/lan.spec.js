@@ -1,0 +1,141 @@
+import {randomUUID} from 'node:crypto';
+
+import {joinWifi} from '../__tests__/support/wifi';
+import {SEARCH_DURATION_MS} from '../src/services/lan/lanService';
+import {expect, test} from './support/fixtures';
+import {createPhoneDriver, exchangeLinks} from './support/phoneDriver';
+
+const DENIED_TEXT = 'LAN unavailable: allow local network access';
+const NO_CONTACTS_TEXT = 'No contacts found on this network';
+
+const joinWifiWithoutInternet = async (...phones) => {
+  await Promise.all(phones.map(phone => phone.setOnline(false)));
+  return joinWifi(...phones);
+};
+
+const joinWifiWithoutPermission = async (phone, contact) => {
+  await phone.setPermission('localNetwork', 'denied');
+  await exchangeLinks(phone, contact);
+  await joinWifiWithoutInternet(phone, contact);
+};
+
+const getRouteMark = (phone, text, route) =>
+  phone.getMessage(text).getByRole('img', {name: new RegExp(`, ${route}`)});
+
+test('acceptance 3: with internet off, a text arrives with the LAN badge', async ({
+  openPhone,
+}) => {
+  const alice = await openPhone('Alice');
+  const bob = await openPhone('Bob');
+  await exchangeLinks(alice, bob);
+  await joinWifiWithoutInternet(alice, bob);
+
+  await alice.openChat('Bob');
+  await alice.sendText('hi');
+  await bob.openChat('Alice');
+
+  await expect(getRouteMark(bob, 'hi', 'LAN')).toBeVisible();
+  await expect(bob.getText(/^LAN$/)).toHaveCount(1);
+});
+
+test('acceptance 4: with the permission denied, the chat shows the "LAN unavailable" banner', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const alice = await openPhone('Alice');
+  await joinWifiWithoutPermission(alice, await createNodePhone('Bob'));
+
+  await alice.openChat('Bob');
+
+  await expect(alice.getField('Message')).toBeVisible();
+  await expect(alice.getText(DENIED_TEXT)).toHaveCount(1);
+  await expect(alice.getButton('Open settings')).toBeVisible();
+});
+
+test('granting the permission in system settings sends the queued message', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const alice = await openPhone('Alice');
+  await joinWifiWithoutPermission(alice, await createNodePhone('Bob'));
+  await alice.openChat('Bob');
+  await alice.sendText('hi');
+  await expect(getRouteMark(alice, 'hi', 'Queued')).toBeVisible();
+
+  await alice.setPermission('localNetwork', 'granted');
+
+  await expect(getRouteMark(alice, 'hi', 'LAN, Delivered')).toBeVisible();
+  await expect(alice.getText(DENIED_TEXT)).toHaveCount(0);
+});
+
+test('the first contact brings the explanation, and Continue finds them', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const alice = await openPhone('Alice');
+  const bob = await createNodePhone('Bob');
+  await alice.setPermission('localNetwork', 'undetermined');
+  await joinWifi(alice, bob);
+  await exchangeLinks(alice, bob);
+
+  await alice.pressInDialog('Continue');
+  await alice.openTab('Contacts');
+
+  await expect(
+    alice.page.getByRole('heading', {name: 'On this network'}),
+  ).toBeVisible();
+});
+
+test('behind a router that isolates clients, the badge reads Relay', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const alice = await openPhone('Alice');
+  const bob = await createNodePhone('Bob');
+  await bob.client.updateSettings({hideIpAddress: true});
+  (await joinWifi(alice, bob)).setIsolating(true);
+  await exchangeLinks(alice, bob);
+
+  await alice.openChat('Bob');
+  await alice.sendText('hi');
+
+  await expect(getRouteMark(alice, 'hi', 'Relay, Delivered')).toBeVisible();
+});
+
+test('a dismissed "No contacts found" line returns when the internet goes', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const alice = await openPhone('Alice');
+  await exchangeLinks(alice, await createNodePhone('Bob'));
+  await alice.advanceClock(SEARCH_DURATION_MS);
+  await alice.press('Hide on this network');
+  await expect(alice.getText(NO_CONTACTS_TEXT)).toBeHidden();
+
+  await alice.setOnline(false);
+
+  await expect(alice.getText(NO_CONTACTS_TEXT)).toBeVisible();
+});
+
+test("the preview's two phones share a Wi-Fi", async ({page, backend}) => {
+  await page.goto(backend.previewUrl);
+  const phones = [];
+  for (const frame of page.mainFrame().childFrames()) {
+    await frame.waitForFunction(() => window.phone);
+    const phone = createPhoneDriver(frame, `${randomUUID()}@example.com`);
+    await phone.signIn('Sam');
+    await phone.setOnline(false);
+    phones.push(phone);
+  }
+
+  for (const [phone, peer] of [phones, phones.toReversed()]) {
+    const link = await peer.run(({services}) => services.contacts.getOwnLink());
+    await phone.run(
+      ({services}, text) => services.contacts.addFromLink(text),
+      link,
+    );
+  }
+  await phones[0].openTab('Contacts');
+
+  await expect(phones[0].getText(/^LAN$/)).toBeVisible();
+});
