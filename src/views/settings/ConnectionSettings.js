@@ -14,6 +14,11 @@ const ConnectionSettings = () => {
   return (
     <RowGroup title="Connection">
       <LanModeRow />
+      <Row
+        icon="help-network-outline"
+        title="LAN status and help"
+        onPress={() => navigation.navigate('Lan')}
+      />
       <SettingSwitch
         name="hideIpAddress"
         icon="incognito"
