@@ -2,12 +2,22 @@ import {createHash} from 'node:crypto';
 import {readFile, readdir} from 'node:fs/promises';
 import path from 'node:path';
 
+import {createPickedFile} from '../../dev/fakes/cacheFiles';
 import {createRandomFile, sendSample} from '../../dev/media/samples';
 import {waitUntil} from '../../dev/waitUntil';
 import {CHUNK_BYTES} from '../../src/crypto/fileCipher';
 
 /** Allows the largest file on a busy machine. */
 export const TRANSFER_TIMEOUT_MS = 80_000;
+
+export const createTextFile = (name, text) => ({
+  name,
+  mime: 'text/plain',
+  bytes: Buffer.from(text),
+});
+
+export const prepareSample = async ({services, platform}, sample) =>
+  services.media.prepare(await createPickedFile(platform.fileSystem, sample));
 
 export const computeDigest = bytes =>
   createHash('sha256').update(bytes).digest('hex');

@@ -25,6 +25,11 @@ export const usePermissionGate = (
     }
   };
 
+  const dismissDialog = () => {
+    pendingAction.current = null;
+    setIsVisible(false);
+  };
+
   const dialog = (
     <PermissionDialog
       isVisible={isVisible}
@@ -35,8 +40,8 @@ export const usePermissionGate = (
       onRequest={async () =>
         setIsVisible((await requestPermission()) !== 'granted')
       }
-      onClose={() => setIsVisible(false)}
-      onHidden={() => isGranted && pendingAction.current()}
+      onClose={dismissDialog}
+      onHidden={() => pendingAction.current?.()}
     />
   );
 
