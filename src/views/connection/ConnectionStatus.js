@@ -9,11 +9,11 @@ import ConnectionSheet from './ConnectionSheet';
 import {getStatusText} from './connectionText';
 import {useConnection} from './useConnection';
 
-/** The header's route badge, which opens the connection sheet. */
-const ConnectionStatus = ({conversationId}) => {
+/** The header's route badge, which opens the connection sheet. `statusText` replaces the text beside it. */
+const ConnectionStatus = ({conversationId, statusText}) => {
   const connection = useConnection(conversationId);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const text = getStatusText(connection);
+  const text = statusText ?? getStatusText(connection);
   const labelParts = [ROUTE_STYLES[connection.route].label, text];
 
   const openSheet = () => {
