@@ -4,12 +4,14 @@ import {waitUntil} from '../../dev/waitUntil';
 import {MAX_GROUP_MEMBERS, MAX_GROUP_NAME_LENGTH} from '../../src/limits';
 import {MAX_PAYLOAD_BYTES} from '../../src/transport/outbox/outbox';
 import {
+  createGroup,
   createGroupOfThree,
   getGroup,
   listGroupEvents,
   waitForGroup,
 } from '../support/groups';
 import {
+  connectPhones,
   getContact,
   listTexts,
   waitForEmptyOutboxes,
@@ -41,6 +43,23 @@ describe('messages', () => {
       relation: 'none',
     });
     expect(carol.services.storage.conversations.get(bob.id)).toBeNull();
+  });
+
+  test("a deleted account does not hold up a new member's message", async () => {
+    const {alice, bob} = await context.createContacts();
+    const carol = await context.createPhone('Carol');
+    await connectPhones(alice, carol);
+    const groupId = await createGroup(alice, [carol]);
+    await carol.client.deleteAccount();
+    await alice.services.groups.addMembers(groupId, [bob.id]);
+    await waitForGroup([bob], groupId);
+
+    const {id} = await bob.services.messaging.sendText(groupId, 'hi');
+
+    await waitForMessage(bob, groupId, {id, status: 'delivered'});
+    expect(await bob.services.messaging.getDeliveries(id)).toMatchObject({
+      [carol.id]: {failureReason: 'unknown_recipient'},
+    });
   });
 
   test('a message brings back a group chat that was deleted', async () => {
@@ -146,7 +165,7 @@ describe('input', () => {
 });
 
 describe('an invitation from a non-contact', () => {
-  const inviteStranger = async () => {
+  const inviteNonContact = async () => {
     const alice = await context.createPhone('Alice');
     const bob = await context.createPhone('Bob');
     await alice.services.contacts.addFromLink(
@@ -159,7 +178,7 @@ describe('an invitation from a non-contact', () => {
   };
 
   test('is a request in which the user cannot write', async () => {
-    const {bob, groupId} = await inviteStranger();
+    const {bob, groupId} = await inviteNonContact();
 
     expect(getGroup(bob, groupId).isRequest).toBe(true);
     await expect(
@@ -168,7 +187,7 @@ describe('an invitation from a non-contact', () => {
   });
 
   test('sends no read receipt', async () => {
-    const {alice, bob, groupId} = await inviteStranger();
+    const {alice, bob, groupId} = await inviteNonContact();
 
     await bob.services.readReceipts.markAsRead(groupId);
     await waitForEmptyOutboxes(alice, bob);
@@ -177,7 +196,7 @@ describe('an invitation from a non-contact', () => {
   });
 
   test('lets the user write once accepted, and makes no contact', async () => {
-    const {alice, bob, groupId} = await inviteStranger();
+    const {alice, bob, groupId} = await inviteNonContact();
 
     await bob.services.groups.acceptRequest(groupId);
     await bob.services.messaging.sendText(groupId, 'thanks');
@@ -187,7 +206,7 @@ describe('an invitation from a non-contact', () => {
   });
 
   test('leaves the group when deleted', async () => {
-    const {alice, bob, groupId} = await inviteStranger();
+    const {alice, bob, groupId} = await inviteNonContact();
 
     await bob.services.groups.remove(groupId);
 
