@@ -87,6 +87,20 @@ test('scrolling up reaches the first message through the sliding window', async 
   await expect(getExactText(sam, 'Message 260')).toHaveCount(0);
 });
 
+test('typing shows in the chat list and in the header', async ({
+  phones: {sam, maya},
+}) => {
+  const expectWhileTyping = locator =>
+    expect(async () => {
+      maya.services.typing.reportKeystroke(sam.id);
+      await expect(locator).toBeVisible({timeout: 1000});
+    }).toPass({timeout: 30_000});
+
+  await expectWhileTyping(sam.getButton(/^Maya Okafor,.*typing…/));
+  await sam.openChat('Maya Okafor');
+  await expectWhileTyping(sam.getButton(/^Connection:.*typing…/));
+});
+
 test('a draft survives a restart', async ({phones: {sam, maya}}) => {
   await maya.services.messaging.sendText(sam.id, 'Dinner?');
   await sam.openChat('Maya Okafor');

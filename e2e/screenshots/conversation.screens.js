@@ -53,6 +53,7 @@ test('a conversation and its message menu', async ({
   await sam.getField('Search emoji').fill('tent');
   await sam.press('tent');
   maya.services.typing.reportKeystroke(sam.id);
+  await sam.getButton(/typing…/).waitFor();
   await captureScreen(sam, 'conversation', {isMain: true});
   await sam.press(/^Reactions:/);
   await captureScreen(sam, 'message-reactions');
@@ -127,6 +128,7 @@ test('a group conversation', async ({openPhone, createNodePhone}) => {
   await sam.getText('disappear after 1 day').last().waitFor();
   await sam.sendText('The door code is 4821');
   maya.services.typing.reportKeystroke(groupId);
+  await sam.getButton(/Maya is typing…/).waitFor();
   await captureScreen(sam, 'conversation-group');
   await sam.getField('Message').fill('And the key is under');
   await sam.press('Back');

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: 12,
   },
-  counter: {alignSelf: 'flex-end', paddingBottom: 8},
+  counter: {alignSelf: 'flex-end', paddingEnd: 12, paddingBottom: 8},
 });
 
 export default ComposerInput;
