@@ -4,7 +4,6 @@ import {
   connectPhones,
   listTexts,
   waitForEmptyOutboxes,
-  waitForMessage,
 } from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 
