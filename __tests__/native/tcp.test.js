@@ -156,3 +156,17 @@ test('a server that failed is not closed twice', async () => {
 
   expect(TcpSockets.close).toHaveBeenCalledTimes(1);
 });
+
+test('a closed server removes its native event listeners', async () => {
+  const countListeners = () =>
+    ['listening', 'connection', 'error', 'close'].map(name =>
+      DeviceEventEmitter.listenerCount(name),
+    );
+  const expectedCounts = countListeners();
+  const server = await startServer();
+
+  server.close();
+  emitServerEvent('close');
+
+  expect(countListeners()).toEqual(expectedCounts);
+});
