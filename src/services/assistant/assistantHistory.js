@@ -1,0 +1,79 @@
+import {generateId} from '../../crypto/encoding';
+import {MAX_ASSISTANT_QUESTIONS} from '../../limits';
+import {openCollection} from '../../storage/collection';
+
+/**
+ * @typedef {object} AssistantTurn Turns alternate: each question is followed by its answer.
+ * @property {string} id
+ * @property {'user'|'assistant'} role
+ * @property {string} text
+ * @property {?{file: object, width: number, height: number}} image `file` is a StoredFile.
+ * @property {number} createdAt
+ * @property {'complete'|'truncated'|'stopped'|'failed'} [status] Of an answer.
+ * @property {?string} [errorCode] Of a failed answer.
+ */
+
+/** What an answer remains if the app exits before it ends. */
+const INTERRUPTED_ANSWER = {
+  role: 'assistant',
+  text: '',
+  status: 'failed',
+  errorCode: 'interrupted',
+};
+
+/** The stored turns, and the encrypted image files that they own. */
+export const openAssistantHistory = async ({platform, storage, files}) => {
+  const turns = await openCollection(storage, 'assistantTurns');
+
+  const addTurn = (transaction, fields) =>
+    turns.put(transaction, {
+      id: generateId(platform.sodium),
+      createdAt: platform.clock.now(),
+      image: null,
+      ...fields,
+    });
+
+  const removeImage = async image => image && files.remove(image.file);
+
+  const removeOldTurns = async keptCount => {
+    const removedTurns = await storage.transact(transaction => {
+      const allTurns = turns.list(transaction);
+      const oldTurns = allTurns.slice(
+        0,
+        Math.max(0, allTurns.length - keptCount),
+      );
+      oldTurns.forEach(({id}) => turns.remove(transaction, id));
+      return oldTurns;
+    });
+    await Promise.all(removedTurns.map(({image}) => removeImage(image)));
+  };
+
+  return {
+    turns,
+
+    /** Stores a question with an empty answer. `media` is PreparedMedia or null. */
+    addQuestion: async ({text, media, answerId}) => {
+      await removeOldTurns(2 * (MAX_ASSISTANT_QUESTIONS - 1));
+      const image = media && {
+        file: await files.encrypt(media.path),
+        width: media.width,
+        height: media.height,
+      };
+      try {
+        await storage.transact(transaction => {
+          addTurn(transaction, {role: 'user', text, image});
+          addTurn(transaction, {...INTERRUPTED_ANSWER, id: answerId});
+        });
+      } catch (error) {
+        await removeImage(image);
+        throw error;
+      }
+    },
+
+    /** Does nothing if the answer has been removed. */
+    updateAnswer: (id, changes) =>
+      storage.transact(transaction => turns.update(transaction, id, changes)),
+
+    clear: () => removeOldTurns(0),
+  };
+};

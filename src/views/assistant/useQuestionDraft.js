@@ -1,0 +1,69 @@
+import {useEffect, useRef, useState} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {askQuestion} from '../../redux/assistantSlice';
+import {discardMedia} from '../../redux/mediaThunks';
+import {
+  QUESTION_IMAGE_OPTIONS,
+  isValidQuestion,
+} from '../../services/assistant/assistantService';
+import {useRunAction} from '../hooks/useRunAction';
+import {useDiscardGuard} from '../media/useDiscardGuard';
+import {useMediaPicker} from '../media/useMediaPicker';
+
+/** The composer's text and image. `dialog` must be rendered. */
+export const useQuestionDraft = () => {
+  const dispatch = useDispatch();
+  const runAction = useRunAction();
+  const inputRef = useRef(null);
+  const [text, setText] = useState('');
+  const [image, setImage] = useState(null);
+  const picker = useMediaPicker(
+    ([media]) => setImage(media),
+    QUESTION_IMAGE_OPTIONS,
+  );
+
+  useDiscardGuard(
+    text.trim() !== '' || Boolean(image),
+    'Discard your question?',
+  );
+
+  // Deletes the plaintext file once the image is sent, replaced, removed or abandoned.
+  useEffect(
+    () => () => {
+      if (image) {
+        dispatch(discardMedia([image]));
+      }
+    },
+    [dispatch, image],
+  );
+
+  // Keeps what was typed while the question was being stored.
+  const clearSentQuestion = () => {
+    setText(current =>
+      current.startsWith(text) ? current.slice(text.length) : current,
+    );
+    setImage(null);
+  };
+
+  return {
+    text,
+    image,
+    inputRef,
+    isPreparingImage: picker.isBusy,
+    dialog: picker.dialog,
+    canSend: !picker.isBusy && isValidQuestion({text, image}),
+    changeText: setText,
+    prependText: prefix => {
+      setText(current =>
+        current.startsWith(prefix) ? current : prefix + current,
+      );
+      inputRef.current.focus();
+    },
+    pickImage: () => picker.pickFromLibrary({mediaType: 'photo', maxCount: 1}),
+    captureImage: () => picker.captureWithCamera({mediaType: 'photo'}),
+    removeImage: () => setImage(null),
+    submitQuestion: () =>
+      runAction(askQuestion({text, image}, clearSentQuestion)),
+  };
+};
