@@ -16,6 +16,7 @@ mod ice;
 pub mod jobs;
 pub mod limits;
 mod metrics;
+pub mod posts;
 mod prekeys;
 mod relay;
 pub mod router;

@@ -68,6 +68,20 @@ pub const IDLE_TIMEOUT: Duration = Duration::from_secs(75);
 pub const SOCKET_WRITE_TIMEOUT: Duration = Duration::from_secs(30);
 pub const SOCKET_CLOSE_TIMEOUT: Duration = Duration::from_secs(2);
 
+// Posts
+pub const MAX_POST_GRAPHEMES: usize = 2000;
+/// The longest text, with the pointers to its images, padding and encryption.
+pub const MAX_POST_CIPHERTEXT_BYTES: usize =
+    MAX_POST_GRAPHEMES * MAX_BYTES_PER_GRAPHEME + 16 * 1024;
+pub const MAX_POST_IMAGES: usize = 4;
+pub const MAX_POST_IMAGE_BYTES: i32 = 8 * 1024 * 1024;
+pub const POSTS_PER_ACCOUNT_PER_HOUR: NonZeroU32 = NonZeroU32::new(60).unwrap();
+/// Also applies to the ids of a lookup.
+pub const POST_PAGE_LENGTH: usize = 20;
+pub const MAX_REACTION_CIPHERTEXT_BYTES: usize = 512;
+/// Bounds a response. Every reaction to a private post is distinct, because it is ciphertext.
+pub const MAX_DISTINCT_REACTIONS_PER_POST: i64 = 1000;
+
 // Blobs
 /// 100 MiB of plaintext in 400 chunks, each with a 24-byte nonce and a 16-byte tag.
 pub const MAX_BLOB_BYTES: i32 = 100 * 1024 * 1024 + 400 * 40;
@@ -83,6 +97,7 @@ pub const ABANDONED_UPLOAD_LIFETIME: TimeDelta = TimeDelta::days(1);
 /// In-memory, so each node counts separately.
 pub(crate) struct RateLimiters {
     pub codes_by_ip: DefaultKeyedRateLimiter<IpAddr>,
+    pub posts_by_account: DefaultKeyedRateLimiter<Uuid>,
     /// Keyed by requesting account and target device.
     pub prekey_claims: DefaultKeyedRateLimiter<(Uuid, Uuid)>,
     /// Counts signals too.
@@ -93,6 +108,7 @@ impl Default for RateLimiters {
     fn default() -> Self {
         Self {
             codes_by_ip: RateLimiter::keyed(Quota::per_hour(CODES_PER_IP_PER_HOUR)),
+            posts_by_account: RateLimiter::keyed(Quota::per_hour(POSTS_PER_ACCOUNT_PER_HOUR)),
             prekey_claims: RateLimiter::keyed(Quota::per_hour(PREKEY_CLAIMS_PER_PAIR_PER_HOUR)),
             envelopes_by_device: RateLimiter::keyed(
                 Quota::per_second(ENVELOPES_PER_SECOND).allow_burst(ENVELOPE_BURST),
@@ -106,10 +122,12 @@ pub(crate) async fn prune_rate_limiters(state: &AppState) -> anyhow::Result<u64>
     // No `..`, so a limiter that is not pruned is a compile error.
     let RateLimiters {
         codes_by_ip,
+        posts_by_account,
         prekey_claims,
         envelopes_by_device,
     } = &*state.rate_limiters;
     codes_by_ip.retain_recent();
+    posts_by_account.retain_recent();
     prekey_claims.retain_recent();
     envelopes_by_device.retain_recent();
     Ok(0)

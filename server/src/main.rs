@@ -1,5 +1,6 @@
 use clap::{Parser, Subcommand};
 use lanyard_server::config::Config;
+use lanyard_server::posts::moderation::{ModerationArguments, run_moderation};
 use lanyard_server::router::build_openapi;
 use lanyard_server::server::run_server;
 use tracing_subscriber::EnvFilter;
@@ -15,6 +16,8 @@ struct Arguments {
 enum Command {
     /// Apply pending migrations and serve the API
     Serve(Box<Config>),
+    /// Review reports and remove posts
+    Moderate(ModerationArguments),
     /// Print the OpenAPI document
     Openapi,
 }
@@ -31,6 +34,7 @@ async fn main() -> anyhow::Result<()> {
                 .init();
             run_server(*config).await
         }
+        Command::Moderate(arguments) => run_moderation(arguments).await,
         Command::Openapi => {
             println!("{}", build_openapi().to_pretty_json()?);
             Ok(())

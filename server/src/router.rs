@@ -10,7 +10,7 @@ use crate::error::{ApiError, ErrorBody};
 use crate::metrics::count_response;
 use crate::relay::{ClientEvent, ServerEvent};
 use crate::state::AppState;
-use crate::{account, auth, blobs, devices, directory, health, ice, limits, prekeys, relay};
+use crate::{account, auth, blobs, devices, directory, health, ice, limits, posts, prekeys, relay};
 
 #[derive(OpenApi)]
 #[openapi(
@@ -29,6 +29,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(directory::router())
         .merge(health::router())
         .merge(ice::router())
+        .merge(posts::router())
         .merge(prekeys::router())
         .merge(relay::router())
 }

@@ -11,6 +11,7 @@ mod ice;
 mod malformed_input;
 mod metrics;
 mod openapi;
+mod posts;
 mod prekeys;
 mod relay;
 mod sign_in;
