@@ -1,0 +1,55 @@
+import {readCachedPosts, writeCachedPosts} from '../../storage/postRepository';
+import {applyPostChange, matchesFilter, mergeNewestFirst} from './posts';
+
+const MAX_POSTS_PER_FILTER = 100;
+
+/** The latest posts of both tabs and of the user's profile, in the encrypted store. */
+export const createPostCache = ({storage, selfId}) => {
+  const cachedFilters = [
+    {visibility: 'private'},
+    {visibility: 'public'},
+    {authorId: selfId},
+  ];
+  const isCached = ({visibility, authorId}) =>
+    Boolean(visibility) || authorId === selfId;
+
+  const writePosts = (transaction, filter, posts) =>
+    writeCachedPosts(transaction, filter, posts.slice(0, MAX_POSTS_PER_FILTER));
+
+  return {
+    /** Another member's posts are those that the two tabs hold. */
+    list: filter =>
+      storage.transact(async transaction => {
+        if (isCached(filter)) {
+          return readCachedPosts(transaction, filter);
+        }
+        return mergeNewestFirst([
+          ...(await readCachedPosts(transaction, {visibility: 'private'})),
+          ...(await readCachedPosts(transaction, {visibility: 'public'})),
+        ]).filter(post => matchesFilter(post, filter));
+      }),
+
+    /** A first page replaces the list, which drops deleted posts. */
+    savePage: (filter, posts, isFirstPage) =>
+      storage.transact(async transaction => {
+        if (isCached(filter)) {
+          const earlierPosts = isFirstPage
+            ? []
+            : await readCachedPosts(transaction, filter);
+          writePosts(
+            transaction,
+            filter,
+            mergeNewestFirst([...earlierPosts, ...posts]),
+          );
+        }
+      }),
+
+    applyChange: async (transaction, change) => {
+      for (const filter of cachedFilters) {
+        const cachedPosts = await readCachedPosts(transaction, filter);
+        const [posts] = applyPostChange([cachedPosts], filter, change);
+        writePosts(transaction, filter, posts);
+      }
+    },
+  };
+};

@@ -1,0 +1,120 @@
+import {downloadPostImage} from '../../api/generated/sdk.gen';
+import {MINUTE_MS} from '../../durations';
+import {openCollection} from '../../storage/collection';
+
+const MAX_CACHED_IMAGES = 200;
+const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+const COPY_NAME = 'Photo.jpg';
+
+// A peer chooses the blobId, so it identifies an image only within its post.
+const getEntryId = (post, image) => `${post.id}/${image.blobId}`;
+
+/** Downloads posts' images, and keeps the latest as encrypted files. */
+export const createPostImages = async ({
+  platform: {fileSystem, fileTransfer},
+  scope,
+  storage,
+  api,
+  files,
+  blobs,
+}) => {
+  const entries = await openCollection(storage, 'postImages');
+  const downloads = new Map();
+
+  const removeEntries = (transaction, removedEntries) => {
+    for (const {id, file} of removedEntries) {
+      entries.remove(transaction, id);
+      transaction.afterCommit(() => scope.runTask(() => files.remove(file)));
+    }
+  };
+
+  const addEntry = (transaction, post, image, file) => {
+    entries.put(transaction, {
+      id: getEntryId(post, image),
+      postId: post.id,
+      file,
+    });
+    removeEntries(
+      transaction,
+      entries.list(transaction).slice(0, -MAX_CACHED_IMAGES),
+    );
+  };
+
+  const downloadPublicImage = image =>
+    files.withTemporaryFile(async path => {
+      await api.call(downloadPostImage, {
+        path: {id: image.blobId},
+        adapter: fileTransfer.createDownloadAdapter(path),
+        responseType: 'json',
+        timeout: DOWNLOAD_TIMEOUT_MS,
+      });
+      return files.encrypt(path);
+    });
+
+  const downloadPrivateImage = async image => {
+    const file = files.createFromPointer(image);
+    try {
+      await blobs.download(file);
+      await files.decrypt(file, COPY_NAME);
+      return file;
+    } catch (error) {
+      await files.remove(file);
+      throw error;
+    }
+  };
+
+  const downloadImage = async (post, image) => {
+    const file =
+      post.visibility === 'public'
+        ? await downloadPublicImage(image)
+        : await downloadPrivateImage(image);
+    await storage.transact(transaction =>
+      addEntry(transaction, post, image, file),
+    );
+    return file;
+  };
+
+  const loadFile = (post, image) => {
+    const id = getEntryId(post, image);
+    if (!entries.get(id) && !downloads.has(id)) {
+      downloads.set(
+        id,
+        downloadImage(post, image).finally(() => downloads.delete(id)),
+      );
+    }
+    return entries.get(id)?.file ?? downloads.get(id);
+  };
+
+  return {
+    /** Resolves with the URI of a decrypted copy. An unpublished post's images are StoredFiles. */
+    loadUri: async (post, image) => {
+      const file = post.status ? image : await loadFile(post, image);
+      return fileSystem.getUri(await files.decrypt(file, COPY_NAME));
+    },
+
+    upload: async queuedPost => {
+      for (const file of queuedPost.images) {
+        if (queuedPost.visibility === 'public') {
+          await blobs.uploadPlaintext(
+            file,
+            await files.decrypt(file, COPY_NAME),
+          );
+        } else {
+          await blobs.upload(file);
+        }
+      }
+    },
+
+    /** Takes over the files of a post that was just published, so they need no download. */
+    addPublished: (transaction, queuedPost) =>
+      queuedPost.images.forEach(file =>
+        addEntry(transaction, queuedPost, file, file),
+      ),
+
+    remove: (transaction, post) =>
+      removeEntries(
+        transaction,
+        entries.list(transaction).filter(({postId}) => postId === post.id),
+      ),
+  };
+};

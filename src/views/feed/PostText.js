@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {truncateGraphemes} from '../../text/graphemes';
+import AppText from '../components/AppText';
+import LinkedText from '../components/LinkedText';
+import Touchable from '../components/Touchable';
+
+const EXCERPT_LENGTH = 400;
+const EXCERPT_LINE_COUNT = 8;
+
+const getExcerpt = text =>
+  truncateGraphemes(text, EXCERPT_LENGTH)
+    .split('\n', EXCERPT_LINE_COUNT)
+    .join('\n');
+
+const PostText = ({text}) => {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const excerpt = isExpanded ? text : getExcerpt(text);
+  if (excerpt === text) {
+    return <LinkedText selectable text={text} />;
+  }
+  // An excerpt has no links, because a truncated address leads somewhere else.
+  return (
+    <View>
+      <AppText>{`${excerpt.trimEnd()}…`}</AppText>
+      <Touchable
+        label="Show more"
+        hitSlop={8}
+        style={styles.button}
+        onPress={() => setIsExpanded(true)}>
+        <AppText variant="secondaryStrong" color="accent">
+          Show more
+        </AppText>
+      </Touchable>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {alignSelf: 'flex-start', paddingVertical: 4},
+});
+
+export default PostText;
