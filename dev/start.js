@@ -47,8 +47,10 @@ runScript(async () => {
   console.log(
     `\nPreview  ${preview.url}\nServer   ${server.url}\nMetro    http://127.0.0.1:8081\n`,
   );
-  console.log("Test logins (the code appears in the preview's inbox):");
-  TEST_LOGINS.forEach(({displayName, email}) =>
+  console.log(
+    'Test logins (the preview signs the first two in; codes appear in its inbox):',
+  );
+  Object.values(TEST_LOGINS).forEach(({displayName, email}) =>
     console.log(`  ${displayName}  ${email}`),
   );
 });

@@ -6,6 +6,7 @@ import App from '../../App';
 import {name as appName} from '../../app.json';
 import {createClient} from '../../src/services/createClient';
 import {createBrowserPlatform} from '../browser/createBrowserPlatform';
+import {restoreSnapshot} from '../browser/restoreSnapshot';
 import {signInWithEmailedCode} from '../signIn';
 
 const fetchJson = async url => (await fetch(url)).json();
@@ -35,7 +36,9 @@ const startPhone = async () => {
     platform,
     client,
     signIn: login => signInWithEmailedCode({client, mailSink, ...login}),
+    restoreSnapshot: snapshot => restoreSnapshot({client, platform}, snapshot),
   };
+  window.frameElement?.dispatchEvent(new Event('phoneready'));
 
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {

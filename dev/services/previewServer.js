@@ -5,6 +5,7 @@ import express from 'express';
 
 import {createFakeWifi} from '../node/wifi';
 import {ROOT_DIRECTORY} from '../paths';
+import {seedPhones} from '../seed/seedPhones';
 import {startWifiBridge} from './wifiBridge';
 
 const FILES = {
@@ -38,6 +39,9 @@ export const startPreviewServer = async ({
   );
   app.get('/wifi', (request, response) =>
     response.json(wifiBridge.addStation()),
+  );
+  app.post('/seed', async (request, response) =>
+    response.json(await seedPhones(getBackend())),
   );
   app.get(/\.(bundle|map)$/, serveBundle);
 

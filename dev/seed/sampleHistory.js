@@ -1,0 +1,129 @@
+// Each phone here is the `services` object of a signed-in client.
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../src/durations';
+import {drawLandscape} from '../media/landscape';
+import {readSampleClip, sendSample, sendSampleVoice} from '../media/samples';
+import {createFakeWifi} from '../node/wifi';
+import {waitUntil} from '../waitUntil';
+
+const PACKING_LIST = {
+  name: 'Packing list.txt',
+  mime: 'text/plain',
+  bytes: new TextEncoder().encode('Stove\nMap\nHead torch\nDry socks\n'),
+};
+
+const waitForCallState = (phone, state) =>
+  waitUntil(() => phone.calls.getCall()?.state === state);
+
+const createActions = (phones, clock) => {
+  /** Waits until every payload is delivered, then moves the clock on. */
+  const skipTime = async durationMs => {
+    await waitUntil(() =>
+      phones.every(phone => phone.outbox.listRecipientIds().length === 0),
+    );
+    clock.advance(durationMs);
+  };
+
+  return {
+    skipTime,
+    sendText: async (phone, conversationId, text, options) => {
+      await phone.readReceipts.markAsRead(conversationId);
+      const message = await phone.messaging.sendText(
+        conversationId,
+        text,
+        options,
+      );
+      await skipTime(15 * SECOND_MS);
+      return message;
+    },
+    /** Without `durationMs`, the call is missed. */
+    holdCall: async (caller, callee, media, durationMs) => {
+      await caller.calls.place(callee.selfId, media);
+      await waitForCallState(caller, 'ringing');
+      if (durationMs) {
+        await callee.calls.accept();
+        await Promise.all(
+          [caller, callee].map(phone => waitForCallState(phone, 'connected')),
+        );
+        await skipTime(durationMs);
+      }
+      caller.calls.hangUp();
+      await waitUntil(() =>
+        ['ended', 'missed'].includes(
+          callee.callLog.records.list().at(-1)?.state,
+        ),
+      );
+      await skipTime(15 * SECOND_MS);
+    },
+  };
+};
+
+/** Five friends plan a hike. It takes a little under two days on `clock`. */
+export const playSampleHistory = async (phonesByName, clock) => {
+  const {sam, maya, jonas, priya, lena} = phonesByName;
+  const phones = Object.values(phonesByName);
+  const {skipTime, sendText, holdCall} = createActions(phones, clock);
+
+  for (const phone of phones) {
+    for (const other of phones.filter(candidate => candidate !== phone)) {
+      await phone.contacts.addFromLink(other.contacts.getOwnLink());
+    }
+    await skipTime(MINUTE_MS);
+  }
+  await sam.contacts.setVerified(maya.selfId, true);
+  await maya.contacts.setVerified(sam.selfId, true);
+
+  await sendText(
+    priya,
+    sam.selfId,
+    'Are you still up for the ridge this weekend?',
+  );
+  await sendText(sam, priya.selfId, 'Boots are already by the door');
+  await sendSample(priya, maya.selfId, readSampleClip(), {
+    caption: 'The lake this morning',
+  });
+  await skipTime(22 * HOUR_MS);
+
+  await holdCall(sam, jonas, 'video', 41 * MINUTE_MS);
+  await holdCall(lena, sam, 'voice');
+  await sendText(lena, maya.selfId, 'Take lots of photos!');
+  await skipTime(24 * HOUR_MS);
+
+  await sendSampleVoice(sam, jonas.selfId, 12);
+  const groupId = await sam.groups.create('Ridge trip', [
+    maya.selfId,
+    jonas.selfId,
+    priya.selfId,
+  ]);
+  await sendSample(sam, groupId, PACKING_LIST);
+  const question = await sendText(sam, groupId, 'Who has a stove?');
+  await sendText(priya, groupId, 'Not me, but I have the map');
+  const answer = await sendText(jonas, groupId, 'I can bring the stove', {
+    replyToId: question.id,
+  });
+  await priya.reactions.toggleReaction(groupId, answer.id, '👍');
+  await skipTime(HOUR_MS);
+
+  const photo = await sendSample(
+    maya,
+    sam.selfId,
+    await drawLandscape('sunset'),
+    {caption: 'View from the hut'},
+  );
+  await skipTime(2 * MINUTE_MS);
+  await sam.reactions.toggleReaction(maya.selfId, photo.id, '❤️');
+  await sendText(sam, maya.selfId, 'Nearly there. Save me a bunk!', {
+    replyToId: photo.id,
+  });
+  await holdCall(maya, sam, 'voice', 3 * MINUTE_MS);
+
+  const wifi = createFakeWifi();
+  [sam, maya].forEach(phone => phone.platform.wifi.join(wifi.createStation()));
+  await waitUntil(
+    () =>
+      sam.router.getRoute(maya.selfId) === 'lan' &&
+      maya.router.getRoute(sam.selfId) === 'lan',
+  );
+  await sendSampleVoice(maya, sam.selfId, 19);
+  await sendText(maya, sam.selfId, 'Found you. No signal here at all');
+  await sendText(sam, maya.selfId, 'And it still works 🙌');
+};
