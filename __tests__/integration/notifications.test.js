@@ -115,6 +115,53 @@ test("one contact's missed calls share a notification until they are seen", asyn
   await waitForNoNotifications(bob);
 });
 
+describe('a missed call', () => {
+  /** Resolves after the callee's receipt of `missedCall`, which follows any alert. */
+  const cancelCall = async caller => {
+    await hangUp(caller);
+    await waitForCallRecord(caller, 'ended');
+    await waitForEmptyOutboxes(caller);
+  };
+
+  /** Deactivates the conversation during the ringing, as the call screen does. */
+  const ringOverOpenChat = async (caller, callee) => {
+    callee.services.conversations.setActiveId(caller.id);
+    await ringPhone(caller, callee);
+    callee.services.conversations.setActiveId(null);
+  };
+
+  test('raises no alert for a muted chat', async () => {
+    const {alice, bob} = await createCallingContacts(context);
+    await bob.services.conversations.setMuted(alice.id, true);
+    await ringPhone(alice, bob);
+
+    await cancelCall(alice);
+
+    expect(bob.platform.notifications.alerts).toEqual([]);
+  });
+
+  test('raises no alert for the chat that is open behind the call screen', async () => {
+    const {alice, bob} = await createCallingContacts(context);
+    await ringOverOpenChat(alice, bob);
+
+    await cancelCall(alice);
+
+    expect(bob.platform.notifications.alerts).toEqual([]);
+  });
+
+  test('raises an alert for the open chat when the app is in the background', async () => {
+    const {alice, bob} = await createCallingContacts(context);
+    await ringOverOpenChat(alice, bob);
+    bob.platform.appState.setForeground(false);
+
+    await cancelCall(alice);
+
+    expect(await listNotifications(bob)).toMatchObject([
+      {body: 'Missed voice call'},
+    ]);
+  });
+});
+
 describe('a call that rings in the background', () => {
   const ringInBackground = async () => {
     const {alice, bob} = await createCallingContacts(context);

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {isCallActive} from '../services/calls/callState';
+import {isCallActive, isCallScreenVisible} from '../services/calls/callState';
 import {createServiceThunk} from './createServiceThunk';
 import {createCollectionSlice, createSnapshotSlice} from './mirrorSlices';
 
@@ -19,7 +19,7 @@ export const callLogSlice = createCollectionSlice({
 export const selectCall = callSlice.selectSnapshot;
 export const selectIsCallActive = state => isCallActive(selectCall(state));
 export const selectIsCallScreenVisible = state =>
-  selectCall(state)?.isMinimized === false;
+  isCallScreenVisible(selectCall(state));
 
 /** Finished calls, newest first. */
 export const selectCallHistory = createSelector(

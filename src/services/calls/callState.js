@@ -63,6 +63,8 @@ export const isAwaitingAnswer = (call, direction) =>
 export const isCapturing = call =>
   isCallActive(call) && !isAwaitingAnswer(call, 'in');
 
+export const isCallScreenVisible = call => call?.isMinimized === false;
+
 /** Returns undefined when the call's state ignores `eventType`. */
 export const getNextState = ({direction, state}, eventType) =>
   TRANSITIONS[direction][state]?.[eventType];

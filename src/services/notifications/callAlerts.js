@@ -1,5 +1,5 @@
 import {groupItems} from '../../arrays';
-import {isAwaitingAnswer} from '../calls/callState';
+import {isAwaitingAnswer, isCallScreenVisible} from '../calls/callState';
 import {
   INCOMING_CALL_ID,
   describeIncomingCall,
@@ -7,8 +7,29 @@ import {
   getMissedCallNotificationId,
 } from './notificationContent';
 
+/**
+ * Returns `getOpenChatId`. The call screen deactivates the conversation that it
+ * covers, which still counts as open because the user returns to it.
+ */
+const trackOpenChat = ({platform, conversations, calls}) => {
+  let coveredId = null;
+  calls.subscribe((call, previous) => {
+    if (!isCallScreenVisible(call)) {
+      coveredId = null;
+    } else if (!isCallScreenVisible(previous)) {
+      coveredId = conversations.getActiveId();
+    }
+  });
+  return () =>
+    platform.appState.isForeground()
+      ? (conversations.getActiveId() ?? coveredId)
+      : null;
+};
+
 /** Keeps one notification for each contact with unseen missed calls. */
-export const startMissedCallAlerts = ({storage, callLog}, presenter) => {
+export const startMissedCallAlerts = (services, presenter) => {
+  const {storage, callLog} = services;
+  const getOpenChatId = trackOpenChat(services);
   const groupUnseenCalls = () =>
     groupItems(
       callLog.records.list().filter(record => record.isUnseen),
@@ -16,13 +37,18 @@ export const startMissedCallAlerts = ({storage, callLog}, presenter) => {
     );
   let unseenCalls = groupUnseenCalls();
 
+  const isSuppressed = id =>
+    !unseenCalls.has(id) ||
+    storage.conversations.get(id)?.muted ||
+    getOpenChatId() === id;
+
   const refreshContact = (id, options) =>
     presenter.refresh(
       getMissedCallNotificationId(id),
       context =>
-        unseenCalls.has(id) && !storage.conversations.get(id)?.muted
-          ? describeMissedCalls({...context, records: unseenCalls.get(id)})
-          : null,
+        isSuppressed(id)
+          ? null
+          : describeMissedCalls({...context, records: unseenCalls.get(id)}),
       options,
     );
 
