@@ -7,6 +7,7 @@ import {
   hangUp,
   listCallRecords,
   listOpenTrackKinds,
+  missCall,
   placeCall,
   ringPhone,
   waitForCall,
@@ -47,6 +48,50 @@ test('a camera can be turned on during a voice call', async () => {
 
   await waitForCall(bob, {isRemoteCameraOn: true});
   expect(getSentTrack(alice, 'video').isFrontCamera).toBe(true);
+});
+
+describe('flipping the camera', () => {
+  const createCallWithCamera = async () => {
+    const {alice} = await createConnectedCall('video');
+    const track = await waitUntil(() => getSentTrack(alice, 'video'));
+    return {alice, track};
+  };
+
+  test('switches the sent track to the rear camera and back', async () => {
+    const {alice, track} = await createCallWithCamera();
+
+    alice.services.calls.setFrontCamera(false);
+    await waitUntil(() => !track.isFrontCamera);
+    alice.services.calls.setFrontCamera(true);
+    await waitUntil(() => track.isFrontCamera);
+
+    expect(getSentTrack(alice, 'video')).toBe(track);
+  });
+
+  test('persists when the camera is turned off and on', async () => {
+    const {alice} = await createCallWithCamera();
+    alice.services.calls.setFrontCamera(false);
+    await alice.services.calls.setCameraOn(false);
+    await waitUntil(() => getSentTrack(alice, 'video') === null);
+
+    await alice.services.calls.setCameraOn(true);
+
+    const track = await waitUntil(() => getSentTrack(alice, 'video'));
+    expect(track.isFrontCamera).toBe(false);
+  });
+
+  test('keeps the front camera when the rear camera is unavailable', async () => {
+    const {alice} = await createCallWithCamera();
+    jest
+      .spyOn(alice.platform.mediaCapture, 'switchCamera')
+      .mockRejectedValue(new Error('no camera has facingMode environment'));
+
+    alice.services.calls.setFrontCamera(false);
+
+    expect(
+      await waitForCall(alice, {errorCode: 'camera_unavailable'}),
+    ).toMatchObject({isCameraOn: true, isFrontCamera: true});
+  });
 });
 
 test.each([
@@ -196,11 +241,22 @@ test('the call screen is not minimized while the phone stays locked', async () =
   expect((await getCall(bob)).isMinimized).toBe(false);
 });
 
-test('deleting a contact removes their calls from the history', async () => {
+test('deleting a contact during a call leaves no record of it', async () => {
   const {alice, bob} = await createConnectedCall();
 
   await alice.services.contacts.remove(bob.id);
 
   await waitUntil(async () => (await listCallRecords(alice)).length === 0);
   expect(alice.services.storage.conversations.get(bob.id)).toBeNull();
+});
+
+test('deleting a contact whose chat is already deleted removes their calls', async () => {
+  const {alice, bob} = await createCallingContacts(context);
+  await missCall(alice, bob);
+  await waitForCallRecord(alice, 'ended');
+  await alice.services.conversations.remove(bob.id);
+
+  await alice.services.contacts.remove(bob.id);
+
+  await waitUntil(async () => (await listCallRecords(alice)).length === 0);
 });

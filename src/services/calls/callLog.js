@@ -12,6 +12,8 @@ import {
 
 const MISSED_CALL_TYPE = 'missedCall';
 
+const isDeletedContact = contact => contact.relation === 'none';
+
 /** @returns {import('../../storage/callRepository').CallRecord} */
 const createRecord = call => ({
   id: call.id,
@@ -38,8 +40,13 @@ export const createCallLog = async services => {
     const {id, conversationId, direction, media, state} = record;
     const {isAnswered, durationSec} = record;
     const isMissed = state === 'missed';
+    const contact = storage.contacts.get(conversationId, transaction);
+    if (isDeletedContact(contact)) {
+      records.remove(transaction, id);
+      return;
+    }
     records.save(transaction, {...record, isUnseen: isMissed});
-    if (!isActiveContact(storage.contacts.get(conversationId, transaction))) {
+    if (!isActiveContact(contact)) {
       return;
     }
     const {expiresInSeconds} = conversations.ensureDirectChat(
@@ -101,13 +108,8 @@ export const createCallLog = async services => {
       records.remove,
     );
 
-  const removeOrphanedRecords = () =>
-    scope.runTask(() =>
-      removeRecords(
-        record =>
-          storage.contacts.get(record.conversationId).relation === 'none',
-      ),
-    );
+  const removeContactRecords = ({id}) =>
+    scope.runTask(() => removeRecords(record => record.conversationId === id));
 
   payloadTypes.register({
     type: MISSED_CALL_TYPE,
@@ -126,8 +128,8 @@ export const createCallLog = async services => {
     scope.runTask(() => markAsSeen(record => record.conversationId === id)),
   );
   scope.addCleanup(
-    storage.conversations.subscribe(
-      ({removedIds}) => removedIds.length > 0 && removeOrphanedRecords(),
+    storage.contacts.subscribe(changes =>
+      changes.records.filter(isDeletedContact).forEach(removeContactRecords),
     ),
   );
 

@@ -29,7 +29,7 @@ export const createCallService = services => {
       return;
     }
     if (!(await requestMicrophone(platform))) {
-      store.update({errorCode: 'microphone_denied'});
+      updateCall(call.id, {errorCode: 'microphone_denied'});
       return;
     }
     const cameraFields = await requestCamera(
