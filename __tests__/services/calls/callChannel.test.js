@@ -11,12 +11,13 @@ const createChannelPair = () => {
   const received = [];
   const sender = createCallChannel({
     sendFrame: frame => inFlight.push({frame, channel: receiver}),
+    onMessage: () => {},
   });
   const receiver = createCallChannel({
     sendFrame: frame => inFlight.push({frame, channel: sender}),
     onMessage: message => received.push(message),
   });
-  return {sender, inFlight, received};
+  return {sender, receiver, inFlight, received};
 };
 
 const deliverFrames = async inFlight => {
@@ -65,9 +66,32 @@ test('messages arrive once and in order when frames are lost, repeated and reord
     {seed: 1},
   ));
 
-test('an acknowledged message is not retransmitted', async () => {
+test('a new message causes no frame in return', () => {
+  const {sender, receiver, inFlight} = createChannelPair();
+  sender.send('offer');
+
+  receiver.receiveFrame(inFlight.shift().frame);
+
+  expect(inFlight).toEqual([]);
+});
+
+test('a reply acknowledges the messages before it', async () => {
+  const {sender, receiver, inFlight} = createChannelPair();
+  sender.send('offer');
+  await deliverFrames(inFlight);
+  receiver.send('answer');
+  await deliverFrames(inFlight);
+
+  sender.retransmit();
+
+  expect(inFlight).toEqual([]);
+});
+
+test('a message with no reply is retransmitted only once', async () => {
   const {sender, inFlight} = createChannelPair();
   sender.send('offer');
+  await deliverFrames(inFlight);
+  sender.retransmit();
   await deliverFrames(inFlight);
 
   sender.retransmit();

@@ -57,7 +57,11 @@ export const createCallChannel = ({sendFrame, onMessage}) => {
       );
       receivedCount += newMessages.length;
       newMessages.forEach(message => onMessage(message));
-      flushFrames();
+      // Each frame costs both phones a storage commit, so an acknowledgement
+      // gets a frame of its own only once the peer retransmits.
+      if (newMessages.length < frame.messages.length) {
+        flushFrames();
+      }
     },
   };
 };
