@@ -1,8 +1,13 @@
+import {Platform} from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import {request} from 'react-native-permissions';
 
 import {createCallAudio} from '../../src/native/callAudio';
 
 jest.mock('react-native-incall-manager');
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
 
 test.each([
   ['voice', 'the default route, which prefers a headset', null],
@@ -27,4 +32,31 @@ test('a session requires the foreground service until it stops', () => {
     ['call', true],
     ['call', false],
   ]);
+});
+
+test.each([
+  ['android', '_DTMF_'],
+  ['ios', '_BUNDLE_'],
+])('the ringback source on %s is %s', (os, expectedSource) => {
+  Platform.OS = os;
+
+  createCallAudio().startRingback();
+
+  expect(InCallManager.startRingback).toHaveBeenLastCalledWith(expectedSource);
+});
+
+test.each([
+  ['android', 31, ['android.permission.BLUETOOTH_CONNECT']],
+  ['android', 30, []],
+  ['ios', '26.0', []],
+])('two calls on %s %s request %j', async (os, version, expectedNames) => {
+  Platform.OS = os;
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  request.mockClear();
+  const callAudio = createCallAudio();
+
+  await callAudio.requestHeadsetAccess();
+  await callAudio.requestHeadsetAccess();
+
+  expect(request.mock.calls.flat()).toEqual(expectedNames);
 });

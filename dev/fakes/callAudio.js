@@ -9,6 +9,7 @@ export const createFakeCallAudio = () => {
   const setSpeakerOn = isSpeakerOn =>
     isSpeakerOn ? startOutput('speaker') : playing.delete('speaker');
   return {
+    requestHeadsetAccess: async () => {},
     startRingtone: () => startOutput('ringtone'),
     stopRingtone: () => playing.delete('ringtone'),
     startSession: media => {

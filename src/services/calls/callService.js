@@ -52,6 +52,8 @@ export const createCallService = services => {
       );
     }
     const cameraFields = await requestCamera(platform, media === 'video');
+    // Accept omits this prompt, which would delay answering on a locked phone.
+    await platform.callAudio.requestHeadsetAccess();
     const activeCall = store.getActive();
     if (activeCall?.contactId === contactId) {
       store.update({isMinimized: false});
