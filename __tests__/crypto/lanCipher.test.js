@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {loadSodium} from '../../dev/node/sodium';
 import {createLanCipher} from '../../src/crypto/lanCipher';
 import {expectCryptoError} from '../support/cryptoAssertions';
@@ -47,4 +49,13 @@ test('a frame reflected to its sender is refused', () => {
 
 test('a frame shorter than its tag never reaches libsodium', () => {
   expectCryptoError(() => recipient.decrypt(new Uint8Array(15)), 'malformed');
+});
+
+test('arbitrary bytes in a frame give a CryptoError', () => {
+  fc.assert(
+    fc.property(fc.uint8Array({maxLength: 64, size: 'max'}), bytes => {
+      expectCryptoError(() => recipient.decrypt(bytes));
+    }),
+    {seed: 1},
+  );
 });

@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
+import fc from 'fast-check';
+
 import {loadSodium} from '../../dev/node/sodium';
 import {generateLocalDevice} from '../../src/crypto/certificate';
 import {fromBase64, toBase64} from '../../src/crypto/encoding';
@@ -105,5 +107,17 @@ test('the response to an earlier initiation is refused', () => {
   expectCryptoError(
     () => startDial().readResponse(response),
     'authentication_failed',
+  );
+});
+
+test.each([
+  ['an initiation', bytes => acceptDial(Uint8Array.of(1, ...bytes))],
+  ['a response', bytes => startDial().readResponse(bytes)],
+])('arbitrary bytes in %s give a CryptoError', (_, readFrame) => {
+  fc.assert(
+    fc.property(fc.uint8Array({maxLength: 200, size: 'max'}), bytes => {
+      expectCryptoError(() => readFrame(bytes));
+    }),
+    {seed: 1},
   );
 });

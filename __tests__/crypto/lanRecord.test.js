@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
+import fc from 'fast-check';
+
 import {loadSodium} from '../../dev/node/sodium';
 import {generateLocalDevice} from '../../src/crypto/certificate';
 import {
@@ -84,4 +86,15 @@ test.each([
   const txt = {...createRecord(alice, [bob]), ...changes};
 
   expect(parseTxtRecord(sodium, txt)).toBeNull();
+});
+
+test('a record with arbitrary text in its entries is ignored', () => {
+  const entry = fc.oneof(fc.string({unit: 'binary'}), fc.base64String());
+
+  fc.assert(
+    fc.property(entry, entry, entry, (n, t0, t1) => {
+      expect(parseTxtRecord(sodium, {v: '1', n, t0, t1})).toBeNull();
+    }),
+    {seed: 1},
+  );
 });
