@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 
 import {selectAccount} from '../redux/accountSlice';
 import CallHost from '../views/calls/CallHost';
+import FeedQueryProvider from '../views/feed/FeedQueryProvider';
 import {usePlatform} from '../views/hooks/usePlatform';
 import LanExplanationDialog from '../views/lan/LanExplanationDialog';
 import CrashScreen from '../views/startup/CrashScreen';
@@ -28,15 +29,20 @@ const RootNavigator = () => {
         {status === 'unreadable' && <UnreadableStoreScreen />}
         {status === 'signedOut' && <ScreenStack screens={SIGNED_OUT_SCREENS} />}
         {status === 'signedIn' && (
-          <CallHost>
-            <ScreenStack screens={SIGNED_IN_SCREENS}>
-              <NotificationOpener />
-              <LanExplanationDialog />
-              {link && (
-                <ContactLinkOpener link={link} onOpened={() => setLink(null)} />
-              )}
-            </ScreenStack>
-          </CallHost>
+          <FeedQueryProvider>
+            <CallHost>
+              <ScreenStack screens={SIGNED_IN_SCREENS}>
+                <NotificationOpener />
+                <LanExplanationDialog />
+                {link && (
+                  <ContactLinkOpener
+                    link={link}
+                    onOpened={() => setLink(null)}
+                  />
+                )}
+              </ScreenStack>
+            </CallHost>
+          </FeedQueryProvider>
         )}
       </ErrorBoundary>
     </View>

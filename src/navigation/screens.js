@@ -9,6 +9,8 @@ import ContactPreviewScreen from '../views/contacts/ContactPreviewScreen';
 import PasteLinkScreen from '../views/contacts/PasteLinkScreen';
 import ScanContactScreen from '../views/contacts/ScanContactScreen';
 import ConversationScreen from '../views/conversation/ConversationScreen';
+import NewPostScreen from '../views/feed/NewPostScreen';
+import PostViewerScreen from '../views/feed/PostViewerScreen';
 import AddMembersScreen from '../views/groups/AddMembersScreen';
 import GroupInfoScreen from '../views/groups/GroupInfoScreen';
 import GroupMembersScreen from '../views/groups/GroupMembersScreen';
@@ -21,6 +23,8 @@ import CodeScreen from '../views/onboarding/CodeScreen';
 import SignInScreen from '../views/onboarding/SignInScreen';
 import WelcomeScreen from '../views/onboarding/WelcomeScreen';
 import OutboxScreen from '../views/outbox/OutboxScreen';
+import OwnCodeScreen from '../views/profile/OwnCodeScreen';
+import ProfileScreen from '../views/profile/ProfileScreen';
 import AppLockScreen from '../views/security/AppLockScreen';
 import BlockedContactsScreen from '../views/security/BlockedContactsScreen';
 import ContactDetailScreen from '../views/security/ContactDetailScreen';
@@ -62,9 +66,13 @@ export const SIGNED_IN_SCREENS = {
   NewGroup: NewGroupScreen,
   NewCall: NewCallScreen,
   NewChat: NewChatScreen,
+  NewPost: NewPostScreen,
   NotificationSettings: NotificationSettingsScreen,
   Outbox: OutboxScreen,
+  OwnCode: OwnCodeScreen,
   PasteLink: PasteLinkScreen,
+  PostViewer: PostViewerScreen,
+  Profile: ProfileScreen,
   SafetyNumber: SafetyNumberScreen,
   ScanContact: ScanContactScreen,
   ScanSafetyCode: ScanSafetyCodeScreen,

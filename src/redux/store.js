@@ -9,10 +9,12 @@ import {contactsSlice} from './contactsSlice';
 import {conversationsSlice} from './conversationsSlice';
 import {diagnosticsSlice} from './diagnosticsSlice';
 import {draftsSlice} from './draftsSlice';
+import {queuedPostsSlice} from './feedSlice';
 import {lanSlice} from './lanSlice';
 import {messagesSlice} from './messagesSlice';
 import {notificationTargetSlice} from './notificationsSlice';
 import {outboxSlice} from './outboxSlice';
+import {profilePhotosSlice} from './profilePhotosSlice';
 import {settingsSlice} from './settingsSlice';
 import {typingSlice} from './typingSlice';
 
@@ -31,6 +33,8 @@ const SLICES = [
   notificationTargetSlice,
   outboxSlice,
   playbackSlice,
+  profilePhotosSlice,
+  queuedPostsSlice,
   settingsSlice,
   transfersSlice,
   typingSlice,

@@ -10,9 +10,11 @@ import {createVoiceRecorder} from './attachments/voiceRecorder';
 import {createDiagnosticsService} from './connection/diagnosticsService';
 import {createUnsentMessageService} from './connection/unsentMessageService';
 import {createContactService} from './contacts/contactService';
+import {createProfilePhotoService} from './contacts/profilePhotoService';
 import {createProfileService} from './contacts/profileService';
 import {createConversationService} from './conversations/conversationService';
 import {createTimeline} from './conversations/timeline';
+import {createFeedService} from './feed/feedService';
 import {createBlobService} from './files/blobService';
 import {createFileService} from './files/fileService';
 import {createMediaService} from './files/mediaService';
@@ -40,7 +42,9 @@ const SERVICE_FACTORIES = {
   direct: createDirect,
   diagnostics: createDiagnosticsService,
   profile: createProfileService,
+  profilePhotos: createProfilePhotoService,
   contacts: createContactService,
+  feed: createFeedService,
   groups: createGroupService,
   lan: createLanService,
   messaging: createMessagingService,

@@ -14,6 +14,7 @@ export const DEFAULT_SETTINGS = {
   notificationPreviews: true,
   notificationPromptDismissed: false,
   backgroundConnection: true,
+  feedRulesAccepted: false,
   colorScheme: 'system',
   accentColor: 'terracotta',
   textScale: 1,

@@ -1,5 +1,6 @@
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
+import ProfileCard from '../profile/ProfileCard';
 import DeleteAccountRow from '../security/DeleteAccountRow';
 import AppSettings from './AppSettings';
 import ConnectionSettings from './ConnectionSettings';
@@ -8,6 +9,7 @@ import SecuritySettings from './SecuritySettings';
 
 const SettingsScreen = () => (
   <Screen isTab isScrollable title="Settings">
+    <ProfileCard />
     <SecuritySettings />
     <ConnectionSettings />
     <PrivacySettings />
