@@ -33,7 +33,7 @@ struct UploadStatus {
     uploaded_bytes: i32,
 }
 
-fn get_blob_path(state: &AppState, id: Uuid) -> PathBuf {
+pub fn get_blob_path(state: &AppState, id: Uuid) -> PathBuf {
     state.config.blob_directory.join(id.to_string())
 }
 
