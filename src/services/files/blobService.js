@@ -35,17 +35,12 @@ export const createBlobService = ({platform, api, files}) => {
     }
   };
 
-  const uploadPart = (file, offset, {signal, onProgress}) =>
+  const uploadPart = ({id, path, sizeBytes}, offset, {signal, onProgress}) =>
     files.withTemporaryFile(async partPath => {
-      const sizeBytes = getEncryptedSize(file.sizeBytes);
       const length = Math.min(UPLOAD_PART_BYTES, sizeBytes - offset);
-      await copyBytes(
-        {path: files.getEncryptedPath(file), offset},
-        {path: partPath, offset: 0},
-        length,
-      );
+      await copyBytes({path, offset}, {path: partPath, offset: 0}, length);
       return api.call(uploadBlobPart, {
-        path: {id: file.blobId, index: offset / UPLOAD_PART_BYTES},
+        path: {id, index: offset / UPLOAD_PART_BYTES},
         body: await fileTransfer.createForm('part', partPath),
         // The generated serializer accepts only a Blob, which React Native cannot make from a file.
         bodySerializer: null,
@@ -79,19 +74,37 @@ export const createBlobService = ({platform, api, files}) => {
       );
     });
 
+  const uploadContent = async (file, {path, sizeBytes}, options = {}) => {
+    const id = file.blobId;
+    let status = await api.call(createBlob, {
+      path: {id},
+      body: {sizeBytes, accessKey: deriveAccessKey(sodium, file.key)},
+      signal: options.signal,
+    });
+    while (status.uploadedBytes < sizeBytes) {
+      status = await uploadPart(
+        {id, path, sizeBytes},
+        status.uploadedBytes,
+        options,
+      );
+    }
+  };
+
   return {
     /** Also renews the lifetime of a blob that is already complete. */
-    upload: async (file, options = {}) => {
-      const sizeBytes = getEncryptedSize(file.sizeBytes);
-      let status = await api.call(createBlob, {
-        path: {id: file.blobId},
-        body: {sizeBytes, accessKey: deriveAccessKey(sodium, file.key)},
-        signal: options.signal,
-      });
-      while (status.uploadedBytes < sizeBytes) {
-        status = await uploadPart(file, status.uploadedBytes, options);
-      }
-    },
+    upload: (file, options) =>
+      uploadContent(
+        file,
+        {
+          path: files.getEncryptedPath(file),
+          sizeBytes: getEncryptedSize(file.sizeBytes),
+        },
+        options,
+      ),
+
+    /** Uploads the file's decrypted copy at `path`. Only for the image of a public post. */
+    uploadPlaintext: (file, path) =>
+      uploadContent(file, {path, sizeBytes: file.sizeBytes}),
 
     /** Rejects with `not_found` unless the blob is complete and unexpired. `files.decrypt` verifies the result. */
     download: async (file, {signal, onProgress} = {}) => {

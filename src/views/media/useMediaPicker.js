@@ -18,8 +18,9 @@ const CAMERA_DIALOG = {
 /**
  * Opens the system's pickers, and calls `onPicked` with a non-empty array of
  * PreparedMedia. A refused file is explained in a toast. `dialog` must be rendered.
+ * With `imageOptions` (see `media.prepareImage`), every file is prepared as an image.
  */
-export const useMediaPicker = onPicked => {
+export const useMediaPicker = (onPicked, imageOptions) => {
   const {mediaPicker} = usePlatform();
   const runAction = useRunAction();
   const {runWithPermission, dialog} = usePermissionGate(
@@ -31,7 +32,9 @@ export const useMediaPicker = onPicked => {
   const pickMedia = async openPicker => {
     setIsBusy(true);
     await runAction(async dispatch => {
-      const {items, errors} = await dispatch(prepareMedia(await openPicker()));
+      const {items, errors} = await dispatch(
+        prepareMedia(await openPicker(), imageOptions),
+      );
       if (items.length > 0) {
         onPicked(items);
       }
