@@ -65,6 +65,14 @@ pub struct Config {
     /// coturn's static-auth-secret
     #[arg(long, env, hide_env_values = true)]
     pub turn_secret: Option<String>,
+
+    /// Base URL of the assistant's chat-completions server, such as http://127.0.0.1:11434/v1
+    #[arg(long, env, hide_env_values = true, requires = "assistant_model")]
+    pub assistant_url: Option<String>,
+
+    /// Name of the model at ASSISTANT_URL
+    #[arg(long, env, requires = "assistant_url")]
+    pub assistant_model: Option<String>,
 }
 
 impl Config {

@@ -44,6 +44,8 @@ pub enum ApiError {
     TooManyAttempts,
     #[error("rate limit exceeded: {0}")]
     RateLimited(&'static str),
+    #[error("ASSISTANT_URL is not set")]
+    AssistantNotConfigured,
     #[error("{0} is unavailable")]
     Unavailable(&'static str),
     #[error("database is unavailable")]
@@ -80,6 +82,9 @@ impl ApiError {
             Self::TooLarge(_) => (StatusCode::PAYLOAD_TOO_LARGE, "too_large"),
             Self::TooManyAttempts => (StatusCode::TOO_MANY_REQUESTS, "too_many_attempts"),
             Self::RateLimited(_) => (StatusCode::TOO_MANY_REQUESTS, "rate_limited"),
+            Self::AssistantNotConfigured => {
+                (StatusCode::NOT_IMPLEMENTED, "assistant_not_configured")
+            }
             Self::Unavailable(_) | Self::Database(_) => {
                 (StatusCode::SERVICE_UNAVAILABLE, "unavailable")
             }

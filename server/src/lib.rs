@@ -1,6 +1,7 @@
 //! Lanyard's server: sign-in, the public key directory and the relay for encrypted envelopes.
 
 mod account;
+mod assistant;
 mod auth;
 mod binary;
 mod blobs;

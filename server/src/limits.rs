@@ -36,6 +36,28 @@ pub const MAX_CODES_PER_EMAIL_PER_HOUR: i64 = 5;
 /// Generous, because a campus or a mobile carrier puts many people behind one address.
 pub const CODES_PER_IP_PER_HOUR: NonZeroU32 = NonZeroU32::new(300).unwrap();
 
+// Assistant
+pub const MAX_QUESTION_GRAPHEMES: usize = 4000;
+pub const MAX_QUESTION_IMAGE_BYTES: usize = 2 * 1024 * 1024;
+pub const MAX_HISTORY_EXCHANGES: usize = 10;
+/// Of the text of questions and answers.
+pub const MAX_HISTORY_BYTES: usize = 64 * 1024;
+/// Holds the largest image in base64, with the longest question and history.
+pub const MAX_PROMPT_BODY_BYTES: usize = 4 * 1024 * 1024;
+pub const MAX_ANSWER_TOKENS: u32 = 2048;
+/// Bounds a model that ignores `max_tokens`.
+pub const MAX_ANSWER_BYTES: usize = 32 * 1024;
+pub const QUESTION_BURST: NonZeroU32 = NonZeroU32::new(20).unwrap();
+pub const QUESTIONS_PER_HOUR: NonZeroU32 = NonZeroU32::new(60).unwrap();
+/// Per node. Each open answer holds its prompt in memory.
+pub const MAX_CONCURRENT_ANSWERS: usize = 64;
+pub const MODEL_CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
+/// A model sends nothing while it loads, or while a CPU encodes an image.
+pub const MODEL_IDLE_TIMEOUT: Duration = Duration::from_secs(2 * 60);
+pub const ANSWER_TIMEOUT: Duration = Duration::from_secs(10 * 60);
+/// Below the idle timeouts of proxies and of the app.
+pub const ANSWER_HEARTBEAT_INTERVAL: Duration = Duration::from_secs(10);
+
 // Prekeys
 pub const MAX_ONE_TIME_PREKEYS_PER_UPLOAD: usize = 100;
 pub const MAX_STORED_ONE_TIME_PREKEYS: i64 = 200;
@@ -98,6 +120,7 @@ pub const ABANDONED_UPLOAD_LIFETIME: TimeDelta = TimeDelta::days(1);
 pub(crate) struct RateLimiters {
     pub codes_by_ip: DefaultKeyedRateLimiter<IpAddr>,
     pub posts_by_account: DefaultKeyedRateLimiter<Uuid>,
+    pub questions_by_account: DefaultKeyedRateLimiter<Uuid>,
     /// Keyed by requesting account and target device.
     pub prekey_claims: DefaultKeyedRateLimiter<(Uuid, Uuid)>,
     /// Counts signals too.
@@ -109,6 +132,9 @@ impl Default for RateLimiters {
         Self {
             codes_by_ip: RateLimiter::keyed(Quota::per_hour(CODES_PER_IP_PER_HOUR)),
             posts_by_account: RateLimiter::keyed(Quota::per_hour(POSTS_PER_ACCOUNT_PER_HOUR)),
+            questions_by_account: RateLimiter::keyed(
+                Quota::per_hour(QUESTIONS_PER_HOUR).allow_burst(QUESTION_BURST),
+            ),
             prekey_claims: RateLimiter::keyed(Quota::per_hour(PREKEY_CLAIMS_PER_PAIR_PER_HOUR)),
             envelopes_by_device: RateLimiter::keyed(
                 Quota::per_second(ENVELOPES_PER_SECOND).allow_burst(ENVELOPE_BURST),
@@ -123,11 +149,13 @@ pub(crate) async fn prune_rate_limiters(state: &AppState) -> anyhow::Result<u64>
     let RateLimiters {
         codes_by_ip,
         posts_by_account,
+        questions_by_account,
         prekey_claims,
         envelopes_by_device,
     } = &*state.rate_limiters;
     codes_by_ip.retain_recent();
     posts_by_account.retain_recent();
+    questions_by_account.retain_recent();
     prekey_claims.retain_recent();
     envelopes_by_device.retain_recent();
     Ok(0)

@@ -10,7 +10,9 @@ use crate::error::{ApiError, ErrorBody};
 use crate::metrics::count_response;
 use crate::relay::{ClientEvent, ServerEvent};
 use crate::state::AppState;
-use crate::{account, auth, blobs, devices, directory, health, ice, limits, posts, prekeys, relay};
+use crate::{
+    account, assistant, auth, blobs, devices, directory, health, ice, limits, posts, prekeys, relay,
+};
 
 #[derive(OpenApi)]
 #[openapi(
@@ -23,6 +25,7 @@ struct ApiDocument;
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         .merge(account::router())
+        .merge(assistant::router())
         .merge(auth::router())
         .merge(blobs::router())
         .merge(devices::router())

@@ -3,6 +3,7 @@ use std::sync::Arc;
 use sqlx::PgPool;
 use tokio_util::sync::CancellationToken;
 
+use crate::assistant::Model;
 use crate::auth::{Mailer, TokenKeys};
 use crate::config::Config;
 use crate::limits::RateLimiters;
@@ -15,6 +16,7 @@ pub struct AppState {
     pub pool: PgPool,
     /// Cancelling it starts a graceful shutdown.
     pub shutdown: CancellationToken,
+    pub(crate) assistant_model: Option<Arc<Model>>,
     pub(crate) mailer: Arc<Mailer>,
     pub(crate) token_keys: Arc<TokenKeys>,
     pub(crate) rate_limiters: Arc<RateLimiters>,
@@ -26,6 +28,7 @@ impl AppState {
     pub async fn new(config: Config, pool: PgPool) -> anyhow::Result<Self> {
         let metrics = Arc::default();
         Ok(Self {
+            assistant_model: Model::from_config(&config)?.map(Arc::new),
             mailer: Arc::new(Mailer::new(&config)?),
             token_keys: Arc::new(TokenKeys::new(&config.token_secret)?),
             rate_limiters: Arc::default(),

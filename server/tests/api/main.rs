@@ -3,6 +3,7 @@
 mod support;
 
 mod account;
+mod assistant;
 mod blobs;
 mod devices;
 mod directory;
