@@ -7,6 +7,7 @@ import {selectUnreadChatCount} from '../redux/conversationsSlice';
 import CallsScreen from '../views/calls/CallsScreen';
 import ChatsScreen from '../views/chats/ChatsScreen';
 import ContactsScreen from '../views/contacts/ContactsScreen';
+import FeedScreen from '../views/feed/FeedScreen';
 import SettingsScreen from '../views/settings/SettingsScreen';
 import {createThemedStyles} from '../views/theme/themeContext';
 import TabButton from './TabButton';
@@ -32,6 +33,7 @@ const TABS = [
     component: ContactsScreen,
     selectCount: state => selectContactRequests(state).length,
   },
+  {name: 'Feed', icon: 'view-agenda', component: FeedScreen},
   {name: 'Settings', icon: 'cog', component: SettingsScreen},
 ];
 
