@@ -48,6 +48,13 @@ const ContactDetailScreen = ({navigation, route}) => {
         <KeyChangeCard contact={contact} />
       )}
       <RowGroup>
+        <Row
+          icon="account-circle-outline"
+          title="Profile and posts"
+          onPress={() =>
+            navigation.navigate('Profile', {identityId: contactId})
+          }
+        />
         {contact.certificate && (
           <Row
             icon="shield-check-outline"
