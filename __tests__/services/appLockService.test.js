@@ -1,4 +1,5 @@
 import {DAY_MS, SECOND_MS} from '../../src/durations';
+import {PROMPT_RETURN_TIMEOUT_MS} from '../../src/services/account/appLockService';
 import {setUpOfflinePhone} from '../support/offlinePhone';
 
 const context = setUpOfflinePhone();
@@ -81,6 +82,23 @@ describe('when locked', () => {
 
     expect(isLocked()).toBe(false);
   });
+
+  test.each([
+    [0, false],
+    [PROMPT_RETURN_TIMEOUT_MS, true],
+  ])(
+    'on returning %i ms after a prompt passed in the background, isLocked is %s',
+    async (delayMs, expected) => {
+      await context.phone.client.updateSettings({appLockTimeoutSeconds: 0});
+      platform.appState.setForeground(false);
+
+      await getAppLock().unlock();
+      platform.clock.advance(delayMs);
+      platform.appState.setForeground(true);
+
+      expect(isLocked()).toBe(expected);
+    },
+  );
 
   test('a cancelled prompt keeps the lock, and is not repeated by itself', async () => {
     platform.keychain.setUser({passesPrompt: false});

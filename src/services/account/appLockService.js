@@ -2,6 +2,9 @@ import {AppError} from '../../AppError';
 import {createEmitter} from '../../async/emitter';
 import {SECOND_MS} from '../../durations';
 
+/** Android's prompt can put the app in the background, and report success before the app is back. */
+export const PROMPT_RETURN_TIMEOUT_MS = 3 * SECOND_MS;
+
 /** Locks the screens only. Messages and calls keep arriving while the app is locked. */
 export const createAppLockService = ({
   platform: {appState, appSwitcher, clock, keychain},
@@ -12,6 +15,7 @@ export const createAppLockService = ({
   const changed = createEmitter();
   let state = {isLocked: settings.get().appLock, hasPrompted: false};
   let backgroundedAt = null;
+  let isReturningFromPrompt = false;
   let pendingUnlock = null;
 
   const updateState = changes => {
@@ -22,9 +26,12 @@ export const createAppLockService = ({
   const lockAfterTimeout = () => {
     const {appLock, appLockTimeoutSeconds} = settings.get();
     const elapsedMs = clock.now() - backgroundedAt;
+    const timeoutMs = Math.max(
+      appLockTimeoutSeconds * SECOND_MS,
+      isReturningFromPrompt ? PROMPT_RETURN_TIMEOUT_MS : 0,
+    );
     // A negative duration means that the phone's clock was set back.
-    const hasTimedOut =
-      elapsedMs < 0 || elapsedMs >= appLockTimeoutSeconds * SECOND_MS;
+    const hasTimedOut = elapsedMs < 0 || elapsedMs >= timeoutMs;
     if (appLock && hasTimedOut && !state.isLocked) {
       updateState({isLocked: true, hasPrompted: false});
     }
@@ -33,10 +40,19 @@ export const createAppLockService = ({
   const handleAppState = isForeground => {
     if (!isForeground) {
       backgroundedAt = clock.now();
+      isReturningFromPrompt = false;
     } else if (backgroundedAt !== null) {
       lockAfterTimeout();
       backgroundedAt = null;
     }
+  };
+
+  const handleAuthenticated = () => {
+    if (backgroundedAt !== null) {
+      backgroundedAt = clock.now();
+      isReturningFromPrompt = true;
+    }
+    updateState({isLocked: false});
   };
 
   /** Resolves with false if the user cancels. Success also unlocks. */
@@ -47,7 +63,7 @@ export const createAppLockService = ({
         !(await keychain.hasPasscode()) ||
         (await keychain.authenticateUser(title));
       if (isAuthenticated) {
-        updateState({isLocked: false});
+        handleAuthenticated();
       }
       return isAuthenticated;
     } catch (cause) {
