@@ -1,10 +1,11 @@
-// `npm run dev`: the server, a mail sink, Metro for phones, and the browser preview.
+// `npm run dev`: the server, a mail sink, a fake model, Metro for phones, and the browser preview.
 import {spawn} from 'node:child_process';
 import path from 'node:path';
 
 import {BUILD_DIRECTORY, ROOT_DIRECTORY} from './paths';
 import {runScript} from './runScript';
 import {DATABASE_URL, ensureDatabase} from './services/database';
+import {startFakeModel} from './services/fakeModel';
 import {startMailSink} from './services/mailSink';
 import {createLiveBundleMiddleware} from './services/previewBundle';
 import {startPreviewServer} from './services/previewServer';
@@ -29,8 +30,13 @@ runScript(async () => {
   }
   await ensureDatabase();
   const mailSink = await startMailSink();
+  const {ASSISTANT_URL, ASSISTANT_MODEL} = process.env.ASSISTANT_URL
+    ? process.env
+    : (await startFakeModel()).environment;
   const server = await startServerProcess({
     DATABASE_URL,
+    ASSISTANT_URL,
+    ASSISTANT_MODEL,
     SMTP_URL: mailSink.url,
     BLOB_DIRECTORY: path.join(BUILD_DIRECTORY, 'blobs'),
     BIND_ADDRESS: process.env.BIND_ADDRESS ?? '127.0.0.1:8080',

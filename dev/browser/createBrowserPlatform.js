@@ -26,6 +26,7 @@ import {createBrowserLan} from './lan';
 import {createBrowserMediaPicker} from './mediaPicker';
 import {createBrowserMediaProcessor} from './mediaProcessor';
 import {createBrowserShare} from './share';
+import {createBrowserTextStream} from './textStream';
 import VideoPlayer from './VideoPlayer';
 
 /** A phone in a browser tab. Each `phoneId` has its own storage. */
@@ -77,6 +78,7 @@ export const createBrowserPlatform = async ({
     reportError: console.error,
     share: createBrowserShare(),
     sodium: await createFakeSodium(window.libsodium),
+    textStream: createBrowserTextStream(network),
     views: {
       CallVideo,
       QrScanner: camera.QrScanner,

@@ -21,6 +21,7 @@ import {createNodeAudio} from './audio';
 import {createNodeFileSystem} from './fileSystem';
 import {createNodeMediaProcessor} from './mediaProcessor';
 import {loadSodium} from './sodium';
+import {createNodeTextStream} from './textStream';
 import {createNodeWebrtc} from './webrtc';
 
 const sendHttpRequest = axios.getAdapter('http');
@@ -69,6 +70,7 @@ export const createNodePlatform = async ({
     pushGateway: createFakePushGateway(),
     reportError: console.error,
     sodium: await loadSodium(),
+    textStream: createNodeTextStream(network),
     webrtc: createNodeWebrtc({network}),
     ...overrides,
   };

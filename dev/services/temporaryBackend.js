@@ -3,18 +3,21 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 import {createTemporaryDatabase, queryDatabase} from './database';
+import {startFakeModel} from './fakeModel';
 import {startMailSink} from './mailSink';
 import {startServerProcess} from './serverProcess';
 
-/** The real server with its own database, blob directory and mail sink, for tests and benchmarks. */
+/** The real server with its own database, blob directory, mail sink and fake model, for tests and benchmarks. */
 export const startTemporaryBackend = async (overrides = {}) => {
   const database = await createTemporaryDatabase();
   const mailSink = await startMailSink();
+  const model = await startFakeModel();
   const blobDirectory = await mkdtemp(path.join(tmpdir(), 'lanyard-blobs-'));
   const environment = {
     DATABASE_URL: database.url,
     SMTP_URL: mailSink.url,
     BLOB_DIRECTORY: blobDirectory,
+    ...model.environment,
     ...overrides,
   };
   let server = await startServerProcess(environment);
@@ -26,6 +29,7 @@ export const startTemporaryBackend = async (overrides = {}) => {
     url: server.url,
     environment,
     mailSink,
+    model,
     blobDirectory,
     query: runQuery,
     getLog: () => earlierLogs + server.getLog(),
@@ -59,6 +63,7 @@ export const startTemporaryBackend = async (overrides = {}) => {
     stop: async () => {
       await server.stop();
       await mailSink.stop();
+      model.stop();
       await database.drop();
       await rm(blobDirectory, {recursive: true});
     },

@@ -28,6 +28,7 @@ import {createPushGateway} from './pushGateway';
 import QrScanner from './QrScanner';
 import {createShare} from './share';
 import {createTcp} from './tcp';
+import {createTextStream} from './textStream';
 import VideoPlayer from './VideoPlayer';
 import {createWebrtc} from './webrtc';
 
@@ -68,6 +69,7 @@ export const createNativePlatform = serverUrl => ({
   share: createShare(),
   sodium,
   tcp: createTcp(sodium),
+  textStream: createTextStream(),
   views: {
     CallVideo,
     QrScanner,

@@ -1,4 +1,6 @@
 import NewCallScreen from '../views/calls/NewCallScreen';
+import AssistantImageScreen from '../views/assistant/AssistantImageScreen';
+import AssistantScreen from '../views/assistant/AssistantScreen';
 import AttachmentViewerScreen from '../views/attachments/AttachmentViewerScreen';
 import ChatMediaScreen from '../views/attachments/ChatMediaScreen';
 import SendPreviewScreen from '../views/attachments/SendPreviewScreen';
@@ -50,6 +52,8 @@ export const SIGNED_IN_SCREENS = {
   AddMembers: AddMembersScreen,
   Appearance: AppearanceScreen,
   AppLock: AppLockScreen,
+  Assistant: AssistantScreen,
+  AssistantImage: AssistantImageScreen,
   AttachmentViewer: AttachmentViewerScreen,
   BlockedContacts: BlockedContactsScreen,
   ChatMedia: ChatMediaScreen,

@@ -2,6 +2,7 @@ import {combineReducers, configureStore} from '@reduxjs/toolkit';
 
 import {accountSlice, clientChanged} from './accountSlice';
 import {appLockSlice} from './appLockSlice';
+import {assistantTurnsSlice, pendingAnswerSlice} from './assistantSlice';
 import {callLogSlice, callSlice} from './callsSlice';
 import {playbackSlice, transfersSlice} from './attachmentsSlice';
 import {connectionSlice} from './connectionSlice';
@@ -21,6 +22,7 @@ import {typingSlice} from './typingSlice';
 const SLICES = [
   accountSlice,
   appLockSlice,
+  assistantTurnsSlice,
   callLogSlice,
   callSlice,
   connectionSlice,
@@ -32,6 +34,7 @@ const SLICES = [
   messagesSlice,
   notificationTargetSlice,
   outboxSlice,
+  pendingAnswerSlice,
   playbackSlice,
   profilePhotosSlice,
   queuedPostsSlice,

@@ -2,6 +2,7 @@ import {createTransport, startTransport} from '../transport/createTransport';
 import {createAppLockService} from './account/appLockService';
 import {createDirect} from '../transport/direct/direct';
 import {startKeyMaintenance} from './account/keyMaintenance';
+import {createAssistantService} from './assistant/assistantService';
 import {createCallLog} from './calls/callLog';
 import {createCallService} from './calls/callService';
 import {createAttachmentService} from './attachments/attachmentService';
@@ -37,6 +38,7 @@ const SERVICE_FACTORIES = {
   files: createFileService,
   blobs: createBlobService,
   media: createMediaService,
+  assistant: createAssistantService,
   timeline: createTimeline,
   conversations: createConversationService,
   direct: createDirect,
