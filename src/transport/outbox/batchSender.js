@@ -4,6 +4,8 @@ import {generateId} from '../../crypto/encoding';
 import {getHoldReason} from './holdReason';
 
 const STALE_DEVICE_CODES = ['recipient_revoked', 'unknown_recipient'];
+/** At least the length of a batch, so that a batch's own commit leaves none of its entries. */
+const MAX_ACKNOWLEDGEMENTS_PER_COMMIT = 256;
 
 /**
  * One attempt to move outbox entries over one transport. Each method resolves
@@ -16,6 +18,8 @@ export const createBatchSender = ({
   outbox,
   refreshPins,
 }) => {
+  const uncommittedAcknowledgements = [];
+
   const getCertificate = recipientId =>
     storage.contacts.get(recipientId).certificate;
 
@@ -71,21 +75,34 @@ export const createBatchSender = ({
             toDeviceId,
             ciphertext,
           };
-          encrypted.push(
-            storage.outboxEntries.update(transaction, id, {envelope}),
-          );
+          storage.outboxEntries.setEnvelope(transaction, id, envelope);
+          encrypted.push({...entry, envelope});
         }
       }
       return encrypted;
     });
 
   /** A receipt or a retry request can overtake the transport's acknowledgement. */
-  const markStillCurrentAsSent = (entries, route) =>
-    storage.transact(transaction => {
-      const isCurrent = entry =>
-        storage.outboxEntries.get(entry.id)?.envelope?.id === entry.envelope.id;
-      return outbox.markSent(transaction, entries.filter(isCurrent), route);
+  const isStillCurrent = ({id, envelope}) =>
+    storage.outboxEntries.get(id)?.envelope?.id === envelope.id;
+
+  /** Batches that wait for the store share a commit, so a group message's status is rarely written. */
+  const commitAcknowledgements = (entries, route) => {
+    uncommittedAcknowledgements.push(
+      ...entries.map(entry => ({...entry, route})),
+    );
+    return storage.transact(async transaction => {
+      const current = uncommittedAcknowledgements
+        .splice(0, MAX_ACKNOWLEDGEMENTS_PER_COMMIT)
+        .filter(isStillCurrent);
+      for (const [sentRoute, sent] of groupItems(
+        current,
+        entry => entry.route,
+      )) {
+        await outbox.markSent(transaction, sent, sentRoute);
+      }
     });
+  };
 
   return {
     establishSessions: async (transport, entries) => {
@@ -126,7 +143,7 @@ export const createBatchSender = ({
           code: codes.get(envelope.id),
         }));
       onAnswer(refusals.map(({recipientId}) => recipientId));
-      await markStillCurrentAsSent(
+      await commitAcknowledgements(
         entries.filter(({envelope}) => !codes.has(envelope.id)),
         transport.route,
       );

@@ -157,12 +157,11 @@ export const createDispatcher = dependencies => {
     const settings = storage.settings.get();
     const selections = [];
     for (const recipientId of outbox.listWaitingRecipientIds()) {
+      if (busyRecipientIds.has(recipientId) || retries.get(recipientId)) {
+        continue;
+      }
       const contact = storage.contacts.get(recipientId);
-      if (
-        busyRecipientIds.has(recipientId) ||
-        retries.get(recipientId) ||
-        getHoldReason(contact, settings)
-      ) {
+      if (getHoldReason(contact, settings)) {
         continue;
       }
       const transport = router.getTransport(recipientId);

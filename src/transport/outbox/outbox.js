@@ -109,14 +109,13 @@ export const createOutbox = ({
     ) => {
       const {payload, byteCount} = createPayload(transaction, type, body);
       const entries = recipientIds.map(recipientId =>
-        outboxEntries.put(transaction, {
+        outboxEntries.add(transaction, {
           id: getEntryId(payload.id, recipientId),
           recipientId,
           payload,
           byteCount,
           context: context && {...context, payloadId: payload.id},
           state: 'waiting',
-          envelope: null,
           stateChangedAt: payload.sentAt,
           notBefore,
           canWaitForDirect,
