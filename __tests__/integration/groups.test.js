@@ -32,6 +32,19 @@ describe('messages', () => {
     expect(await listTexts(carol, groupId)).toEqual(['hi all']);
   });
 
+  test("search finds a non-contact's message", async () => {
+    const {bob, carol, groupId} = await createGroupOfThree(context);
+    const {id} = await bob.services.messaging.sendText(groupId, 'At the hut');
+    await waitForMessage(carol, groupId, {id});
+
+    const results = await carol.services.search.findMessages('hut', {
+      conversationId: groupId,
+      limit: 10,
+    });
+
+    expect(results).toMatchObject([{id, senderId: bob.id}]);
+  });
+
   test('membership gives a name but makes no contact and no chat', async () => {
     const {bob, carol, groupId} = await createGroupOfThree(context);
 

@@ -6,6 +6,7 @@ import GroupInfoScreen from '../../../src/views/groups/GroupInfoScreen';
 import MemberPicker from '../../../src/views/groups/MemberPicker';
 import NameGroupScreen from '../../../src/views/groups/NameGroupScreen';
 import NewGroupScreen from '../../../src/views/groups/NewGroupScreen';
+import MessageInfoScreen from '../../../src/views/messageInfo/MessageInfoScreen';
 
 const context = setUpViews();
 let contactIds;
@@ -76,4 +77,18 @@ test('a former admin is offered no change', async () => {
 
   expect(screen.getByText('You left this group')).toBeOnTheScreen();
   expect(screen.queryAllByLabelText(/Rename|Add members|Leave/)).toEqual([]);
+});
+
+test("Message Info shows each member's delivery", async () => {
+  const {groups, messaging} = context.phone.services;
+  const conversationId = await groups.create('Trip', contactIds);
+  const {id: messageId} = await messaging.sendText(conversationId, 'Hello');
+  await groups.removeMember(conversationId, contactIds[0]);
+
+  await context.renderScreen(MessageInfoScreen, {conversationId, messageId});
+
+  await screen.findByText('Members');
+  expect(screen.root).toHaveTextContent(
+    /Maya OkaforNot sent\. You're no longer in this group together.*José BergWaiting to send/,
+  );
 });
