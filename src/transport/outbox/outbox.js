@@ -19,6 +19,7 @@ import {createOutboxIndex} from './outboxIndex';
  * @property {number} notBefore
  * @property {boolean} canWaitForDirect
  * @property {boolean} requiresConfirmedPin Waits until the directory confirms the pin.
+ * @property {number} [queueOrder] Replaces `payload.order` as the entry's position in the queue.
  * @property {string} [route]
  * @property {string} [failureReason]
  */
@@ -40,16 +41,22 @@ export const createOutbox = ({
   const enqueued = createEmitter();
 
   // Starting from the clock keeps the order increasing across a reinstall.
-  const createPayload = (transaction, type, body) => {
-    const sentAt = clock.now();
-    const order = Math.max(counters.get(transaction).payloadOrder + 1, sentAt);
+  const takeNextOrder = transaction => {
+    const order = Math.max(
+      counters.get(transaction).payloadOrder + 1,
+      clock.now(),
+    );
     counters.update(transaction, {payloadOrder: order});
+    return order;
+  };
+
+  const createPayload = (transaction, type, body) => {
     const payload = {
       version: PAYLOAD_VERSION,
       id: generateId(sodium),
       type,
-      order,
-      sentAt,
+      order: takeNextOrder(transaction),
+      sentAt: clock.now(),
       body,
     };
     const byteCount = encodeUtf8(JSON.stringify(payload)).length;
@@ -164,6 +171,14 @@ export const createOutbox = ({
         status: 'failed',
         failureReason,
       });
+    },
+
+    /** Puts entries behind all that is queued so far. Their order among themselves stays. */
+    moveToEnd: (transaction, entries) => {
+      const queueOrder = takeNextOrder(transaction);
+      entries.forEach(({id}) =>
+        outboxEntries.update(transaction, id, {queueOrder}),
+      );
     },
 
     /** Sends entries again. With `{envelope: null}` they are encrypted again under a new envelope id. */

@@ -7,12 +7,15 @@ const setMembership = (sets, key, id, isMember) => {
   }
 };
 
+const getQueueOrder = entry => entry.queueOrder ?? entry.payload.order;
+
 const compareOrder = (first, second) =>
+  getQueueOrder(first) - getQueueOrder(second) ||
   first.payload.order - second.payload.order;
 
 /** Indexes committed outbox entries by recipient, so a flush never scans the outbox. */
 export const createOutboxIndex = ({scope, storage: {outboxEntries}}) => {
-  const recipientIdsByEntryId = new Map();
+  const indexedEntries = new Map();
   const allIds = new Map();
   const waitingIds = new Map();
 
@@ -28,28 +31,33 @@ export const createOutboxIndex = ({scope, storage: {outboxEntries}}) => {
 
   const applyChanges = ({records, removedIds}) => {
     for (const id of removedIds) {
-      setMembership(allIds, recipientIdsByEntryId.get(id), id, false);
-      setMembership(waitingIds, recipientIdsByEntryId.get(id), id, false);
-      recipientIdsByEntryId.delete(id);
+      const recipientId = indexedEntries.get(id)?.recipientId;
+      setMembership(allIds, recipientId, id, false);
+      setMembership(waitingIds, recipientId, id, false);
+      indexedEntries.delete(id);
     }
-    const requeuedRecipientIds = new Set();
-    for (const {id, recipientId, state} of records) {
+    const unsortedRecipientIds = new Set();
+    for (const entry of records) {
+      const {id, recipientId, state, queueOrder} = entry;
       const isWaiting = state === 'waiting';
+      const previous = indexedEntries.get(id);
+      // A new entry belongs at the end, so only a requeued or moved one needs a sort.
       if (
         isWaiting &&
-        recipientIdsByEntryId.has(id) &&
-        !waitingIds.get(recipientId)?.has(id)
+        previous &&
+        (previous.state !== state || previous.queueOrder !== queueOrder)
       ) {
-        requeuedRecipientIds.add(recipientId);
+        unsortedRecipientIds.add(recipientId);
       }
-      recipientIdsByEntryId.set(id, recipientId);
+      indexedEntries.set(id, entry);
       setMembership(allIds, recipientId, id, true);
       setMembership(waitingIds, recipientId, id, isWaiting);
     }
-    requeuedRecipientIds.forEach(sortWaitingIds);
+    unsortedRecipientIds.forEach(sortWaitingIds);
   };
 
   applyChanges({records: outboxEntries.list(), removedIds: []});
+  [...waitingIds.keys()].forEach(sortWaitingIds);
   scope.addCleanup(outboxEntries.subscribe(applyChanges));
 
   return {
