@@ -13,7 +13,6 @@ import {createFakeNetwork} from '../fakes/network';
 import {createFakeNotifications} from '../fakes/notifications';
 import {createFakePermissions} from '../fakes/permissions';
 import {createFakePushGateway} from '../fakes/pushGateway';
-import {createFakeSodium} from '../fakes/sodium';
 import {createFakeWebrtc} from '../fakes/webrtc';
 import {createBrowserAudio} from './audio';
 import {createAudiblePeerConnection, createBrowserCallMedia} from './callMedia';
@@ -26,8 +25,10 @@ import {createBrowserLan} from './lan';
 import {createBrowserMediaPicker} from './mediaPicker';
 import {createBrowserMediaProcessor} from './mediaProcessor';
 import {createBrowserShare} from './share';
+import {createFakeSodium} from './sodium';
 import {createBrowserTextStream} from './textStream';
 import VideoPlayer from './VideoPlayer';
+import {createBrowserWebSocket} from './webSocket';
 
 /** A phone in a browser tab. Each `phoneId` has its own storage. */
 export const createBrowserPlatform = async ({
@@ -42,7 +43,7 @@ export const createBrowserPlatform = async ({
     onOpenSettings: () => window.dispatchEvent(new Event('opensettings')),
   });
   const network = createFakeNetwork({
-    createWebSocket: url => new WebSocket(url),
+    createWebSocket: createBrowserWebSocket,
     httpAdapter: axios.getAdapter('xhr'),
   });
   const fileSystem = await createBrowserFileSystem(phoneId);
