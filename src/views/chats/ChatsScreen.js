@@ -42,6 +42,11 @@ const ChatsScreen = ({navigation}) => {
       title="Chats"
       actions={[
         {
+          icon: 'creation',
+          label: 'Assistant',
+          onPress: () => navigation.navigate('Assistant'),
+        },
+        {
           icon: 'qrcode-scan',
           label: 'Show or scan a code',
           onPress: openAddContact,
