@@ -131,14 +131,14 @@ async fn deletion_removes_only_its_own_envelopes_from_other_mailboxes(pool: PgPo
         .await
         .send_envelope(&build_envelope(recipient.id, "deleted"))
         .await;
-    let kept_envelope = build_envelope(recipient.id, "kept");
-    other_sender.send_envelope(&kept_envelope).await;
+    let retained_envelope = build_envelope(recipient.id, "kept");
+    other_sender.send_envelope(&retained_envelope).await;
     app.run_jobs().await;
 
     device.delete("/account").expect_status(204).await;
 
     let received = recipient.connect().await.receive_envelopes(1).await;
-    assert_eq!(received[0]["id"], kept_envelope["id"]);
+    assert_eq!(received[0]["id"], retained_envelope["id"]);
     assert_eq!(app.count_rows("sender_quotas").await, 1);
 }
 
