@@ -63,6 +63,8 @@ export const createPins = ({
     const undelivered = outbox
       .listEntries(contact.id, transaction)
       .filter(entry => entry.state !== 'failed');
+    // The listeners' contact request and rosters leave first, because the new device's store may be empty.
+    outbox.moveToEnd(transaction, undelivered);
     await outbox.requeue(transaction, undelivered, {envelope: null});
   };
 
@@ -132,6 +134,21 @@ export const createPins = ({
     }
   };
 
+  /** Resolves with the identity of each of `deviceIds` that is an active device. */
+  const lookUpIdentityIds = async deviceIds => {
+    const identityIds = [];
+    for (const batch of splitIntoBatches(
+      new Set(deviceIds),
+      MAX_IDS_PER_LOOKUP,
+    )) {
+      const {entries} = await api.call(lookupDirectory, {
+        body: {identityIds: [], deviceIds: batch},
+      });
+      identityIds.push(...entries.map(entry => entry.certificate.identityId));
+    }
+    return identityIds;
+  };
+
   const refreshWhenOnline = identityIds => {
     if (relay.isConnected()) {
       scope.runTask(() => refreshPins(identityIds).catch(ignoreTransientError));
@@ -166,6 +183,8 @@ export const createPins = ({
   return {
     set: setPin,
     refresh: refreshPins,
+    refreshByDeviceIds: async deviceIds =>
+      refreshPins(await lookUpIdentityIds(deviceIds)),
     refreshWhenOnline,
     /** Stops accepting envelopes from the contact's replaced device. */
     removePrevious: (transaction, id) => {

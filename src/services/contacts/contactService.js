@@ -96,17 +96,6 @@ export const createContactService = ({
     }
   };
 
-  // With warnings off there is no Accept in the chat, so writing to the new key accepts it.
-  timeline.onAdded((transaction, {conversationId, isOutgoing}) => {
-    if (
-      isOutgoing &&
-      contacts.get(conversationId, transaction)?.keyChangePending &&
-      !storage.settings.get(transaction).keyWarnings
-    ) {
-      contacts.update(transaction, conversationId, {keyChangePending: false});
-    }
-  });
-
   pins.onChanged(async (transaction, contact) => {
     if (
       storage.conversations.get(contact.id, transaction) &&
