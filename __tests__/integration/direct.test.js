@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {waitUntil} from '../../dev/waitUntil';
-import {COOLDOWN_MS} from '../../src/transport/direct/direct';
+import {COOLDOWN_MS, REPROBE_DELAY_MS} from '../../src/transport/direct/direct';
 import {DIRECT_TIMEOUT_MS} from '../../src/transport/direct/directAttempt';
 import {DIRECT_SIGNALS} from '../../src/transport/direct/directSignals';
 import {ACK_TIMEOUT_MS} from '../../src/transport/link/peerLink';
@@ -156,11 +156,12 @@ describe('when no address connects', () => {
     expect(getDirectState()).toBe('unreachable');
   });
 
-  test('Direct is tried again after the cooldown', () => {
-    alice.platform.clock.advance(DIRECT_TIMEOUT_MS);
-    alice.platform.clock.advance(COOLDOWN_MS);
-
+  test('an open chat tries Direct again after the cooldown', () => {
     openChat(alice, bob);
+    alice.platform.clock.advance(DIRECT_TIMEOUT_MS);
+
+    alice.platform.clock.advance(COOLDOWN_MS);
+    alice.platform.clock.advance(REPROBE_DELAY_MS);
 
     expect(getDirectState()).toBe('connecting');
   });

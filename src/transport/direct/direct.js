@@ -1,12 +1,14 @@
 import {createEmitter} from '../../async/emitter';
 import {generateId} from '../../crypto/encoding';
-import {MINUTE_MS} from '../../durations';
+import {MINUTE_MS, SECOND_MS} from '../../durations';
 import {isActiveContact} from '../../storage/contactRepository';
 import {startDirectAttempt} from './directAttempt';
 import {DIRECT_SIGNALS} from './directSignals';
 import {startLinkLimits} from './linkLimits';
 
 export const COOLDOWN_MS = 5 * MINUTE_MS;
+/** Lets a LAN link reconnect first, and bounds the rate of attempts when links keep closing. */
+export const REPROBE_DELAY_MS = 3 * SECOND_MS;
 const MAX_CONCURRENT_ATTEMPTS = 8;
 const RESULTS_BY_OUTCOME = {
   connected: 'ok',
@@ -25,6 +27,7 @@ export const createDirect = services => {
   /** By contact id: the scope that stays open while Direct is skipped. */
   const cooldowns = new Map();
   let {networkId} = platform.network.getState();
+  let cancelReprobe = null;
 
   const isIpAddressHidden = () => storage.settings.get().hideIpAddress;
   const listLinks = () => links.list().filter(link => link.route === 'direct');
@@ -41,7 +44,10 @@ export const createDirect = services => {
       cooldowns.delete(contactId);
       changed.emit();
     });
-    cooldown.setTimeout(cooldown.close, COOLDOWN_MS);
+    cooldown.setTimeout(() => {
+      cooldown.close();
+      scheduleReprobe(contactId);
+    }, COOLDOWN_MS);
   };
 
   const recordOutcome = (peerId, {outcome, latencyMs}) => {
@@ -92,6 +98,13 @@ export const createDirect = services => {
     }
   };
   const probeOpenChat = () => probeContact(conversations.getActiveId());
+
+  const scheduleReprobe = contactId => {
+    if (contactId === conversations.getActiveId()) {
+      cancelReprobe?.();
+      cancelReprobe = scope.setTimeout(probeOpenChat, REPROBE_DELAY_MS);
+    }
+  };
 
   const findAttempt = ({sender, body}) => {
     const attempt = attempts.get(sender.id);
@@ -156,6 +169,7 @@ export const createDirect = services => {
       startLinkLimits(services);
       [
         conversations.onActiveChanged(probeOpenChat),
+        links.subscribe(scheduleReprobe),
         outbox.onEnqueued(entries =>
           entries
             .filter(entry => entry.canWaitForDirect)
