@@ -3,6 +3,8 @@ import {useFeedback} from '../hooks/useFeedback';
 import {useRunAction} from '../hooks/useRunAction';
 import {MEDIA_ERROR_TEXTS} from '../media/mediaErrorTexts';
 
+const SAVED_TEXTS = {library: 'Saved to your photos', files: 'Saved'};
+
 /** Returns functions that hand a ready attachment to other apps. */
 export const useExportActions = attachment => {
   const runAction = useRunAction();
@@ -14,8 +16,11 @@ export const useExportActions = attachment => {
       runAction(exportAttachment('share', attachment), MEDIA_ERROR_TEXTS),
     saveFile: () =>
       runAction(async dispatch => {
-        if (await dispatch(exportAttachment('save', attachment))) {
-          showToast('Saved');
+        const destination = await dispatch(
+          exportAttachment('save', attachment),
+        );
+        if (destination) {
+          showToast(SAVED_TEXTS[destination]);
         }
       }, MEDIA_ERROR_TEXTS),
   };

@@ -10,6 +10,8 @@ export const MEDIA_ERROR_TEXTS = {
   audio_in_call: 'Voice messages are available after the call.',
   playback_failed: "Couldn't play this voice message.",
   file_corrupt: 'This file is damaged.',
+  photo_library_denied:
+    "Lanyard can't add to your photos. Allow it in your phone's Settings, then try again.",
   no_viewer:
     'No app on this phone can open this file. You can still save or share it.',
 };
