@@ -7,6 +7,7 @@ import {
   UPRIGHT_PHOTO,
   createCameraPhoto,
   inspectPhoto,
+  renderPixels,
 } from '../__tests__/support/photos';
 import {drawLandscape} from '../dev/media/landscape';
 import {
@@ -45,7 +46,7 @@ test('acceptance 5: a photo for an offline contact is sent, then delivered', asy
   );
 });
 
-test('geotagged photos picked as files arrive upright, with no location', async ({
+test('geotagged photos arrive upright, with no location', async ({
   openPhone,
   createNodePhone,
 }) => {
@@ -53,7 +54,7 @@ test('geotagged photos picked as files arrive upright, with no location', async 
 
   await pickSamples(
     sam,
-    'Files',
+    'Photos and videos',
     await Promise.all(EXIF_ORIENTATIONS.map(createCameraPhoto)),
   );
   await sam.press('Send');
@@ -66,6 +67,22 @@ test('geotagged photos picked as files arrive upright, with no location', async 
       UPRIGHT_PHOTO,
     );
   }
+});
+
+test('a photo picked as a file arrives with its original pixels', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const {sam, maya} = await openChatWithPeer(openPhone, createNodePhone);
+  const photo = await createCameraPhoto(6);
+
+  await pickSamples(sam, 'Files', [photo]);
+  await sam.press('Send');
+
+  const message = await waitForMessage(maya, sam.id, {kind: 'file'});
+  expect(await renderPixels(await readAttachment(maya, message))).toBe(
+    await renderPixels(photo.bytes),
+  );
 });
 
 test('the viewer zooms a photo and plays the next video', async ({

@@ -62,3 +62,7 @@ export const inspectPhoto = async bytes => {
     hasExif: Boolean(exif),
   };
 };
+
+/** Resolves with the pixels in base64, after the orientation and the colour profile are applied. */
+export const renderPixels = async bytes =>
+  (await sharp(bytes).autoOrient().raw().toBuffer()).toString('base64');

@@ -99,7 +99,7 @@ test('picking attachments', async ({openPhone, createNodePhone}) => {
   const photos = await Promise.all(
     SCENE_NAMES.map(name => drawLandscape(name)),
   );
-  await pickSamples(sam, 'Files', [...photos, createTrailMap()]);
+  await pickSamples(sam, 'Photos and videos', photos);
   await sam.getField('Caption').fill('Four days on the ridge');
   await captureScreen(sam, 'send-preview', {isMain: true});
   await sam.press('Back');
@@ -109,7 +109,7 @@ test('picking attachments', async ({openPhone, createNodePhone}) => {
   await sam.press('Send');
   await sam.getButton('Attach').waitFor();
   await captureScreen(sam, 'attachment-queued');
-  await pickSamples(sam, 'Files', [
+  await pickSamples(sam, 'Photos and videos', [
     createRandomFile('Damaged.jpg', 100, 'image/jpeg'),
   ]);
   await sam.getText("Couldn't read that file").waitFor();

@@ -2,26 +2,33 @@ import {AppError} from '../AppError';
 import {createServiceThunk} from './createServiceThunk';
 
 /** Resolves with `{items, errors}`, so that one refused PickedFile does not discard the others. */
-export const prepareMedia = createServiceThunk(
-  async ({media}, pickedFiles, imageOptions) => {
-    const items = [];
-    const errors = [];
-    for (const picked of pickedFiles) {
-      try {
-        items.push(
-          imageOptions
-            ? await media.prepareImage(picked, imageOptions)
-            : await media.prepare(picked),
-        );
-      } catch (error) {
-        if (!(error instanceof AppError)) {
-          throw error;
-        }
-        errors.push(error);
+const prepareEach = async (pickedFiles, prepareFile) => {
+  const items = [];
+  const errors = [];
+  for (const picked of pickedFiles) {
+    try {
+      items.push(await prepareFile(picked));
+    } catch (error) {
+      if (!(error instanceof AppError)) {
+        throw error;
       }
+      errors.push(error);
     }
-    return {items, errors};
-  },
+  }
+  return {items, errors};
+};
+
+export const prepareMedia = createServiceThunk(
+  ({media}, pickedFiles, imageOptions) =>
+    prepareEach(pickedFiles, picked =>
+      imageOptions
+        ? media.prepareImage(picked, imageOptions)
+        : media.prepare(picked),
+    ),
+);
+
+export const prepareOriginals = createServiceThunk(({media}, pickedFiles) =>
+  prepareEach(pickedFiles, media.prepareOriginal),
 );
 
 export const discardMedia = createServiceThunk(({scope, media}, items) =>

@@ -10,6 +10,7 @@ import {
   getEncryptedSize,
 } from '../../crypto/fileCipher';
 import {MINUTE_MS} from '../../durations';
+import {copyBytes} from './copyBytes';
 
 export const UPLOAD_PART_BYTES = 4 * 1024 * 1024;
 const DOWNLOAD_RANGE_BYTES = 8 * ENCRYPTED_CHUNK_BYTES;
@@ -23,22 +24,15 @@ const TRANSFER_TIMEOUT_MS = 10 * MINUTE_MS;
 export const createBlobService = ({platform, api, files}) => {
   const {fileSystem, fileTransfer, sodium} = platform;
 
-  /** `source` and `target` are `{path, offset}`. */
-  const copyBytes = async (source, target, length) => {
-    for (let copied = 0; copied < length; copied += ENCRYPTED_CHUNK_BYTES) {
-      const bytes = await fileSystem.read(
-        source.path,
-        source.offset + copied,
-        Math.min(ENCRYPTED_CHUNK_BYTES, length - copied),
-      );
-      await fileSystem.write(target.path, target.offset + copied, bytes);
-    }
-  };
-
   const uploadPart = ({id, path, sizeBytes}, offset, {signal, onProgress}) =>
     files.withTemporaryFile(async partPath => {
       const length = Math.min(UPLOAD_PART_BYTES, sizeBytes - offset);
-      await copyBytes({path, offset}, {path: partPath, offset: 0}, length);
+      await copyBytes(
+        fileSystem,
+        {path, offset},
+        {path: partPath, offset: 0},
+        length,
+      );
       return api.call(uploadBlobPart, {
         path: {id, index: offset / UPLOAD_PART_BYTES},
         body: await fileTransfer.createForm('part', partPath),
@@ -68,6 +62,7 @@ export const createBlobService = ({platform, api, files}) => {
         signal,
       });
       await copyBytes(
+        fileSystem,
         {path: rangePath, offset: 0},
         {path: files.getEncryptedPath(file), offset},
         length,

@@ -2,7 +2,9 @@ import {AppError} from '../../AppError';
 import {toBase64} from '../../crypto/encoding';
 import {MAX_ATTACHMENT_BYTES} from '../../limits';
 import {replaceExtension} from '../../text/fileNames';
-import {removeVideoMetadata} from './videoMetadata';
+import {openBinaryFile} from './metadata/binaryFile';
+import {removePhotoMetadata} from './metadata/photo';
+import {removeVideoMetadata} from './metadata/video';
 
 /**
  * @typedef {object} PreparedMedia A plaintext file in the cache that is ready to leave the phone.
@@ -22,6 +24,9 @@ export const MAX_THUMBNAIL_BYTES = 24 * 1024;
 
 const PHOTO_MIME = /^image\/(jpe?g|png|webp|hei[cf]|avif|x-adobe-dng)$/;
 const VIDEO_MIME = /^video\/(mp4|quicktime|3gpp2?|x-m4v)$/;
+// A document provider may report no type for these.
+const PHOTO_EXTENSION = /\.(jpe?g|png|webp|hei[cf]|avif|dng|tiff?)$/i;
+const VIDEO_EXTENSION = /\.(mp4|mov|3gp|m4v)$/i;
 
 const PHOTO_OPTIONS = {maxSide: 2560, quality: 85};
 // A photo's thumbnail is shown blurred until the download ends. A video's is its poster.
@@ -29,7 +34,10 @@ const PHOTO_THUMBNAIL_SIDE = 48;
 const VIDEO_THUMBNAIL_SIDE = 360;
 const THUMBNAIL_QUALITY = 45;
 
-/** Turns what a picker returned into PreparedMedia, with no location metadata. */
+/**
+ * Turns what a picker returned into PreparedMedia, with no location metadata.
+ * Preparation rejects with `file_too_large` or `media_unreadable`.
+ */
 export const createMediaService = ({platform}) => {
   const {fileSystem, mediaProcessor, sodium} = platform;
 
@@ -39,15 +47,15 @@ export const createMediaService = ({platform}) => {
     });
   };
 
-  const getSizeWithinLimit = async path => {
-    const sizeBytes = await fileSystem.getSize(path);
-    if (sizeBytes > MAX_ATTACHMENT_BYTES) {
+  const openWithinLimit = async path => {
+    const file = await openBinaryFile(fileSystem, path);
+    if (file.sizeBytes > MAX_ATTACHMENT_BYTES) {
       throw new AppError(
         'file_too_large',
-        `file has ${sizeBytes} bytes; the limit is ${MAX_ATTACHMENT_BYTES}`,
+        `file has ${file.sizeBytes} bytes; the limit is ${MAX_ATTACHMENT_BYTES}`,
       );
     }
-    return sizeBytes;
+    return file;
   };
 
   const createThumbnail = async (imagePath, maxSide) => {
@@ -81,44 +89,57 @@ export const createMediaService = ({platform}) => {
     };
   };
 
-  const prepareFile = async picked => ({
-    ...picked,
-    kind: 'file',
-    sizeBytes: await getSizeWithinLimit(picked.path),
-  });
+  const prepareOriginal = async picked => {
+    const {path, name, mime} = picked;
+    const file = await openWithinLimit(path);
+    if (mime.startsWith('image/') || PHOTO_EXTENSION.test(name)) {
+      await removePhotoMetadata(file);
+    } else if (VIDEO_MIME.test(mime) || VIDEO_EXTENSION.test(name)) {
+      await removeVideoMetadata(file);
+    }
+    return {...picked, kind: 'file', sizeBytes: await fileSystem.getSize(path)};
+  };
 
   const prepareVideo = async picked => {
-    const file = await prepareFile(picked);
-    const {durationSeconds} = await removeVideoMetadata(fileSystem, file.path);
+    const file = await openWithinLimit(picked.path);
+    const {durationSeconds} = await removeVideoMetadata(file);
     const {path, width, height} = await mediaProcessor
       .extractVideoFrame(file.path)
       .catch(throwUnreadable);
     const thumbnail = await createThumbnail(path, VIDEO_THUMBNAIL_SIDE);
     await fileSystem.remove(path);
-    return {...file, kind: 'video', width, height, thumbnail, durationSeconds};
+    return {
+      ...picked,
+      kind: 'video',
+      sizeBytes: file.sizeBytes,
+      width,
+      height,
+      thumbnail,
+      durationSeconds,
+    };
   };
+
+  const prepareOrRemove = (prepare, picked) =>
+    prepare(picked).catch(async error => {
+      await fileSystem.remove(picked.path);
+      throw error;
+    });
 
   return {
     /** Consumes a PickedFile. `options` overrides `maxSide`, `quality` and `format`. */
     prepareImage,
 
-    /**
-     * Consumes a PickedFile of any type. A photo or video is treated as one whichever
-     * picker it came from. Rejects with `file_too_large` or `media_unreadable`.
-     */
-    prepare: async picked => {
-      if (PHOTO_MIME.test(picked.mime)) {
-        return prepareImage(picked);
-      }
-      try {
-        return VIDEO_MIME.test(picked.mime)
-          ? await prepareVideo(picked)
-          : await prepareFile(picked);
-      } catch (error) {
-        await fileSystem.remove(picked.path);
-        throw error;
-      }
-    },
+    /** Consumes a PickedFile, which stays a file: a photo or a video loses only its metadata. */
+    prepareOriginal: picked => prepareOrRemove(prepareOriginal, picked),
+
+    /** Consumes a PickedFile, to be shown in the chat if it is a photo or a video. */
+    prepare: picked =>
+      PHOTO_MIME.test(picked.mime)
+        ? prepareImage(picked)
+        : prepareOrRemove(
+            VIDEO_MIME.test(picked.mime) ? prepareVideo : prepareOriginal,
+            picked,
+          ),
 
     discard: media => fileSystem.remove(media.path),
   };

@@ -20,7 +20,7 @@ const AttachButton = ({conversationId, replyToId}) => {
       <ActionSheet
         isVisible={isMenuVisible}
         title="Attach"
-        message="Up to 100 MB each. Photos and videos are sent without their location."
+        message="Up to 100 MB each. Photos and videos are sent without their location. Choose Files to keep a photo's full quality."
         actions={[
           {
             icon: 'image-multiple',

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 import {MAX_ATTACHMENT_BYTES} from '../../limits';
-import {prepareMedia} from '../../redux/mediaThunks';
+import {prepareMedia, prepareOriginals} from '../../redux/mediaThunks';
 import {usePlatform} from '../hooks/usePlatform';
 import {useRunAction} from '../hooks/useRunAction';
 import {MEDIA_ERROR_TEXTS} from './mediaErrorTexts';
@@ -18,7 +18,7 @@ const CAMERA_DIALOG = {
 /**
  * Opens the system's pickers, and calls `onPicked` with a non-empty array of
  * PreparedMedia. A refused file is explained in a toast. `dialog` must be rendered.
- * With `imageOptions` (see `media.prepareImage`), every file is prepared as an image.
+ * With `imageOptions` (see `media.prepareImage`), the library and the camera give only images.
  */
 export const useMediaPicker = (onPicked, imageOptions) => {
   const {mediaPicker} = usePlatform();
@@ -29,11 +29,11 @@ export const useMediaPicker = (onPicked, imageOptions) => {
   );
   const [isBusy, setIsBusy] = useState(false);
 
-  const pickMedia = async openPicker => {
+  const pickMedia = async (openPicker, prepareFiles = prepareMedia) => {
     setIsBusy(true);
     await runAction(async dispatch => {
       const {items, errors} = await dispatch(
-        prepareMedia(await openPicker(), imageOptions),
+        prepareFiles(await openPicker(), imageOptions),
       );
       if (items.length > 0) {
         onPicked(items);
@@ -55,8 +55,9 @@ export const useMediaPicker = (onPicked, imageOptions) => {
         pickMedia(() => mediaPicker.captureWithCamera(options)),
       ),
     pickDocuments: () =>
-      pickMedia(() =>
-        mediaPicker.pickDocuments({maxBytes: MAX_ATTACHMENT_BYTES}),
+      pickMedia(
+        () => mediaPicker.pickDocuments({maxBytes: MAX_ATTACHMENT_BYTES}),
+        prepareOriginals,
       ),
   };
 };
