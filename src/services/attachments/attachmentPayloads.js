@@ -18,6 +18,12 @@ export const FILE_WITHDRAWN_TYPE = 'fileWithdrawn';
 /** The body of the three types above. */
 export const fileNoticeSchema = z.object({blobId: z.uuid()});
 
+/** `groupId` makes a member's removal cancel the notices that are queued for them. */
+export const createFileNotice = (conversation, blobId) => ({
+  blobId,
+  groupId: conversation.type === 'group' ? conversation.id : undefined,
+});
+
 const MAX_NAME_STEM_LENGTH = 240;
 const MAX_NAME_LENGTH = 255;
 const MAX_DIMENSION = 16384;

@@ -5,6 +5,7 @@ import {
   FILE_RECEIVED_TYPE,
   FILE_UPLOADED_TYPE,
   FILE_WITHDRAWN_TYPE,
+  createFileNotice,
   fileNoticeSchema,
 } from './attachmentPayloads';
 import {BLOB_LIFETIME_MS} from './offers';
@@ -50,12 +51,11 @@ export const createDownloads = async services => {
     {blobId},
     {conversationId, senderId},
   ) => {
-    if (
-      storage.conversations.get(conversationId).memberIds.includes(senderId)
-    ) {
+    const conversation = storage.conversations.get(conversationId);
+    if (conversation.memberIds.includes(senderId)) {
       outbox.enqueue(transaction, {
         type: FILE_RECEIVED_TYPE,
-        body: {blobId},
+        body: createFileNotice(conversation, blobId),
         recipientIds: [senderId],
       });
     }

@@ -5,6 +5,7 @@ import {getEntryId} from '../../transport/outbox/outbox';
 import {
   FILE_RECEIVED_TYPE,
   FILE_WITHDRAWN_TYPE,
+  createFileNotice,
   fileNoticeSchema,
 } from './attachmentPayloads';
 import {createUploads} from './uploads';
@@ -57,7 +58,10 @@ export const createOffers = async services => {
     if (recipientIds.length > 0) {
       outbox.enqueue(transaction, {
         type,
-        body: {blobId: offer.id},
+        body: createFileNotice(
+          storage.conversations.get(offer.conversationId),
+          offer.id,
+        ),
         recipientIds,
       });
     }
