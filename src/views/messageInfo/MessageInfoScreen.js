@@ -28,8 +28,11 @@ const listCopies = deliveries =>
         STATUS_ORDER.indexOf(second.status),
     );
 
+/** Such a copy has left the outbox. */
+const FINAL_FAILURE_REASONS = ['send_cancelled', 'membership_ended'];
+
 const canRetry = ({status, failureReason}) =>
-  status === 'failed' && failureReason !== 'send_cancelled';
+  status === 'failed' && !FINAL_FAILURE_REASONS.includes(failureReason);
 
 const MessageInfoScreen = ({navigation, route: {params}}) => {
   const runAction = useRunAction();
