@@ -1,6 +1,7 @@
 import {
   connectCall,
   listOpenTrackKinds,
+  missCall,
   placeCall,
   waitForCall,
   waitForNotification,
@@ -55,6 +56,26 @@ test('acceptance 8: an unanswered call ends after 45 s, with a missed-call alert
   await expect(
     bob.getButton(/^Alice, incoming voice call, Missed/),
   ).toBeVisible();
+});
+
+test('a missed call shows in its open chat, with no alert', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const alice = await createNodePhone('Alice');
+  const bob = await openPhone('Bob');
+  await exchangeLinks(alice, bob);
+  await bob.setPermission('notifications', 'granted');
+  await bob.openChat('Alice');
+  await expect(bob.getButton('Voice call')).toBeVisible();
+
+  await missCall(alice, bob);
+
+  await expect(getCallScreen(bob)).toBeHidden();
+  await expect(bob.getText('Missed voice call')).toBeVisible();
+  expect(await bob.run(({platform}) => platform.notifications.alerts)).toEqual(
+    [],
+  );
 });
 
 test('a video call that the server signals carries audio and video both ways', async ({
