@@ -1,0 +1,36 @@
+export const getPost = (phone, text) =>
+  phone.page.getByTestId('post').filter({hasText: text, visible: true});
+
+export const pressInPost = (phone, text, name) =>
+  getPost(phone, text).getByRole('button', {name, exact: true}).click();
+
+export const selectVisibility = (phone, name) =>
+  phone.page.getByRole('radio', {name}).click();
+
+/** Answers the file chooser that `openPicker` opens with `photos` of `{name, mime, bytes}`. */
+export const choosePhotos = async (phone, photos, openPicker) => {
+  const [fileChooser] = await Promise.all([
+    phone.page.waitForEvent('filechooser'),
+    openPicker(),
+  ]);
+  await fileChooser.setFiles(
+    photos.map(photo => ({
+      name: photo.name,
+      mimeType: photo.mime,
+      buffer: photo.bytes,
+    })),
+  );
+};
+
+/** Opens the composer from the Feed tab and fills it in. */
+export const composePost = async (phone, {text, visibility, photos}) => {
+  await phone.press('New post');
+  await phone.getField('Post text').fill(text);
+  if (visibility) {
+    await selectVisibility(phone, visibility);
+  }
+  if (photos) {
+    await choosePhotos(phone, photos, () => phone.press('Add photos'));
+    await phone.getButton('Remove photo 1').waitFor();
+  }
+};
