@@ -31,6 +31,14 @@ test.each([
   expect(screen.getByRole('button', {name})).toBeOnTheScreen();
 });
 
+test('with warnings off, a key change says that messages are not held', async () => {
+  await context.phone.client.updateSettings({keyWarnings: false});
+
+  await renderForContact(ContactDetailScreen, {keyChangePending: true});
+
+  expect(screen.getByText(/already go to the new key/)).toBeOnTheScreen();
+});
+
 test.each([
   ['  Climbing   Maya ', 'Climbing Maya'],
   [' ', 'Maya Okafor'],
