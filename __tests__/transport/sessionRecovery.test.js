@@ -27,13 +27,11 @@ beforeEach(async () => {
   ({alice, bob} = await context.createContacts());
 });
 
-/** Restores Bob's store to its state before two ratchet round trips. */
-const rollBackBob = async () => {
+/** Restores Bob's store to its state before `changeState` ran. */
+const rollBackBob = async changeState => {
   const {entries} = bob.platform.keyValueStore;
   const snapshot = new Map(entries);
-  for (const text of ['first', 'second']) {
-    await deliverText(alice, bob, text);
-  }
+  await changeState();
   await bob.stop();
   entries.clear();
   snapshot.forEach((value, key) => entries.set(key, value));
@@ -51,7 +49,12 @@ const listRetryRequests = () =>
     .filter(({payload}) => payload.type === 'retryRequest');
 
 describe('a phone whose store was rolled back', () => {
-  beforeEach(rollBackBob);
+  beforeEach(() =>
+    rollBackBob(async () => {
+      await deliverText(alice, bob, 'first');
+      await deliverText(alice, bob, 'second');
+    }),
+  );
 
   test('receives again', async () => {
     await deliverText(alice, bob, 'after');
@@ -85,6 +88,26 @@ describe('a phone whose store was rolled back', () => {
       (await readSessions(alice, getCertificate(bob))).current.baseKey,
     ).toBe((await readSessions(bob, getCertificate(alice))).current.baseKey);
   });
+});
+
+test('a phone rolled back to before it knew a contact receives from that contact', async () => {
+  const carol = await context.createPhone('Carol');
+  await rollBackBob(() => connectPhones(carol, bob));
+
+  await deliverText(carol, bob, 'after');
+
+  expect(await listTexts(bob, carol.id)).toEqual(['after']);
+});
+
+test('an envelope from a device that the directory does not know is dropped', async () => {
+  const {inbox, storage} = bob.services;
+  const envelope = await storeTextOnRelay(bob, alice, 'hello');
+
+  await inbox.receive('relay', [{...envelope, fromDeviceId: randomUUID()}]);
+  await inbox.resolveHeldEnvelopes();
+
+  expect(storage.heldEnvelopes.list()).toEqual([]);
+  expect(storage.contacts.list()).toMatchObject([{id: alice.id}]);
 });
 
 test('an envelope that failed to decrypt is no duplicate when it arrives intact', async () => {

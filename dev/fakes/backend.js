@@ -20,10 +20,11 @@ export const createFakeBackend = () => {
       registrations.push(registration);
       return {token: registration.certificate.deviceId};
     },
-    'post /directory/lookup': ({identityIds}) => ({
-      entries: findRegistrations('identityId', identityIds).map(
-        ({certificate, displayName}) => ({certificate, displayName}),
-      ),
+    'post /directory/lookup': ({identityIds, deviceIds = []}) => ({
+      entries: [
+        ...findRegistrations('identityId', identityIds),
+        ...findRegistrations('deviceId', deviceIds),
+      ].map(({certificate, displayName}) => ({certificate, displayName})),
     }),
     'get /prekeys': (body, deviceId) => {
       const [{prekeys}] = findRegistrations('deviceId', [deviceId]);

@@ -22,7 +22,7 @@ export const createTransport = base => {
   const outbox = createOutbox({...base, payloadTypes});
   const parts = {payloadTypes, sessions, relay, links, router, outbox};
   const pins = createPins({...base, ...parts});
-  const inbox = createInbox({...base, ...parts, refreshPins: pins.refresh});
+  const inbox = createInbox({...base, ...parts, pins});
   const signals = createSignals({...base, ...parts, inbox});
   const dispatcher = createDispatcher({
     ...base,

@@ -14,9 +14,19 @@ const HELD_RETRY_INTERVAL_MS = 15 * SECOND_MS;
 /** The relay has deleted a replaced device's last envelope by then. */
 export const PREVIOUS_PIN_LIFETIME_MS = 30 * DAY_MS;
 
+const needsDirectoryCheck = ({handshake}, fromDeviceId, device) => {
+  if (!handshake) {
+    // The sender has a session that this store has lost, together with the pin.
+    return !device;
+  }
+  const isPinned =
+    device && isSameCertificate(device.certificate, handshake.certificate);
+  return handshake.certificate.deviceId === fromDeviceId && !isPinned;
+};
+
 /** Decrypts incoming envelopes, and commits all that they change in one transaction. */
 export const createInbox = dependencies => {
-  const {platform, scope, storage, sessions, relay, refreshPins} = dependencies;
+  const {platform, scope, storage, sessions, relay, pins} = dependencies;
   const {contacts, heldEnvelopes, receivedIds} = storage;
   const dispatchPayload = createPayloadDispatch(dependencies);
   const receipts = createReceipts(dependencies);
@@ -49,15 +59,14 @@ export const createInbox = dependencies => {
     const {id, fromDeviceId, ciphertext, route} = envelope;
     const device = contacts.findDevice(fromDeviceId, transaction);
     const message = tryParseMessage(ciphertext);
-    const claimed = message?.handshake?.certificate;
     if (
-      claimed?.deviceId === fromDeviceId &&
-      !(device && isSameCertificate(device.certificate, claimed)) &&
-      canHold
+      canHold &&
+      message &&
+      needsDirectoryCheck(message, fromDeviceId, device)
     ) {
       heldEnvelopes.put(transaction, {
         id: `${fromDeviceId}/${id}`,
-        identityId: claimed.identityId,
+        identityId: message.handshake?.certificate.identityId ?? null,
         envelope,
       });
       return null;
@@ -118,11 +127,18 @@ export const createInbox = dependencies => {
     }
   };
 
-  /** Asks the directory about each unpinned certificate. An envelope whose certificate it does not confirm is dropped. */
+  /** Asks the directory about each unpinned sender. An envelope whose sender it does not confirm is dropped. */
   const resolveHeldEnvelopes = () =>
     runSerially(async () => {
       const held = heldEnvelopes.list();
-      await refreshPins(held.map(({identityId}) => identityId));
+      await pins.refresh(
+        held.map(({identityId}) => identityId).filter(Boolean),
+      );
+      await pins.refreshByDeviceIds(
+        held
+          .filter(({identityId}) => !identityId)
+          .map(({envelope}) => envelope.fromDeviceId),
+      );
       for (const batch of splitIntoBatches(held, HELD_BATCH_LENGTH)) {
         await storage.transact(async transaction => {
           batch.forEach(({id}) => heldEnvelopes.remove(transaction, id));
