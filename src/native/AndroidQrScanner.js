@@ -6,13 +6,26 @@ const SCAN_INTERVAL_MS = 200;
 /** About five pixels a module for a contact code that fills the viewfinder. */
 const DECODE_SIZE = 540;
 
-const decodeCenterSquare = async snapshot => {
-  const side = Math.min(snapshot.width, snapshot.height);
-  const left = Math.floor((snapshot.width - side) / 2);
-  const top = Math.floor((snapshot.height - side) / 2);
-  const square = await snapshot.cropAsync(left, top, left + side, top + side);
-  const scaled = await square.resizeAsync(DECODE_SIZE, DECODE_SIZE);
-  const {buffer, width, height} = await scaled.toRawPixelDataAsync();
+/** Frees each bitmap at once, because a snapshot takes several megabytes of native memory. */
+const readCenterPixels = async camera => {
+  let snapshot;
+  let square;
+  let scaled;
+  try {
+    snapshot = await camera.takeSnapshot();
+    const side = Math.min(snapshot.width, snapshot.height);
+    const left = Math.floor((snapshot.width - side) / 2);
+    const top = Math.floor((snapshot.height - side) / 2);
+    square = await snapshot.cropAsync(left, top, left + side, top + side);
+    scaled = await square.resizeAsync(DECODE_SIZE, DECODE_SIZE);
+    return await scaled.toRawPixelDataAsync();
+  } finally {
+    [snapshot, square, scaled].forEach(image => image?.dispose());
+  }
+};
+
+const decodeSnapshot = async camera => {
+  const {buffer, width, height} = await readCenterPixels(camera);
   return jsQR(new Uint8ClampedArray(buffer), width, height, {
     inversionAttempts: 'dontInvert',
   })?.data;
@@ -29,9 +42,7 @@ const AndroidQrScanner = ({style, onScan, onError}) => {
     const scanSnapshots = async () => {
       while (isActive) {
         // A snapshot fails while the surface has no frame; the next one is tried.
-        const text = await camera.current
-          ?.takeSnapshot()
-          .then(decodeCenterSquare, () => null);
+        const text = await decodeSnapshot(camera.current).catch(() => null);
         if (text && isActive) {
           reportScan(text);
         }
