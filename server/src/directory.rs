@@ -21,6 +21,9 @@ pub fn router() -> OpenApiRouter<AppState> {
 #[serde(rename_all = "camelCase")]
 struct DirectoryQuery {
     identity_ids: Vec<Uuid>,
+    /// Finds the sender of an envelope, which names only its device.
+    #[serde(default)]
+    device_ids: Vec<Uuid>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -47,7 +50,8 @@ async fn lookup_directory(
         &query.identity_ids,
         limits::MAX_IDS_PER_REQUEST,
     )?;
-    let entries = find_entries(&state.pool, &query.identity_ids).await?;
+    limits::require_max_items("deviceIds", &query.device_ids, limits::MAX_IDS_PER_REQUEST)?;
+    let entries = find_entries(&state.pool, &query.identity_ids, &query.device_ids).await?;
     Ok(Json(DirectoryResult { entries }))
 }
 
@@ -55,7 +59,7 @@ pub async fn find_active_certificate(
     connection: &mut PgConnection,
     account_id: Uuid,
 ) -> sqlx::Result<Option<DeviceCertificate>> {
-    Ok(find_entries(connection, &[account_id])
+    Ok(find_entries(connection, &[account_id], &[])
         .await?
         .pop()
         .map(|entry| entry.certificate))
@@ -64,12 +68,14 @@ pub async fn find_active_certificate(
 async fn find_entries(
     executor: impl PgExecutor<'_>,
     account_ids: &[Uuid],
+    device_ids: &[Uuid],
 ) -> sqlx::Result<Vec<DirectoryEntry>> {
     sqlx::query!(
         "SELECT devices.id, account_id, identity_public_key, device_public_key, signature, display_name
          FROM devices JOIN accounts ON accounts.id = account_id
-         WHERE account_id = ANY($1) AND revoked_at IS NULL",
+         WHERE (account_id = ANY($1) OR devices.id = ANY($2)) AND revoked_at IS NULL",
         account_ids,
+        device_ids,
     )
     .map(|row| DirectoryEntry {
         certificate: DeviceCertificate {

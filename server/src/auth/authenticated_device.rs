@@ -2,6 +2,7 @@ use axum::extract::FromRequestParts;
 use axum::http::header::AUTHORIZATION;
 use axum::http::request::Parts;
 use chrono::Utc;
+use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
@@ -14,27 +15,36 @@ pub struct AuthenticatedDevice {
     pub device_id: Uuid,
 }
 
+impl AuthenticatedDevice {
+    /// A revocation or a deletion can commit during a request, so a handler that misses its rows checks again.
+    pub async fn require_active(self, executor: impl PgExecutor<'_>) -> ApiResult<()> {
+        let device = sqlx::query!(
+            "SELECT revoked_at FROM devices WHERE id = $1 AND account_id = $2",
+            self.device_id,
+            self.account_id
+        )
+        .fetch_optional(executor)
+        .await?
+        .ok_or(ApiError::AccountDeleted)?;
+        if device.revoked_at.is_some() {
+            return Err(ApiError::DeviceRevoked);
+        }
+        Ok(())
+    }
+}
+
 /// Checks expiry last, so a device that was away for months still learns of its revocation.
 pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<AuthenticatedDevice> {
     let claims = state.token_keys.decode_claims(token)?;
-    let device = sqlx::query!(
-        "SELECT revoked_at FROM devices WHERE id = $1 AND account_id = $2",
-        claims.device_id,
-        claims.account_id
-    )
-    .fetch_optional(&state.pool)
-    .await?
-    .ok_or(ApiError::AccountDeleted)?;
-    if device.revoked_at.is_some() {
-        return Err(ApiError::DeviceRevoked);
-    }
+    let device = AuthenticatedDevice {
+        account_id: claims.account_id,
+        device_id: claims.device_id,
+    };
+    device.require_active(&state.pool).await?;
     if claims.expires_at <= Utc::now().timestamp() {
         return Err(ApiError::TokenExpired);
     }
-    Ok(AuthenticatedDevice {
-        account_id: claims.account_id,
-        device_id: claims.device_id,
-    })
+    Ok(device)
 }
 
 impl FromRequestParts<AppState> for AuthenticatedDevice {

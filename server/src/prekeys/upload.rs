@@ -37,7 +37,7 @@ pub async fn get_prekey_status(
     State(state): State<AppState>,
     device: AuthenticatedDevice,
 ) -> ApiResult<Json<PrekeyStatus>> {
-    sqlx::query_as!(
+    let status = sqlx::query_as!(
         PrekeyStatus,
         r#"SELECT prekey_id AS signed_prekey_id,
                   (SELECT count(*)::integer FROM one_time_prekeys WHERE device_id = $1) AS "one_time_prekey_count!"
@@ -45,9 +45,11 @@ pub async fn get_prekey_status(
         device.device_id,
     )
     .fetch_optional(&state.pool)
-    .await?
-    .map(Json)
-    .ok_or(ApiError::NotFound("signed prekey"))
+    .await?;
+    if status.is_none() {
+        device.require_active(&state.pool).await?;
+    }
+    status.map(Json).ok_or(ApiError::NotFound("signed prekey"))
 }
 
 /// Replaces the signed prekeys and adds one-time prekeys.
@@ -58,9 +60,10 @@ pub async fn upload_prekeys(
     Json(upload): Json<PrekeyUpload>,
 ) -> ApiResult<StatusCode> {
     let mut transaction = state.pool.begin().await?;
-    let certificate = find_active_certificate(&mut transaction, device.account_id)
-        .await?
-        .ok_or(ApiError::NotFound("device"))?;
+    let certificate = find_active_certificate(&mut transaction, device.account_id).await?;
+    // After the read, so that `certificate` is not that of a device that has replaced this one.
+    device.require_active(&mut *transaction).await?;
+    let certificate = certificate.ok_or(ApiError::NotFound("device"))?;
     store_prekeys(&mut transaction, &certificate, &upload).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)

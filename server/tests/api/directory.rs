@@ -24,6 +24,22 @@ async fn lookup_returns_only_active_certificates(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn lookup_finds_an_identity_by_its_device_id(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let device = app.register_device().await;
+    let certificate = device.keys.build_certificate();
+    let query = json!({"identityIds": [], "deviceIds": [certificate["deviceId"]]});
+
+    let body = device
+        .post("/directory/lookup")
+        .json(&query)
+        .expect_json()
+        .await;
+
+    assert_eq!(body["entries"][0]["certificate"], certificate);
+}
+
+#[sqlx::test]
 async fn lookup_and_claim_take_at_most_256_ids(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let device = app.register_device().await;
