@@ -40,7 +40,7 @@ const SignInScreen = ({navigation}) => {
   return (
     <OnboardingStep
       title="Tell us who you are"
-      message="New or returning, we'll email you a code to sign in."
+      message="New or returning, we'll email you a code."
       footer={
         <Button
           label={form.status ? 'Try again' : 'Send code'}

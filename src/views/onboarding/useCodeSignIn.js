@@ -9,6 +9,7 @@ import {
 } from '../../redux/accountSlice';
 import {useFeedback} from '../hooks/useFeedback';
 import {usePlatform} from '../hooks/usePlatform';
+import {useRunAction} from '../hooks/useRunAction';
 
 const ERASE_QUESTION = {
   title: 'Erase the chats on this phone?',
@@ -22,7 +23,8 @@ const ERASE_QUESTION = {
 export const useCodeSignIn = ({displayName, email, challengeId, onCancel}) => {
   const dispatch = useDispatch();
   const {clock} = usePlatform();
-  const {confirmAction} = useFeedback();
+  const runAction = useRunAction();
+  const {confirmAction, showToast} = useFeedback();
   const [challenge, setChallenge] = useState(() => ({
     id: challengeId,
     sentAt: clock.now(),
@@ -45,15 +47,18 @@ export const useCodeSignIn = ({displayName, email, challengeId, onCancel}) => {
         verifyCode({challengeId: challenge.id, code}),
       );
       const {verification, requiresErase} = verified.current;
-      if (requiresErase) {
-        if (!(await confirmAction(ERASE_QUESTION))) {
-          onCancel();
-          return;
-        }
+      const signInAction = signIn({verification, displayName});
+      if (!requiresErase) {
+        setStep('creatingKeys');
+        await dispatch(signInAction);
+      } else if (await confirmAction(ERASE_QUESTION)) {
         await dispatch(eraseStore());
+        // Erasing unmounts this screen, so progress and failure show as toasts.
+        showToast('Signing you in…');
+        await runAction(signInAction);
+      } else {
+        onCancel();
       }
-      setStep('creatingKeys');
-      await dispatch(signIn({verification, displayName}));
     });
 
   const resendCode = () =>

@@ -1,7 +1,7 @@
-import EmptyState from '../components/EmptyState';
+import FullScreenError from './FullScreenError';
 
 const CrashScreen = ({resetErrorBoundary}) => (
-  <EmptyState
+  <FullScreenError
     icon="alert-circle-outline"
     tone="error"
     title="Something went wrong"

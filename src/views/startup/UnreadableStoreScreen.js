@@ -2,9 +2,9 @@ import {useSelector} from 'react-redux';
 
 import {eraseStore, selectAccount, startClient} from '../../redux/accountSlice';
 import Button from '../components/Button';
-import EmptyState from '../components/EmptyState';
 import {useFeedback} from '../hooks/useFeedback';
 import {useRunAction} from '../hooks/useRunAction';
+import FullScreenError from './FullScreenError';
 
 const UnreadableStoreScreen = () => {
   const runAction = useRunAction();
@@ -27,7 +27,7 @@ const UnreadableStoreScreen = () => {
 
   if (wipeReason) {
     return (
-      <EmptyState
+      <FullScreenError
         icon="database-remove-outline"
         tone="warning"
         title="Couldn't finish erasing"
@@ -37,7 +37,7 @@ const UnreadableStoreScreen = () => {
     );
   }
   return (
-    <EmptyState
+    <FullScreenError
       icon="database-lock-outline"
       tone="warning"
       title="Can't open your chats"
@@ -48,7 +48,7 @@ const UnreadableStoreScreen = () => {
         label="Erase and start again"
         onPress={confirmErase}
       />
-    </EmptyState>
+    </FullScreenError>
   );
 };
 
