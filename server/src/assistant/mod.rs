@@ -52,7 +52,7 @@ async fn ask_assistant(
     device: AuthenticatedDevice,
     Json(prompt): Json<Prompt>,
 ) -> ApiResult<impl IntoResponse> {
-    prompt.validate()?;
+    prompt.validate_fields()?;
     let model = state
         .assistant_model
         .ok_or(ApiError::AssistantNotConfigured)?;

@@ -36,7 +36,7 @@ struct Question {
 }
 
 impl Prompt {
-    pub fn validate(&self) -> ApiResult<()> {
+    pub fn validate_fields(&self) -> ApiResult<()> {
         require_max_items("history", &self.history, limits::MAX_HISTORY_EXCHANGES)?;
         let history_bytes = self
             .history
@@ -48,7 +48,7 @@ impl Prompt {
         let questions = self.history.iter().map(|exchange| &exchange.question);
         let mut images = Vec::new();
         for question in questions.chain([&self.question]) {
-            question.validate()?;
+            question.validate_fields()?;
             images.extend(&question.image);
         }
         require_max_items("the list of images", &images, 1)
@@ -74,7 +74,7 @@ impl Prompt {
 }
 
 impl Question {
-    fn validate(&self) -> ApiResult<()> {
+    fn validate_fields(&self) -> ApiResult<()> {
         validate_text("question.text", &self.text, limits::MAX_QUESTION_GRAPHEMES)?;
         match &self.image {
             None if self.text.trim().is_empty() => Err(ApiError::InvalidRequest(

@@ -46,7 +46,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingTop: 12,
     paddingBottom: 12,
   },
-  counter: {alignSelf: 'flex-end', paddingBottom: 8},
+  counter: {alignSelf: 'flex-end', paddingEnd: 12, paddingBottom: 8},
 }));
 
 export default ComposerBar;
