@@ -8,6 +8,7 @@ import {
 import {waitUntil} from '../../dev/waitUntil';
 import {downloadBlob, uploadBlobPart} from '../../src/api/generated/sdk.gen';
 import {ENCRYPTED_CHUNK_BYTES} from '../../src/crypto/fileCipher';
+import {SERVING_IDLE_MS} from '../../src/services/attachments/offers';
 import {
   listBlobPaths,
   readAttachmentDigest,
@@ -124,6 +125,19 @@ test('a cancelled download resumes with the missing chunks', async () => {
 
   expect(await readAttachmentDigest(bob, message)).toBe(digest);
   expect(stall.servedIndexes).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8, 9]);
+});
+
+test("the sender's progress ends after the recipient cancels", async () => {
+  const {alice, bob, message} = await startStalledTransfer();
+  // The last of the three pending requests is for chunk 8.
+  await waitForPercentage(alice, 80);
+  await bob.services.attachments.pauseDownload(
+    await waitForAttachment(bob, message, 'pending'),
+  );
+
+  alice.platform.clock.advance(SERVING_IDLE_MS);
+
+  expect(alice.services.attachments.progress.getPercentages()).toEqual({});
 });
 
 test('a transfer that the sender cancels is shown as withdrawn', async () => {

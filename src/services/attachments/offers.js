@@ -1,5 +1,5 @@
 import {countChunks} from '../../crypto/fileCipher';
-import {DAY_MS} from '../../durations';
+import {DAY_MS, SECOND_MS} from '../../durations';
 import {openCollection} from '../../storage/collection';
 import {getEntryId} from '../../transport/outbox/outbox';
 import {
@@ -22,6 +22,8 @@ import {createUploads} from './uploads';
  */
 
 export const BLOB_LIFETIME_MS = 30 * DAY_MS;
+/** A recipient stops requesting chunks without a notice, so the sender's progress ends after this. */
+export const SERVING_IDLE_MS = 10 * SECOND_MS;
 
 /** The sender's side: keeps each file available to its recipients, and only to them, until they have it. */
 export const createOffers = async services => {
@@ -38,6 +40,7 @@ export const createOffers = async services => {
   } = services;
   const {clock} = platform;
   const offers = await openCollection(storage, 'attachmentOffers');
+  const idleTimers = new Map();
 
   /** A recipient who is blocked, or no longer in the group, gets nothing further. */
   const isEligible = ({conversationId, recipientIds}, id) =>
@@ -73,6 +76,16 @@ export const createOffers = async services => {
     sendNotice,
   });
 
+  const reportServedChunk = ({id, sizeBytes}, index) => {
+    progress.report(id, index / countChunks(sizeBytes));
+    idleTimers.get(id)?.();
+    const cancelTimer = scope.setTimeout(() => {
+      idleTimers.delete(id);
+      progress.clear(id);
+    }, SERVING_IDLE_MS);
+    idleTimers.set(id, cancelTimer);
+  };
+
   const serveChunk = async ({contactId}, {blobId, index}) => {
     const offer = offers.get(blobId);
     if (
@@ -82,7 +95,7 @@ export const createOffers = async services => {
     ) {
       return {};
     }
-    progress.report(offer.file.id, index / countChunks(offer.file.sizeBytes));
+    reportServedChunk(offer.file, index);
     return {body: await files.readChunk(offer.file, index)};
   };
 
@@ -116,12 +129,6 @@ export const createOffers = async services => {
       .forEach(({id}) => offers.remove(transaction, id));
 
   links.setFrameHandler('chunkRequest', serveChunk);
-  links.onClosed(({contactId}) =>
-    offers
-      .list()
-      .filter(({recipientIds}) => recipientIds.includes(contactId))
-      .forEach(({file}) => progress.clear(file.id)),
-  );
   payloadTypes.register({
     type: FILE_RECEIVED_TYPE,
     schema: fileNoticeSchema,

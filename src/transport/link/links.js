@@ -7,7 +7,6 @@ import {createPeerLink} from './peerLink';
 export const createLinks = ({platform, scope, storage}) => {
   const changed = createEmitter();
   const becameResponsive = createEmitter();
-  const closed = createEmitter();
   const frameHandlers = new Map();
   /** Newest first. */
   let openLinks = [];
@@ -59,7 +58,6 @@ export const createLinks = ({platform, scope, storage}) => {
       linkScope.addCleanup(() => {
         openLinks = openLinks.filter(other => other !== link);
         changed.emit(contact.id);
-        closed.emit(link);
       });
       closeForbiddenLinks();
       emitChange(link);
@@ -89,6 +87,5 @@ export const createLinks = ({platform, scope, storage}) => {
     subscribe: changed.subscribe,
     /** Calls the listener with a link at its first frame, and when it recovers from a timeout. */
     onResponsive: becameResponsive.subscribe,
-    onClosed: closed.subscribe,
   };
 };
