@@ -77,3 +77,21 @@ test.each(['clearCache', 'clearAll'])(
 test('a URI escapes the reserved characters of a name', () => {
   expect(fileSystem.getUri('/a/Map #2.pdf')).toBe('file:///a/Map%20%232.pdf');
 });
+
+test('a failed read inside the file rejects', async () => {
+  library.read.mockRejectedValue(new Error('EIO'));
+
+  await expect(fileSystem.read('/a', 9, 2)).rejects.toThrow('EIO');
+});
+
+test('copyRange writes the base64 that it read', async () => {
+  library.read.mockResolvedValue('AQI=');
+
+  await fileSystem.copyRange(
+    {path: '/a', offset: 5},
+    {path: '/b', offset: 7},
+    2,
+  );
+
+  expect(library.write).toHaveBeenCalledWith('/b', 'AQI=', 7, 'base64');
+});

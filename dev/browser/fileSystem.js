@@ -1,6 +1,7 @@
 import {createStore, del, entries, set} from 'idb-keyval';
 
 import {createSerialQueue} from '../../src/async/serialQueue';
+import {createCopyRange} from '../fakes/cacheFiles';
 
 const DATA_DIRECTORY = '/data';
 const CACHE_DIRECTORY = '/cache';
@@ -40,28 +41,33 @@ export const createBrowserFileSystem = async phoneId => {
   const removePath = parent =>
     Promise.all(listFiles(parent).map(path => setBlob(path, null)));
 
+  const readRange = async (path, offset, length) =>
+    new Uint8Array(
+      await blobs
+        .get(path)
+        .slice(offset, offset + length)
+        .arrayBuffer(),
+    );
+
+  // Not awaiting the save keeps a download from storing the whole file once for each chunk.
+  const writeRange = async (path, offset, bytes) => {
+    const blob = blobs.get(path) ?? new Blob();
+    setBlob(
+      path,
+      new Blob([
+        blob.slice(0, offset),
+        bytes,
+        blob.slice(offset + bytes.length),
+      ]),
+    );
+  };
+
   return {
     dataDirectory: DATA_DIRECTORY,
     cacheDirectory: CACHE_DIRECTORY,
-    read: async (path, offset, length) =>
-      new Uint8Array(
-        await blobs
-          .get(path)
-          .slice(offset, offset + length)
-          .arrayBuffer(),
-      ),
-    // Not awaiting the save keeps a download from storing the whole file once for each chunk.
-    write: async (path, offset, bytes) => {
-      const blob = blobs.get(path) ?? new Blob();
-      setBlob(
-        path,
-        new Blob([
-          blob.slice(0, offset),
-          bytes,
-          blob.slice(offset + bytes.length),
-        ]),
-      );
-    },
+    read: readRange,
+    write: writeRange,
+    copyRange: createCopyRange(readRange, writeRange),
     move: (source, target) =>
       Promise.all([setBlob(target, blobs.get(source)), setBlob(source, null)]),
     remove: removePath,

@@ -14,3 +14,10 @@ export const createPickedFile = async (fileSystem, {name, mime, bytes}) => ({
   name,
   mime,
 });
+
+/** Returns a FileSystem's `copyRange`, given its `read` and `write`. */
+export const createCopyRange =
+  (readRange, writeRange) => async (source, target, length) => {
+    const bytes = await readRange(source.path, source.offset, length);
+    await writeRange(target.path, target.offset, bytes);
+  };

@@ -1,32 +1,54 @@
 import {createHash} from 'node:crypto';
-import {constants, createReadStream, existsSync} from 'node:fs';
 import {
-  mkdir,
-  mkdtemp,
-  open,
-  readdir,
-  rename,
-  rm,
-  stat,
-} from 'node:fs/promises';
+  closeSync,
+  constants,
+  createReadStream,
+  existsSync,
+  openSync,
+  read,
+  write,
+} from 'node:fs';
+import {mkdir, mkdtemp, readdir, rename, rm, stat} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {pathToFileURL} from 'node:url';
+import {promisify} from 'node:util';
+
+import {createCopyRange} from '../fakes/cacheFiles';
 
 const makeDirectory = path => mkdir(path, {recursive: true});
 
 const removePath = path =>
   rm(path, {recursive: true, force: true, maxRetries: 3});
 
+/** Only `task` is asynchronous, because a phone opens, accesses and closes a file in one native call. */
 const withOpenFile = async (path, flags, task) => {
-  const handle = await open(path, flags);
+  const descriptor = openSync(path, flags);
   try {
-    return await task(handle);
+    return await task(descriptor);
   } finally {
-    await handle.close();
+    closeSync(descriptor);
   }
 };
+
+const readRange = (path, offset, length) =>
+  withOpenFile(path, 'r', async descriptor => {
+    const bytes = new Uint8Array(length);
+    const {bytesRead} = await promisify(read)(
+      descriptor,
+      bytes,
+      0,
+      length,
+      offset,
+    );
+    return bytes.subarray(0, bytesRead);
+  });
+
+const writeRange = (path, offset, bytes) =>
+  withOpenFile(path, constants.O_WRONLY + constants.O_CREAT, descriptor =>
+    promisify(write)(descriptor, bytes, 0, bytes.length, offset),
+  );
 
 const getSize = path =>
   stat(path).then(
@@ -58,16 +80,9 @@ export const createNodeFileSystem = async () => {
   return {
     dataDirectory,
     cacheDirectory,
-    read: (path, offset, length) =>
-      withOpenFile(path, 'r', async handle => {
-        const bytes = new Uint8Array(length);
-        const {bytesRead} = await handle.read(bytes, 0, length, offset);
-        return bytes.subarray(0, bytesRead);
-      }),
-    write: (path, offset, bytes) =>
-      withOpenFile(path, constants.O_WRONLY + constants.O_CREAT, handle =>
-        handle.write(bytes, 0, bytes.length, offset),
-      ),
+    read: readRange,
+    write: writeRange,
+    copyRange: createCopyRange(readRange, writeRange),
     move: rename,
     remove: removePath,
     makeDirectory,

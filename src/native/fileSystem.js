@@ -24,6 +24,8 @@ import {toFileUri} from './fileUri';
  *   Returns fewer bytes at the end of the file.
  * @property {(path: string, offset: number, bytes: Uint8Array) => Promise<void>} write
  *   Creates the file if needed. `offset` is at most the file's size.
+ * @property {(source: {path, offset}, target: {path, offset}, length: number) => Promise<void>} copyRange
+ *   A `read` and a `write`, without converting the bytes in between.
  * @property {(source: string, target: string) => Promise<void>} move `target` must not exist.
  * @property {(path: string) => Promise<void>} remove A file or a whole directory, if it exists.
  * @property {(path: string) => Promise<void>} makeDirectory With its parents, excluded from backups.
@@ -42,6 +44,15 @@ const removePath = async path => {
     await unlink(path);
   }
 };
+
+const readBase64 = (path, offset, length) =>
+  read(path, length, offset, 'base64').catch(async error => {
+    // Android rejects a read that starts at the end of the file.
+    if (offset < (await stat(path)).size) {
+      throw error;
+    }
+    return '';
+  });
 
 const listEntries = async path => ((await exists(path)) ? readDir(path) : []);
 
@@ -76,13 +87,14 @@ export const createFileSystem = sodium => {
   return {
     dataDirectory,
     cacheDirectory,
-    // Android rejects a read that starts at the end of the file.
     read: async (path, offset, length) =>
-      offset < (await stat(path)).size
-        ? fromBase64(sodium, await read(path, length, offset, 'base64'))
-        : new Uint8Array(),
+      fromBase64(sodium, await readBase64(path, offset, length)),
     write: (path, offset, bytes) =>
       write(path, toBase64(sodium, bytes), offset, 'base64'),
+    copyRange: async (source, target, length) => {
+      const text = await readBase64(source.path, source.offset, length);
+      await write(target.path, text, target.offset, 'base64');
+    },
     move: (source, target) => moveFile(source, target),
     remove: removePath,
     makeDirectory,

@@ -91,30 +91,37 @@ export const createPeerLink = ({
     }
   };
 
-  const sendRequest = (frame, timeoutMs = ACK_TIMEOUT_MS) => {
-    const requestScope = scope.createChild();
+  const createClosedError = () =>
+    new AppError('offline', `${route} link closed`);
+
+  const sendRequest = async (frame, timeoutMs = ACK_TIMEOUT_MS) => {
+    if (scope.isClosed()) {
+      throw createClosedError();
+    }
     lastRequestId += 1;
     const requestId = lastRequestId;
-    return new Promise((resolve, reject) => {
-      pendingRequests.set(requestId, {
-        resolve,
-        responseType: RESPONSE_TYPES[frame.type],
-      });
-      requestScope.addCleanup(() => {
-        pendingRequests.delete(requestId);
-        reject(new AppError('offline', `${route} link closed`));
-      });
-      requestScope.setTimeout(() => {
-        setResponsive(false);
-        reject(
+    const response = new Promise((resolve, reject) => {
+      const responseType = RESPONSE_TYPES[frame.type];
+      pendingRequests.set(requestId, {resolve, reject, responseType});
+    });
+    const cancelTimer = scope.setTimeout(() => {
+      setResponsive(false);
+      pendingRequests
+        .get(requestId)
+        .reject(
           new AppError(
             'timeout',
             `${frame.type} got no response in ${timeoutMs} ms`,
           ),
         );
-      }, timeoutMs);
-      sendFrame({...frame, requestId});
-    }).finally(requestScope.close);
+    }, timeoutMs);
+    sendFrame({...frame, requestId});
+    try {
+      return await response;
+    } finally {
+      cancelTimer();
+      pendingRequests.delete(requestId);
+    }
   };
 
   const sendEnvelopeFrame = async envelopes => {
@@ -216,6 +223,9 @@ export const createPeerLink = ({
   };
 
   scope.addCleanup(() => channel.close());
+  scope.addCleanup(() =>
+    pendingRequests.forEach(({reject}) => reject(createClosedError())),
+  );
   channel.onClose(scope.close);
   channel.onMessage(receiveBytes);
   scope.setInterval(() => {
