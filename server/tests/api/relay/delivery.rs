@@ -201,7 +201,7 @@ async fn concurrent_senders_on_two_nodes_each_keep_their_order(pool: PgPool) {
     };
 
     let (streams, received) = tokio::join!(
-        join_all(nodes.iter().map(|node| send_stream(node))),
+        join_all(nodes.iter().map(send_stream)),
         socket.drain_envelopes(1200)
     );
 
