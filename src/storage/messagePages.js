@@ -1,6 +1,13 @@
 // A conversation's messages form a doubly linked list of pages, oldest first.
 // A locator record maps each message id to its page, so no operation scans.
-import {discardPageFilter, indexMessage, removePageEntry} from './searchIndex';
+// Every page but the last is in the search index. The last one changes with each
+// message, so it has only a summary record, which a search reads directly.
+import {getSearchableText} from '../text/searchWords';
+import {
+  addIndexedPage,
+  removeIndexedPage,
+  updateIndexedPage,
+} from './searchIndex';
 
 const MAX_PAGE_MESSAGES = 32;
 /** JSON length at which a page is closed; far below Android's 2 MB row limit. */
@@ -10,6 +17,7 @@ const createPage = (number, previous) => ({
   number,
   previous,
   next: null,
+  searchSlot: null,
   messages: [],
 });
 
@@ -18,12 +26,13 @@ export const isPageFull = ({messages}) =>
   JSON.stringify(messages).length >= MAX_PAGE_LENGTH;
 
 const getTailName = conversationId => `messages/${conversationId}/tail`;
+const getSummaryName = conversationId => `messages/${conversationId}/summary`;
 const getPageRecordName = ({conversationId, pageNumber}) =>
   `messages/${conversationId}/page/${pageNumber}`;
 
-/** Returns null for a conversation with no message. */
-export const readLastPageNumbers = (transaction, conversationIds) =>
-  transaction.getMany(conversationIds.map(getTailName));
+/** Returns the PageSummary of each conversation's last page, or null if it has no message. */
+export const readLastPageSummaries = (transaction, conversationIds) =>
+  transaction.getMany(conversationIds.map(getSummaryName));
 
 /** Reads the page at each `{conversationId, pageNumber}`. */
 export const readPages = (transaction, addresses) =>
@@ -31,24 +40,53 @@ export const readPages = (transaction, addresses) =>
 
 export const openMessagePages = (transaction, conversationId) => {
   const tailName = getTailName(conversationId);
-  const getAddress = pageNumber => ({conversationId, pageNumber});
-  const getPageName = number => getPageRecordName(getAddress(number));
+  const summaryName = getSummaryName(conversationId);
+  const getPageName = pageNumber =>
+    getPageRecordName({conversationId, pageNumber});
   const getLocatorName = id => `messages/${conversationId}/locator/${id}`;
 
   const readPage = async number =>
     number ? transaction.get(getPageName(number)) : null;
   const writePage = page => transaction.set(getPageName(page.number), page);
 
-  const unlinkPage = async ({number, previous, next}) => {
-    transaction.remove(getPageName(number));
-    await removePageEntry(transaction, getAddress(number));
+  const summarizePage = ({number, messages}) => ({
+    address: {
+      conversationId,
+      pageNumber: number,
+      newestAt: Math.max(...messages.map(({sentAt}) => sentAt)),
+    },
+    texts: messages.map(getSearchableText),
+  });
+
+  const writeAndIndexPage = async page => {
+    writePage(page);
+    if (page.next) {
+      await updateIndexedPage(
+        transaction,
+        page.searchSlot,
+        summarizePage(page),
+      );
+    } else {
+      transaction.set(summaryName, summarizePage(page));
+    }
+  };
+
+  const unlinkEarlierPage = async ({previous, next, searchSlot}) => {
+    await removeIndexedPage(transaction, searchSlot);
+    writePage({...(await readPage(next)), previous});
     if (previous) {
       writePage({...(await readPage(previous)), next});
     }
-    if (next) {
-      writePage({...(await readPage(next)), previous});
+  };
+
+  const unlinkLastPage = async ({previous}) => {
+    transaction.set(tailName, previous);
+    if (previous) {
+      const page = await readPage(previous);
+      await removeIndexedPage(transaction, page.searchSlot);
+      await writeAndIndexPage({...page, next: null, searchSlot: null});
     } else {
-      transaction.set(tailName, previous);
+      transaction.remove(summaryName);
     }
   };
 
@@ -58,13 +96,17 @@ export const openMessagePages = (transaction, conversationId) => {
     readLastPage: async () => readPage(await transaction.get(tailName)),
 
     /** Links and returns an empty page. `lastPage` is null in an empty conversation. */
-    appendPage: lastPage => {
+    appendPage: async lastPage => {
       const page = createPage(
         (lastPage?.number ?? 0) + 1,
         lastPage?.number ?? null,
       );
       if (lastPage) {
-        writePage({...lastPage, next: page.number});
+        const searchSlot = await addIndexedPage(
+          transaction,
+          summarizePage(lastPage),
+        );
+        writePage({...lastPage, next: page.number, searchSlot});
       }
       transaction.set(tailName, page.number);
       return page;
@@ -87,21 +129,20 @@ export const openMessagePages = (transaction, conversationId) => {
         message,
         ...page.messages.slice(index),
       ];
-      writePage({...page, messages});
+      await writeAndIndexPage({...page, messages});
       transaction.set(getLocatorName(message.id), page.number);
-      await indexMessage(transaction, getAddress(page.number), message);
     },
 
     removeMessage: async ({page, index}) => {
       transaction.remove(getLocatorName(page.messages[index].id));
       if (page.messages.length === 1) {
-        await unlinkPage(page);
+        transaction.remove(getPageName(page.number));
+        await (page.next ? unlinkEarlierPage(page) : unlinkLastPage(page));
       } else {
-        writePage({
+        await writeAndIndexPage({
           ...page,
           messages: page.messages.filter((_, other) => other !== index),
         });
-        await discardPageFilter(transaction, getAddress(page.number));
       }
     },
   };

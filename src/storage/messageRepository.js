@@ -54,10 +54,10 @@ const findOvertakingPosition = async (pages, lastPage, message) => {
   return position;
 };
 
-const findEndPosition = (pages, lastPage) =>
+const findEndPosition = async (pages, lastPage) =>
   lastPage && !isPageFull(lastPage)
     ? {page: lastPage, index: lastPage.messages.length}
-    : {page: pages.appendPage(lastPage), index: 0};
+    : {page: await pages.appendPage(lastPage), index: 0};
 
 const updateExpiryQueue = async (transaction, previous, next) => {
   if (previous?.expiresAt === next?.expiresAt) {
@@ -100,7 +100,7 @@ export const createMessageRepository = () => {
       const position =
         (canBeOvertaken &&
           (await findOvertakingPosition(pages, lastPage, message))) ||
-        findEndPosition(pages, lastPage);
+        (await findEndPosition(pages, lastPage));
       await pages.insertMessage(position, message);
       await updateExpiryQueue(transaction, null, message);
       recordChange(transaction, {

@@ -1,124 +1,151 @@
-// Holds `{filter, newestAt}` for each page of a conversation, so that a search
-// decrypts only the pages that may match. Words are sharded by their first
-// character, and a search reads only the shards of its terms. Removing a message
-// discards its page's filters, and the next search builds new ones.
+// Lists the words of the message pages of all conversations, so that a search
+// decrypts only the pages that hold its terms. Each page has a numbered slot, and
+// consecutive slots form a segment. A segment is stored as records keyed by slot:
+// a directory of page addresses, and shards of words by first character. A shard's
+// entry has one word list for each message of the page: ' ferry from|| found'.
 import {groupItems} from '../arrays';
-import {
-  getSearchWords,
-  getSearchableText,
-  isUnspaced,
-} from '../text/searchWords';
-import {
-  EMPTY_FILTER,
-  getFilterBits,
-  hasFilterBits,
-  setFilterBits,
-} from './searchFilter';
+import {getSearchWords, isUnspaced} from '../text/searchWords';
 
-/** Each new message rewrites one segment, and each search reads them all. */
-const PAGES_PER_SEGMENT = 8;
-const SHARDS = [0, 1, 2, 3];
-const EMPTY_ENTRY = {filter: EMPTY_FILTER, newestAt: 0};
+/**
+ * @typedef {object} PageSummary
+ * @property {{conversationId: string, pageNumber: number, newestAt: number}} address
+ * @property {string[]} texts The searchable text of each message.
+ */
 
-const getSegmentNumber = pageNumber =>
-  Math.floor(pageNumber / PAGES_PER_SEGMENT);
+const SLOTS_PER_SEGMENT = 64;
+const SHARDS = Array.from({length: 32}, (_, shard) => shard);
+const MESSAGE_SEPARATOR = '|';
+/** A longer entry stores WILDCARD for its word lists, so that a shard stays within Android's row size. */
+const MAX_ENTRY_LENGTH = 2048;
+const WILDCARD = '*';
+/** Each token of a query costs one read for each segment. */
+const MAX_QUERY_TOKEN_COUNT = 4;
 
-const getRecordName = ({conversationId, segmentNumber}, shard) =>
-  `messages/${conversationId}/search/${segmentNumber}/${shard}`;
+const SEGMENT_LIST_NAME = 'search/segments';
+const getDirectoryName = segment => `search/${segment}/directory`;
+const getShardName = (segment, shard) => `search/${segment}/shard/${shard}`;
 
-/** Returns a Map from each shard to its filter bits. A word that matches at any position is indexed by character. */
-const getBitsByShard = words => {
-  const tokens = words.flatMap(word => (isUnspaced(word) ? [...word] : word));
-  const groups = groupItems(
-    tokens,
-    token => token.codePointAt(0) % SHARDS.length,
+const getSegment = slot => Math.floor(slot / SLOTS_PER_SEGMENT);
+const getShard = token => token.codePointAt(0) % SHARDS.length;
+
+/** A word that matches at any position is indexed by character. */
+const splitIntoTokens = words => [
+  ...new Set(words.flatMap(word => (isUnspaced(word) ? [...word] : word))),
+];
+
+/** Takes each message's tokens in one shard. Returns '' if no message has any. */
+const createShardEntry = tokenLists => {
+  const wordLists = tokenLists.map(tokens =>
+    tokens ? ` ${tokens.join(' ')}` : '',
   );
-  return new Map(
-    [...groups].map(([shard, group]) => [shard, getFilterBits(group)]),
+  if (!wordLists.some(Boolean)) {
+    return '';
+  }
+  const entry = wordLists.join(MESSAGE_SEPARATOR);
+  return entry.length <= MAX_ENTRY_LENGTH
+    ? entry
+    : wordLists.map(wordList => wordList && WILDCARD).join(MESSAGE_SEPARATOR);
+};
+
+const hasPrefix = (words, prefix) =>
+  words.includes(` ${prefix}`) || words.includes(WILDCARD);
+
+/** `entries` has one page's shard entry for each of `tokens`. */
+const hasMatchingMessage = (entries, tokens) => {
+  if (!tokens.every((token, index) => hasPrefix(entries[index], token))) {
+    return false;
+  }
+  const wordLists = entries.map(entry => entry.split(MESSAGE_SEPARATOR));
+  return wordLists[0].some((_, messageIndex) =>
+    tokens.every((token, index) =>
+      hasPrefix(wordLists[index][messageIndex], token),
+    ),
   );
 };
 
-const getMessageBits = messages =>
-  getBitsByShard(getSearchWords(messages.map(getSearchableText).join(' ')));
-
-/** `getEntry(entry, shard)` returns the page's new entry, or null to remove it. */
-const updateEntries = async (
-  transaction,
-  {conversationId, pageNumber},
-  getEntry,
-) => {
-  const segment = {conversationId, segmentNumber: getSegmentNumber(pageNumber)};
-  const names = SHARDS.map(shard => getRecordName(segment, shard));
-  const records = await transaction.getMany(names);
-  for (const shard of SHARDS) {
-    const {[pageNumber]: previousEntry, ...record} = records[shard] ?? {};
-    const entry = getEntry(previousEntry ?? EMPTY_ENTRY, shard);
-    if (entry) {
-      record[pageNumber] = entry;
-    }
-    transaction.set(
-      names[shard],
-      Object.keys(record).length > 0 ? record : null,
-    );
+/** An empty `value` removes the slot, and a record with no slot is removed. */
+const writeSlot = (transaction, {name, record}, slot, value) => {
+  const {[slot]: previousValue = '', ...values} = record ?? {};
+  if (value) {
+    values[slot] = value;
+  }
+  if (value !== previousValue) {
+    transaction.set(name, Object.keys(values).length > 0 ? values : null);
   }
 };
 
-export const indexMessage = (transaction, pageAddress, message) => {
-  const bits = getMessageBits([message]);
-  return updateEntries(
-    transaction,
-    pageAddress,
-    ({filter, newestAt}, shard) => ({
-      filter: filter && setFilterBits(filter, bits.get(shard) ?? []),
-      newestAt: Math.max(newestAt, message.sentAt),
-    }),
+/** Returns the numbers of the segments that hold a page, in ascending order. */
+export const listSegments = async transaction =>
+  (await transaction.get(SEGMENT_LIST_NAME)) ?? [];
+
+export const updateIndexedPage = async (
+  transaction,
+  slot,
+  {address, texts},
+) => {
+  const segment = getSegment(slot);
+  const tokensByMessage = texts.map(text =>
+    groupItems(splitIntoTokens(getSearchWords(text)), getShard),
+  );
+  const updates = [
+    {name: getDirectoryName(segment), value: address},
+    ...SHARDS.map(shard => ({
+      name: getShardName(segment, shard),
+      value: createShardEntry(tokensByMessage.map(tokens => tokens.get(shard))),
+    })),
+  ];
+  const records = await transaction.getMany(updates.map(({name}) => name));
+  updates.forEach(({name, value}, index) =>
+    writeSlot(transaction, {name, record: records[index]}, slot, value),
   );
 };
 
-export const rebuildPageFilter = (transaction, pageAddress, messages) => {
-  const bits = getMessageBits(messages);
-  return updateEntries(transaction, pageAddress, (entry, shard) => ({
-    ...entry,
-    filter: setFilterBits(EMPTY_FILTER, bits.get(shard) ?? []),
-  }));
+const findNextSlot = async (transaction, segments) => {
+  if (segments.length === 0) {
+    return 0;
+  }
+  const directory = await transaction.get(getDirectoryName(segments.at(-1)));
+  return Math.max(...Object.keys(directory).map(Number)) + 1;
 };
 
-export const discardPageFilter = (transaction, pageAddress) =>
-  updateEntries(transaction, pageAddress, entry => ({...entry, filter: null}));
+/** Indexes a PageSummary, and returns its slot. */
+export const addIndexedPage = async (transaction, summary) => {
+  const segments = await listSegments(transaction);
+  const slot = await findNextSlot(transaction, segments);
+  if (getSegment(slot) !== segments.at(-1)) {
+    transaction.set(SEGMENT_LIST_NAME, [...segments, getSegment(slot)]);
+  }
+  await updateIndexedPage(transaction, slot, summary);
+  return slot;
+};
 
-export const removePageEntry = (transaction, pageAddress) =>
-  updateEntries(transaction, pageAddress, () => null);
+export const removeIndexedPage = async (transaction, slot) => {
+  await updateIndexedPage(transaction, slot, {address: null, texts: []});
+  const segment = getSegment(slot);
+  if (!(await transaction.get(getDirectoryName(segment)))) {
+    const segments = await listSegments(transaction);
+    const others = segments.filter(other => other !== segment);
+    transaction.set(SEGMENT_LIST_NAME, others.length > 0 ? others : null);
+  }
+};
 
-/** Returns the `{conversationId, segmentNumber}` of each segment up to `lastPageNumber`. */
-export const listSegments = (conversationId, lastPageNumber) =>
-  Array.from(
-    {length: lastPageNumber ? getSegmentNumber(lastPageNumber) + 1 : 0},
-    (_, segmentNumber) => ({conversationId, segmentNumber}),
+/** Returns the address of each page in `segment` where one message may hold all `terms`. */
+export const findIndexedPages = async (transaction, segment, terms) => {
+  const tokens = splitIntoTokens(terms)
+    .sort((first, second) => second.length - first.length)
+    .slice(0, MAX_QUERY_TOKEN_COUNT);
+  const shards = await transaction.getMany(
+    tokens.map(token => getShardName(segment, getShard(token))),
   );
-
-/** Returns `{conversationId, pageNumber, newestAt, hasFilter}` for each page that may hold all `terms`. */
-export const findCandidatePages = async (transaction, segments, terms) => {
-  const conditions = [...getBitsByShard(terms)];
-  const recordsByCondition = await Promise.all(
-    conditions.map(([shard]) =>
-      transaction.getMany(
-        segments.map(segment => getRecordName(segment, shard)),
-      ),
+  const slots = Object.keys(shards[0] ?? {}).filter(slot =>
+    hasMatchingMessage(
+      shards.map(shard => shard?.[slot] ?? ''),
+      tokens,
     ),
   );
-  const canMatch = (segmentIndex, pageNumber) =>
-    conditions.every(([, bits], index) => {
-      const {filter} = recordsByCondition[index][segmentIndex][pageNumber];
-      return !filter || hasFilterBits(filter, bits);
-    });
-  return segments.flatMap(({conversationId}, segmentIndex) =>
-    Object.entries(recordsByCondition[0][segmentIndex] ?? {})
-      .filter(([pageNumber]) => canMatch(segmentIndex, pageNumber))
-      .map(([pageNumber, {filter, newestAt}]) => ({
-        conversationId,
-        pageNumber: Number(pageNumber),
-        newestAt,
-        hasFilter: filter !== null,
-      })),
-  );
+  if (slots.length === 0) {
+    return [];
+  }
+  const directory = await transaction.get(getDirectoryName(segment));
+  return slots.map(slot => directory[slot]);
 };

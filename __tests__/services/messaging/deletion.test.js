@@ -16,15 +16,19 @@ test('a deleted unsent message leaves its text in no record', async () => {
   expect(await readStoreContents(phone)).not.toContain('door code');
 });
 
-test("deleting a message discards its page's search filter", async () => {
+test("a deleted message's words leave the search index", async () => {
   const {phone} = context;
   const mayaId = await phone.addContact('Maya');
-  const [id] = await seedMessages(phone, mayaId, createNumberedMessages(2));
+  const [id] = await seedMessages(
+    phone,
+    mayaId,
+    createNumberedMessages(40, number => number === 1 && {body: 'ZEPPELIN'}),
+  );
+  expect(await readStoreContents(phone)).toContain('zeppelin');
 
   await phone.services.messaging.deleteForMe(mayaId, id);
 
-  const filters = (await readStoreContents(phone)).match(/"filter":[^,]+/g);
-  expect(new Set(filters)).toEqual(new Set(['"filter":null']));
+  expect(await readStoreContents(phone)).not.toContain('zeppelin');
 });
 
 test('a deleted chat leaves no record', async () => {

@@ -1,10 +1,6 @@
 import {splitIntoBatches} from '../../arrays';
-import {readLastPageNumbers, readPages} from '../../storage/messagePages';
-import {
-  findCandidatePages,
-  listSegments,
-  rebuildPageFilter,
-} from '../../storage/searchIndex';
+import {readLastPageSummaries, readPages} from '../../storage/messagePages';
+import {findIndexedPages, listSegments} from '../../storage/searchIndex';
 import {
   containsAllTerms,
   getSearchWords,
@@ -12,8 +8,31 @@ import {
 } from '../../text/searchWords';
 
 // One step is a transaction of a few milliseconds.
-const SEGMENTS_PER_STEP = 64;
+const CONVERSATIONS_PER_STEP = 128;
+const SEGMENTS_PER_STEP = 16;
 const PAGES_PER_STEP = 8;
+
+const scanLastPages = async (transaction, conversationIds, terms) =>
+  (await readLastPageSummaries(transaction, conversationIds))
+    .filter(summary =>
+      summary?.texts.some(text => containsAllTerms(text, terms)),
+    )
+    .map(({address}) => address);
+
+const scanSegments = async (transaction, segments, terms) => {
+  const addressLists = await Promise.all(
+    segments.map(segment => findIndexedPages(transaction, segment, terms)),
+  );
+  return addressLists.flat();
+};
+
+const scanPages = async (transaction, addresses, terms) =>
+  (await readPages(transaction, addresses))
+    .flatMap(page => page?.messages ?? [])
+    .filter(message => containsAllTerms(getSearchableText(message), terms));
+
+const compareNewestFirst = (first, second) =>
+  second.sentAt - first.sentAt || second.order - first.order;
 
 /** Finds messages in short steps, so that typing and deliveries run in between. */
 export const createSearchService = ({platform: {clock}, scope, storage}) => {
@@ -24,39 +43,37 @@ export const createSearchService = ({platform: {clock}, scope, storage}) => {
       : storage.transact(operation);
   };
 
-  /** Returns the pages that may match, newest first. */
+  /** Returns the addresses of the pages that may match, newest first. */
   const listCandidates = async (conversationIds, terms, signal) => {
-    const lastPageNumbers = await storage.transact(transaction =>
-      readLastPageNumbers(transaction, conversationIds),
-    );
-    const segments = conversationIds.flatMap((id, index) =>
-      listSegments(id, lastPageNumbers[index]),
-    );
-    const candidates = [];
-    for (const batch of splitIntoBatches(segments, SEGMENTS_PER_STEP)) {
-      candidates.push(
-        ...(await runStep(signal, transaction =>
-          findCandidatePages(transaction, batch, terms),
-        )),
-      );
-    }
-    return candidates.sort((first, second) => second.newestAt - first.newestAt);
-  };
-
-  const scanPages = async (transaction, candidates, terms) => {
-    const pages = await readPages(transaction, candidates);
-    for (const [index, candidate] of candidates.entries()) {
-      if (pages[index] && !candidate.hasFilter) {
-        await rebuildPageFilter(transaction, candidate, pages[index].messages);
+    const includedIds = new Set(conversationIds);
+    // Keyed, because a last page that is indexed between two steps is found twice.
+    const candidates = new Map();
+    const collectCandidates = async (batches, scanBatch) => {
+      for (const batch of batches) {
+        const addresses = await runStep(signal, transaction =>
+          scanBatch(transaction, batch, terms),
+        );
+        for (const address of addresses) {
+          candidates.set(
+            `${address.conversationId}/${address.pageNumber}`,
+            address,
+          );
+        }
       }
-    }
-    return pages
-      .flatMap(page => page?.messages ?? [])
-      .filter(message => containsAllTerms(getSearchableText(message), terms));
+    };
+    await collectCandidates(
+      splitIntoBatches(conversationIds, CONVERSATIONS_PER_STEP),
+      scanLastPages,
+    );
+    const segments = await runStep(signal, listSegments);
+    await collectCandidates(
+      splitIntoBatches(segments, SEGMENTS_PER_STEP),
+      scanSegments,
+    );
+    return [...candidates.values()]
+      .filter(({conversationId}) => includedIds.has(conversationId))
+      .sort((first, second) => second.newestAt - first.newestAt);
   };
-
-  const compareNewestFirst = (first, second) =>
-    second.sentAt - first.sentAt || second.order - first.order;
 
   return {
     /**
