@@ -1,5 +1,11 @@
+import {sendSample} from '../../dev/media/samples';
 import {waitUntil} from '../../dev/waitUntil';
-import {MINUTE_MS, SECOND_MS} from '../../src/durations';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../src/durations';
+import {
+  createTextFile,
+  listPhoneFiles,
+  readAttachment,
+} from '../support/attachments';
 import {createGroupOfThree} from '../support/groups';
 import {
   listTexts,
@@ -76,6 +82,29 @@ describe.each([
       memberId: alice.id,
     });
   });
+});
+
+test('a disappearing file is removed from both phones, with its decrypted copy', async () => {
+  const {alice, bob} = await context.createContacts();
+  await alice.services.disappearing.setTimer(bob.id, 3600);
+  const sample = createTextFile('Door code.txt', '4821');
+  const message = await sendSample(alice.services, bob.id, sample);
+  await readAttachment(alice, message);
+  await readAttachment(bob, message);
+  await bob.services.readReceipts.markAsRead(alice.id);
+  await waitForEmptyOutboxes(alice, bob);
+
+  for (const phone of [alice, bob]) {
+    expect(await listPhoneFiles(phone)).toHaveLength(2);
+    const removeFile = jest.spyOn(phone.services.files, 'remove');
+
+    phone.platform.clock.advance(HOUR_MS);
+    await waitUntil(() => removeFile.mock.results.length > 0);
+    await removeFile.mock.results[0].value;
+
+    expect(await listPhoneFiles(phone)).toEqual([]);
+    expect(await readStoreContents(phone)).not.toContain('Door code');
+  }
 });
 
 test('a message ends the typing indicator', async () => {
