@@ -1,0 +1,87 @@
+import {act, renderAsync, screen} from '@testing-library/react-native';
+import jsQR from 'jsqr';
+import {useObjectOutput} from 'react-native-vision-camera';
+
+import AndroidQrScanner from '../../src/native/AndroidQrScanner';
+import IosQrScanner from '../../src/native/IosQrScanner';
+
+jest.mock('jsqr', () => jest.fn(() => ({data: 'code'})));
+jest.mock('react-native-vision-camera', () => ({
+  Camera: 'Camera',
+  useObjectOutput: jest.fn(),
+}));
+jest.useFakeTimers();
+
+const onScan = jest.fn();
+
+beforeEach(jest.clearAllMocks);
+
+describe('on Android', () => {
+  const image = {
+    width: 1080,
+    height: 1800,
+    cropAsync: jest.fn(async () => image),
+    resizeAsync: async () => image,
+    toRawPixelDataAsync: async () => ({
+      buffer: new ArrayBuffer(4),
+      width: 1,
+      height: 1,
+    }),
+    dispose: jest.fn(),
+  };
+  const takeSnapshot = jest.fn(async () => image);
+
+  const startPreview = async () => {
+    await renderAsync(<AndroidQrScanner onScan={onScan} />, {
+      createNodeMock: () => ({takeSnapshot}),
+    });
+    await act(async () => screen.root.props.onPreviewStarted());
+  };
+
+  test('the center square of the preview is decoded', async () => {
+    await startPreview();
+
+    expect(image.cropAsync).toHaveBeenCalledWith(0, 360, 1080, 1440);
+    expect(onScan).toHaveBeenCalledWith('code');
+  });
+
+  test('the snapshot and both copies are freed', async () => {
+    await startPreview();
+
+    expect(image.dispose).toHaveBeenCalledTimes(3);
+  });
+
+  test.each([
+    ['takeSnapshot', takeSnapshot],
+    ['cropAsync', image.cropAsync],
+    ['the decoder', jsQR],
+  ])('scanning continues after %s throws', async (_, failingStep) => {
+    failingStep.mockImplementationOnce(() => {
+      throw new Error('no frame');
+    });
+    await startPreview();
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(onScan).toHaveBeenCalledWith('code');
+  });
+
+  test('unmounting stops the snapshots', async () => {
+    await startPreview();
+
+    await screen.unmountAsync();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(takeSnapshot).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('on iOS, only a frame that holds a code is reported', async () => {
+  await renderAsync(<IosQrScanner onScan={onScan} />);
+  const [{onObjectsScanned}] = useObjectOutput.mock.lastCall;
+
+  onObjectsScanned([]);
+  onObjectsScanned([{value: 'code'}]);
+
+  expect(onScan.mock.calls).toEqual([['code']]);
+});
