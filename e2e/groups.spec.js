@@ -34,8 +34,10 @@ test('acceptance 9: a reply shows its quote, and only the second reaction remain
 
   await chooseFromMenu(maya, 'Meet at the hut?', 'Reply');
   await maya.sendText('On my way');
-  await jonas.getMessage('On my way').waitFor();
+  // Each change moves Maya's messages, so it must show before the next long press.
+  await maya.getMessage('On my way').waitFor();
   await chooseFromMenu(maya, 'Meet at the hut?', 'React with 👍');
+  await expect(maya.getButton('Reactions: 👍 1')).toBeVisible();
   await expect(jonas.getButton('Reactions: 👍 1')).toBeVisible();
   await chooseFromMenu(maya, 'Meet at the hut?', 'React with ❤️');
 
