@@ -19,8 +19,7 @@ export const selectHeldMember = (state, groupId) =>
     ?.memberIds.map(id => selectContact(state, id))
     .find(
       contact =>
-        getHoldReason(contact, selectSettings(state)) === 'key_changed' &&
-        !contact.blocked,
+        getHoldReason(contact, selectSettings(state)) === 'key_changed',
     );
 
 export const createGroup = createServiceThunk(({groups}, title, contactIds) =>

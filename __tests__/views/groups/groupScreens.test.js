@@ -2,6 +2,7 @@ import {screen, userEvent} from '@testing-library/react-native';
 
 import {setUpViews} from '../../support/renderView';
 import {MAX_GROUP_MEMBERS} from '../../../src/limits';
+import GroupFooter from '../../../src/views/groups/GroupFooter';
 import GroupInfoScreen from '../../../src/views/groups/GroupInfoScreen';
 import MemberPicker from '../../../src/views/groups/MemberPicker';
 import NameGroupScreen from '../../../src/views/groups/NameGroupScreen';
@@ -79,16 +80,38 @@ test('a former admin is offered no change', async () => {
   expect(screen.queryAllByLabelText(/Rename|Add members|Leave/)).toEqual([]);
 });
 
-test("Message Info shows each member's delivery", async () => {
-  const {groups, messaging} = context.phone.services;
+test("a blocked member's new key, which holds their copies, can be accepted", async () => {
+  const {groups, storage} = context.phone.services;
   const conversationId = await groups.create('Trip', contactIds);
-  const {id: messageId} = await messaging.sendText(conversationId, 'Hello');
-  await groups.removeMember(conversationId, contactIds[0]);
-
-  await context.renderScreen(MessageInfoScreen, {conversationId, messageId});
-
-  await screen.findByText('Members');
-  expect(screen.root).toHaveTextContent(
-    /Maya OkaforNot sent\. You're no longer in this group together.*José BergWaiting to send/,
+  await storage.transact(transaction =>
+    storage.contacts.update(transaction, contactIds[0], {
+      blocked: true,
+      keyChangePending: true,
+    }),
   );
+
+  await context.renderView(<GroupFooter conversationId={conversationId} />);
+
+  expect(screen.getByLabelText('Accept')).toBeOnTheScreen();
+});
+
+describe('Message Info after a removal', () => {
+  beforeEach(async () => {
+    const {groups, messaging} = context.phone.services;
+    const conversationId = await groups.create('Trip', contactIds);
+    const {id: messageId} = await messaging.sendText(conversationId, 'Hello');
+    await groups.removeMember(conversationId, contactIds[0]);
+    await context.renderScreen(MessageInfoScreen, {conversationId, messageId});
+    await screen.findByText('Members');
+  });
+
+  test("shows each member's delivery", () => {
+    expect(screen.root).toHaveTextContent(
+      /Maya OkaforNot sent\. You're no longer in this group together.*José BergWaiting to send/,
+    );
+  });
+
+  test('offers no retry of the cancelled copy', () => {
+    expect(screen.queryByLabelText('Try again')).toBeNull();
+  });
 });
