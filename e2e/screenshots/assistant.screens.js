@@ -59,16 +59,6 @@ test('assistant Markdown and menu', async ({openPhone, backend}) => {
 
 test('assistant failures', async ({openPhone, backend}) => {
   const sam = await openAssistant(openPhone);
-  const request = await interceptQuestion(
-    sam,
-    backend,
-    'Name every alpine hut',
-  );
-  request.sendText('There are more than a thousand. Starting in the west');
-  await sam.getText('in the west').waitFor();
-  await sam.press('Stop');
-  await captureScreen(sam, 'assistant-stopped');
-
   for (const [name, question, status, message] of [
     ['busy', 'Only the five highest', 503, 'Loading model'],
     ['too-long', 'Sum up the whole guidebook', 400, 'exceeds the context size'],
@@ -91,6 +81,17 @@ test('assistant failures', async ({openPhone, backend}) => {
   await sam.press('Try again');
   await sam.getText("isn't set up").waitFor();
   await captureScreen(sam, 'assistant-not-configured');
+  await sam.page.unrouteAll();
+
+  const request = await interceptQuestion(
+    sam,
+    backend,
+    'Name every alpine hut',
+  );
+  request.sendText('There are more than a thousand. Starting in the west');
+  await sam.getText('in the west').waitFor();
+  await sam.press('Stop');
+  await captureScreen(sam, 'assistant-stopped');
 
   await sam.setOnline(false);
   await sendQuestion(sam, 'Will it rain tomorrow?');
