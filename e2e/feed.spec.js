@@ -95,6 +95,22 @@ test('a reader reacts to a public post, reports it and blocks its author', async
   await expect(alice.getText('Nothing here yet')).toBeVisible();
 });
 
+test('an author deletes a post on their profile', async ({openPhone}) => {
+  const alice = await openPhone('Alice');
+  await alice.openTab('Feed');
+  await composePost(alice, {text: 'A mistake'});
+  await alice.press('Post');
+  await expect(getPost(alice, 'A mistake')).toContainText('Just now');
+
+  await alice.press('Your profile');
+  await pressInPost(alice, 'A mistake', 'Post options');
+  await alice.pressInDialog('Delete post');
+  await alice.pressInDialog('Delete');
+  await alice.press('Back');
+
+  await expect(alice.getButton('Write a post')).toBeVisible();
+});
+
 test('scrolling loads the next page', async ({openPhone, createNodePhone}) => {
   const alice = await openPhone('Alice');
   const bob = await createNodePhone('Bob');

@@ -124,7 +124,8 @@ const NewPostScreen = ({navigation}) => {
 const styles = StyleSheet.create({
   audience: {paddingHorizontal: 4},
   card: {flexGrow: 1},
-  input: {flexGrow: 1, minHeight: 96, padding: 0, textAlignVertical: 'top'},
+  // Long text scrolls inside the field, so the audience stays on screen.
+  input: {flexGrow: 1, height: 96, padding: 0, textAlignVertical: 'top'},
   button: {minWidth: 96},
 });
 

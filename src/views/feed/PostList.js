@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {
   ActivityIndicator,
   FlatList,
@@ -31,6 +32,15 @@ const PostList = ({filter, header, emptyMessage, emptyAction}) => {
     loadMorePosts,
   } = usePosts(filter);
   const retryAction = {label: 'Try again', onPress: refreshPosts};
+
+  // A post that the user has just written is at the top.
+  const listRef = useRef(null);
+  const queuedPostId = posts[0]?.status === 'queued' ? posts[0].id : null;
+  useEffect(() => {
+    if (queuedPostId) {
+      listRef.current.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [queuedPostId]);
 
   const renderEmptyState = () => {
     if (isLoading) {
@@ -72,6 +82,7 @@ const PostList = ({filter, header, emptyMessage, emptyAction}) => {
         />
       )}
       <FlatList
+        ref={listRef}
         data={posts}
         renderItem={({item}) => (
           <PostCard post={item} hasProfileLink={!filter.authorId} />
@@ -108,7 +119,7 @@ const PostList = ({filter, header, emptyMessage, emptyAction}) => {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    paddingTop: 4,
+    paddingTop: 8,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },

@@ -50,7 +50,7 @@ const ProfileScreen = ({navigation, route}) => {
 };
 
 const styles = StyleSheet.create({
-  header: {gap: 12, paddingTop: 12},
+  header: {gap: 12, paddingTop: 8},
 });
 
 export default ProfileScreen;

@@ -66,9 +66,9 @@ async fn account_deletion_removes_posts_images_and_reactions(pool: PgPool) {
             .publish_post(&build_post(&[author.upload_image(JPEG).await]))
             .await;
     }
-    let kept_id = reader.publish_post(&build_public_post(&[])).await;
+    let other_post_id = reader.publish_post(&build_public_post(&[])).await;
     author
-        .request_reaction(&kept_id, "👍")
+        .request_reaction(&other_post_id, "👍")
         .expect_status(204)
         .await;
 
@@ -77,7 +77,7 @@ async fn account_deletion_removes_posts_images_and_reactions(pool: PgPool) {
 
     assert_eq!(app.count_rows("posts").await, 1);
     assert_eq!(
-        reader.find_post(&kept_id).await["reactionCounts"],
+        reader.find_post(&other_post_id).await["reactionCounts"],
         json!({})
     );
     assert_eq!(count_blob_files(&app), 0);
