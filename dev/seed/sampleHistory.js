@@ -1,6 +1,7 @@
 // Each phone here is the `services` object of a signed-in client.
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../src/durations';
 import {drawLandscape} from '../media/landscape';
+import {publishSamplePost} from '../media/posts';
 import {readSampleClip, sendSample, sendSampleVoice} from '../media/samples';
 import {createFakeWifi} from '../node/wifi';
 import {waitUntil} from '../waitUntil';
@@ -13,6 +14,12 @@ const PACKING_LIST = {
 
 const waitForCallState = (phone, state) =>
   waitUntil(() => phone.calls.getCall()?.state === state);
+
+/** The server keeps the posts of an earlier run. */
+const removeOwnPosts = async ({feed, selfId}) => {
+  const {posts} = await feed.loadPage({authorId: selfId});
+  await Promise.all(posts.map(feed.remove));
+};
 
 const createActions = (phones, clock) => {
   /** Waits until every payload is delivered, then moves the clock on. */
@@ -64,6 +71,7 @@ export const playSampleHistory = async (phonesByName, clock) => {
   const {skipTime, sendText, holdCall} = createActions(phones, clock);
 
   for (const phone of phones) {
+    await removeOwnPosts(phone);
     for (const other of phones.filter(candidate => candidate !== phone)) {
       await phone.contacts.addFromLink(other.contacts.getOwnLink());
     }
@@ -86,6 +94,11 @@ export const playSampleHistory = async (phonesByName, clock) => {
   await holdCall(sam, jonas, 'video', 41 * MINUTE_MS);
   await holdCall(lena, sam, 'voice');
   await sendText(lena, maya.selfId, 'Take lots of photos!');
+  await publishSamplePost(lena, {
+    visibility: 'public',
+    text: 'Clear skies over the valley all week. Bring a warm layer.',
+    photos: [await drawLandscape('night')],
+  });
   await skipTime(24 * HOUR_MS);
 
   await sendSampleVoice(sam, jonas.selfId, 12);
@@ -115,6 +128,21 @@ export const playSampleHistory = async (phonesByName, clock) => {
     replyToId: photo.id,
   });
   await holdCall(maya, sam, 'voice', 3 * MINUTE_MS);
+
+  await publishSamplePost(sam, {
+    visibility: 'private',
+    text: 'Made it to the hut before the rain. Soup has never tasted this good.',
+  });
+  const post = await publishSamplePost(maya, {
+    visibility: 'private',
+    text: 'Two days, one ridge, zero bars of signal.',
+    photos: [await drawLandscape('sunset'), await drawLandscape('lake')],
+  });
+  await Promise.all([
+    jonas.feed.react(post, '👍'),
+    priya.feed.react(post, '😍'),
+    lena.feed.react(post, '😍'),
+  ]);
 
   const wifi = createFakeWifi();
   [sam, maya].forEach(phone => phone.platform.wifi.join(wifi.createStation()));

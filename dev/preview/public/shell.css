@@ -32,3 +32,17 @@ form {
 aside {
   width: 260px;
 }
+button {
+  margin-bottom: 8px;
+  padding: 8px 14px;
+  border: 0;
+  border-radius: 10px;
+  background: #fff;
+  color: #8f2c18;
+  font: inherit;
+  font-weight: 500;
+  cursor: pointer;
+}
+button:disabled {
+  opacity: 0.5;
+}

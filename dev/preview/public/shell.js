@@ -71,6 +71,13 @@ const refreshMail = async () => {
 setInterval(refreshMail, MAIL_POLL_INTERVAL_MS);
 const phones = await Promise.all(PHONE_IDS.map(addPhone));
 
+// The switches start on, so the permissions start granted.
+for (const {platform} of phones) {
+  ['Camera', 'Microphone', 'Notifications'].forEach(name =>
+    SWITCHES[name](platform, true),
+  );
+}
+
 const setStatus = (text, isBusy = false) => {
   document.getElementById('status').textContent = text;
   document
