@@ -15,6 +15,13 @@ import {buildServerBinary} from '../dev/services/serverBinary';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'src/api/generated');
 
+// The generator always bundles an event stream reader that needs a streaming `fetch`.
+const EVENT_STREAM_MODULE = `// This file is written by scripts/generateApi.js.
+export const createSseClient = () => {
+  throw new Error('fetch cannot stream on a phone; use platform.textStream');
+};
+`;
+
 const listFiles = directory =>
   fs
     .readdirSync(directory, {recursive: true})
@@ -60,6 +67,10 @@ const generateFiles = async () => {
       await stripTypes(path.join(typeScriptDirectory, name)),
     );
   }
+  files.set(
+    path.join(OUTPUT_DIRECTORY, 'core/serverSentEvents.gen.js'),
+    EVENT_STREAM_MODULE,
+  );
   fs.rmSync(typeScriptDirectory, {recursive: true});
   return files;
 };
