@@ -2,7 +2,6 @@ import {createSlice} from '@reduxjs/toolkit';
 
 import {AppError} from '../AppError';
 import {groupItems} from '../arrays';
-import {PAGE_LENGTH} from '../services/messaging/historyService';
 import {createServiceThunk} from './createServiceThunk';
 import {
   EMPTY_WINDOW,
@@ -90,8 +89,9 @@ const createWindowThunk =
       ...args,
     );
 
+/** A failure shows as the window's `status`, so this never rejects. */
 export const loadInitialMessages = createWindowThunk(
-  async ({history, dispatch}, conversationId) => {
+  async ({platform, history, dispatch}, conversationId) => {
     try {
       const fields = await history.loadInitial(conversationId);
       const messageId = fields.unreadDivider?.messageId;
@@ -99,35 +99,27 @@ export const loadInitialMessages = createWindowThunk(
       dispatch(windowReplaced(conversationId, {...fields, scrollTarget}));
     } catch (error) {
       dispatch(windowUpdated(conversationId, {status: 'failed'}));
-      throw error;
+      platform.reportError(error);
     }
   },
 );
 
 export const loadOlderMessages = createWindowThunk(
-  async ({messaging, dispatch, messageWindow}, conversationId) => {
+  async ({history, dispatch, messageWindow}, conversationId) => {
     if (messageWindow.hasOlder && !messageWindow.scrollTarget) {
       const beforeId = messageWindow.messages[0]?.id;
-      const page = await messaging.listBefore(conversationId, {
-        beforeId,
-        count: PAGE_LENGTH,
-      });
-      const hasOlder = page.length === PAGE_LENGTH;
-      dispatch(olderPageLoaded(conversationId, {beforeId, page, hasOlder}));
+      const older = await history.loadOlder(conversationId, beforeId);
+      dispatch(olderPageLoaded(conversationId, {beforeId, ...older}));
     }
   },
 );
 
 export const loadNewerMessages = createWindowThunk(
-  async ({messaging, dispatch, messageWindow}, conversationId) => {
+  async ({history, dispatch, messageWindow}, conversationId) => {
     if (messageWindow.hasNewer && !messageWindow.scrollTarget) {
       const afterId = messageWindow.messages.at(-1)?.id;
-      const page = await messaging.listAfter(conversationId, {
-        afterId,
-        count: PAGE_LENGTH,
-      });
-      const hasNewer = page.length === PAGE_LENGTH;
-      dispatch(newerPageLoaded(conversationId, {afterId, page, hasNewer}));
+      const newer = await history.loadNewer(conversationId, afterId);
+      dispatch(newerPageLoaded(conversationId, {afterId, ...newer}));
     }
   },
 );

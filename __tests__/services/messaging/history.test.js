@@ -28,6 +28,13 @@ test('a chat opens around its first unread message', async () => {
   });
 });
 
+test('a full page that ends with the newest message has no newer page', async () => {
+  const {page, hasNewer} = await services.history.loadNewer(mayaId, ids[349]);
+
+  expect(page).toHaveLength(50);
+  expect(hasNewer).toBe(false);
+});
+
 test('reading through a message leaves the later ones unread', async () => {
   await services.readReceipts.markAsRead(mayaId, {throughId: ids[389]});
 

@@ -1,7 +1,8 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, userEvent} from '@testing-library/react-native';
 
 import {setUpViews} from '../../support/renderView';
 import {DAY_MS, MINUTE_MS} from '../../../src/durations';
+import {StorageError} from '../../../src/storage/StorageError';
 import ConversationScreen from '../../../src/views/conversation/ConversationScreen';
 import {createListItems} from '../../../src/views/conversation/listItems';
 import * as bubbleModule from '../../../src/views/conversation/MessageBubble';
@@ -35,6 +36,42 @@ test('the unread divider counts the unread messages', async () => {
   );
 
   expect(screen.getByText('2 unread messages')).toBeOnTheScreen();
+});
+
+test('messages that arrive in the background get an unread divider', async () => {
+  const {appState} = context.phone.platform;
+  const conversationId = await openChat(createNumberedMessages(1));
+  await act(async () => appState.setForeground(false));
+  await act(() => context.phone.receiveText(conversationId, 'First'));
+  await act(() => context.phone.receiveText(conversationId, 'Second'));
+
+  await act(async () => appState.setForeground(true));
+
+  expect(await screen.findByText('2 unread messages')).toBeOnTheScreen();
+});
+
+describe('a chat that cannot be read from storage', () => {
+  beforeEach(async () => {
+    const {phone} = context;
+    const conversationId = await phone.addContact('Maya Okafor');
+    await seedMessages(phone, conversationId, createNumberedMessages(1));
+    jest
+      .spyOn(phone.services.history, 'loadInitial')
+      .mockRejectedValueOnce(new StorageError('cannot read 1 records'));
+    await context.renderScreen(ConversationScreen, {conversationId});
+    await screen.findByText("Couldn't open this chat");
+    expect(phone.reportedErrors.splice(0)).toHaveLength(1);
+  });
+
+  test('does not report a failed save', () => {
+    expect(screen.queryByText(/Couldn't save/)).toBeNull();
+  });
+
+  test('opens on a retry', async () => {
+    await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
+
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+  });
 });
 
 test('a failed message gives its reason', async () => {

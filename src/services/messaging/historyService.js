@@ -1,6 +1,6 @@
 import {isUnread} from '../conversations/timeline';
 
-export const PAGE_LENGTH = 50;
+const PAGE_LENGTH = 50;
 /** Messages after the target of a jump: more than one screen, and quick to lay out. */
 const TRAILING_LENGTH = 25;
 
@@ -8,15 +8,29 @@ const TRAILING_LENGTH = 25;
 export const createHistoryService = ({storage}) => {
   const {messages, conversations} = storage;
 
-  const readLatest = async (transaction, conversationId) => {
+  // Both read one more message than they return, to learn whether another page exists.
+  const readOlder = async (transaction, conversationId, beforeId) => {
     const page = await messages.listBefore(transaction, conversationId, {
-      count: PAGE_LENGTH,
+      beforeId,
+      count: PAGE_LENGTH + 1,
     });
     return {
-      messages: page,
-      hasOlder: page.length === PAGE_LENGTH,
-      hasNewer: false,
+      page: page.slice(-PAGE_LENGTH),
+      hasOlder: page.length > PAGE_LENGTH,
     };
+  };
+
+  const readNewer = async (transaction, conversationId, afterId, count) => {
+    const page = await messages.listAfter(transaction, conversationId, {
+      afterId,
+      count: count + 1,
+    });
+    return {page: page.slice(0, count), hasNewer: page.length > count};
+  };
+
+  const readLatest = async (transaction, conversationId) => {
+    const {page, hasOlder} = await readOlder(transaction, conversationId);
+    return {messages: page, hasOlder, hasNewer: false};
   };
 
   const readAround = async (transaction, conversationId, messageId) => {
@@ -24,18 +38,17 @@ export const createHistoryService = ({storage}) => {
     if (!target) {
       return null;
     }
-    const older = await messages.listBefore(transaction, conversationId, {
-      beforeId: messageId,
-      count: PAGE_LENGTH,
-    });
-    const newer = await messages.listAfter(transaction, conversationId, {
-      afterId: messageId,
-      count: TRAILING_LENGTH,
-    });
+    const older = await readOlder(transaction, conversationId, messageId);
+    const newer = await readNewer(
+      transaction,
+      conversationId,
+      messageId,
+      TRAILING_LENGTH,
+    );
     return {
-      messages: [...older, target, ...newer],
-      hasOlder: older.length === PAGE_LENGTH,
-      hasNewer: newer.length === TRAILING_LENGTH,
+      messages: [...older.page, target, ...newer.page],
+      hasOlder: older.hasOlder,
+      hasNewer: newer.hasNewer,
     };
   };
 
@@ -62,6 +75,18 @@ export const createHistoryService = ({storage}) => {
   return {
     loadLatest: conversationId =>
       storage.transact(transaction => readLatest(transaction, conversationId)),
+
+    /** Resolves with `{page, hasOlder}`. */
+    loadOlder: (conversationId, beforeId) =>
+      storage.transact(transaction =>
+        readOlder(transaction, conversationId, beforeId),
+      ),
+
+    /** Resolves with `{page, hasNewer}`. */
+    loadNewer: (conversationId, afterId) =>
+      storage.transact(transaction =>
+        readNewer(transaction, conversationId, afterId, PAGE_LENGTH),
+      ),
 
     /** Resolves with null if `messageId` is not stored. */
     loadAround: (conversationId, messageId) =>

@@ -209,10 +209,6 @@ export const createMessagingService = services => {
       storage.transact(transaction =>
         storage.messages.listBefore(transaction, conversationId, range),
       ),
-    listAfter: (conversationId, range) =>
-      storage.transact(transaction =>
-        storage.messages.listAfter(transaction, conversationId, range),
-      ),
     getDeliveries: messageId =>
       storage.transact(transaction => readDeliveries(transaction, messageId)),
   };

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {
@@ -36,6 +36,7 @@ export const useOpenConversation = (conversationId, messageId) => {
   const runAction = useRunAction();
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
+  const wasVisible = useRef(isVisible);
   const readPosition = useSelector(
     state => selectReadPosition(state, conversationId),
     shallowEqual,
@@ -65,7 +66,15 @@ export const useOpenConversation = (conversationId, messageId) => {
   useEffect(() => {
     if (isVisible && readPosition) {
       const {conversation, throughId} = readPosition;
-      runAction(markConversationAsRead(conversation.id, {throughId}));
+      // Messages that arrived while the chat was hidden may fill more than the
+      // screen, so it reopens at the first of them.
+      const isResuming = !wasVisible.current && !throughId;
+      runAction(
+        isResuming
+          ? loadInitialMessages(conversation.id)
+          : markConversationAsRead(conversation.id, {throughId}),
+      );
     }
+    wasVisible.current = isVisible;
   }, [readPosition, isVisible, runAction]);
 };
