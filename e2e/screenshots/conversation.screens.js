@@ -27,6 +27,21 @@ const createHistory = () => [
   {body: '🙌', isOutgoing: true, route: 'lan'},
 ];
 
+/** Makes a service's method wait, and resolves with a function that makes it fail. */
+const stallMethod = async (phone, serviceName, methodName) => {
+  await phone.run(
+    ({services}, [service, method]) => {
+      const result = new Promise((resolve, reject) => {
+        window.rejectStalledCall = reject;
+      });
+      services[service][method] = () => result;
+    },
+    [serviceName, methodName],
+  );
+  return () =>
+    phone.run(() => window.rejectStalledCall(new Error('read failed')));
+};
+
 test('a conversation and its message menu', async ({
   openPhone,
   createNodePhone,
@@ -99,6 +114,35 @@ test('unread messages, search and chat settings', async ({
   await sam.getField('Search this chat').fill('trail map');
   await sam.press('Older result');
   await captureScreen(sam, 'conversation-search');
+});
+
+test('slow and failing storage', async ({openPhone, createNodePhone}) => {
+  const sam = await openPhone('Sam Rivera');
+  const maya = await createNodePhone('Maya Okafor');
+  await exchangeLinks(sam, maya);
+  await seedMessages(sam, maya.id, createHistory());
+  await sam.getField('Search chats').fill('zeppelin');
+  await sam.getText('No results').waitFor();
+  await captureScreen(sam, 'chats-search-empty');
+
+  // The app logs each failure below, which would fail this test.
+  await sam.run(({platform}) => {
+    platform.reportError = () => {};
+  });
+  const failSearch = await stallMethod(sam, 'search', 'findMessages');
+  await sam.getField('Search chats').fill('ferry');
+  await captureScreen(sam, 'chats-search-loading');
+  await failSearch();
+  await sam.getText("Couldn't search").waitFor();
+  await captureScreen(sam, 'chats-search-error');
+  await sam.getField('Search chats').fill('');
+
+  const failLoading = await stallMethod(sam, 'history', 'loadInitial');
+  await sam.openChat('Maya Okafor');
+  await captureScreen(sam, 'conversation-loading');
+  await failLoading();
+  await sam.getText("Couldn't open this chat").waitFor();
+  await captureScreen(sam, 'conversation-error', {isMain: true});
 });
 
 test('a group conversation', async ({openPhone, createNodePhone}) => {

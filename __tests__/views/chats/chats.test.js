@@ -52,6 +52,20 @@ test('a removed message leaves the results on screen', async () => {
   expect(await screen.findByText('No results')).toBeOnTheScreen();
 });
 
+test('a failed search can be tried again', async () => {
+  const {services, reportedErrors} = context.phone;
+  await openChats();
+  jest
+    .spyOn(services.search, 'findMessages')
+    .mockRejectedValueOnce(new Error('read failed'));
+  await enterQuery('ferry');
+
+  await userEvent.press(await screen.findByText('Try again'));
+
+  expect(await screen.findByText('Messages')).toBeOnTheScreen();
+  expect(reportedErrors.splice(0)).toHaveLength(1);
+});
+
 test('a draft replaces the preview', async () => {
   const {conversationId} = await openChats();
 

@@ -10,24 +10,10 @@ import {usePeople} from '../hooks/usePeople';
 import ChatRow from './ChatRow';
 import MessageResultRow from './MessageResultRow';
 
-const EMPTY_STATES = {
-  complete: {
-    icon: 'magnify',
-    title: 'No results',
-    message: 'Check the spelling or try another word.',
-  },
-  failed: {
-    icon: 'alert-circle-outline',
-    tone: 'error',
-    title: "Couldn't search",
-    message: 'Your messages could not be read. Type the search again.',
-  },
-};
-
 /** The `chats` whose name matches `query`, then their matching messages. */
 const SearchResults = ({query, chats, now, onOpen}) => {
   const {getName} = usePeople();
-  const {status, results, loadMore} = useMessageSearch(query);
+  const {status, results, loadMore, retrySearch} = useMessageSearch(query);
   const chatIds = new Set(chats.map(({id}) => id));
   const sections = [
     {
@@ -53,11 +39,26 @@ const SearchResults = ({query, chats, now, onOpen}) => {
     },
   ].filter(({data}) => data.length > 0);
 
+  if (status === 'failed') {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="error"
+        title="Couldn't search"
+        message="Your messages could not be read from this phone's storage."
+        action={{label: 'Try again', onPress: retrySearch}}
+      />
+    );
+  }
   if (sections.length === 0) {
     return status === 'pending' ? (
       <ListSkeleton />
     ) : (
-      <EmptyState {...EMPTY_STATES[status]} />
+      <EmptyState
+        icon="magnify"
+        title="No results"
+        message="Check the spelling or try another word."
+      />
     );
   }
   return (

@@ -16,6 +16,7 @@ export const useMessageSearch = (query, conversationId) => {
   const {reportError} = usePlatform();
   const [search, setSearch] = useState(IDLE);
   const [paging, setPaging] = useState({query, limit: RESULTS_PER_PAGE});
+  const [retryCount, setRetryCount] = useState(0);
   const limit = paging.query === query ? paging.limit : RESULTS_PER_PAGE;
 
   useEffect(() => {
@@ -55,12 +56,13 @@ export const useMessageSearch = (query, conversationId) => {
       controller.abort();
       unsubscribe();
     };
-  }, [query, conversationId, limit, dispatch, reportError]);
+  }, [query, conversationId, limit, retryCount, dispatch, reportError]);
 
   const hasMore = search.results.length === limit;
   return {
     ...search,
     hasMore,
+    retrySearch: () => setRetryCount(retryCount + 1),
     loadMore: () => hasMore && setPaging({query, limit: 2 * limit}),
   };
 };
