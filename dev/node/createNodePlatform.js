@@ -51,7 +51,6 @@ export const createNodePlatform = async ({
     appState,
     appSwitcher: createFakeAppSwitcher(appState),
     callAudio: createFakeCallAudio(),
-    clock: createFakeClock(),
     audio: createNodeAudio({clock, fileSystem}),
     clock,
     config: {serverUrl, appVersion: version},

@@ -69,7 +69,6 @@ export const SIGNED_IN_SCREENS = {
   NewChat: NewChatScreen,
   NewGroup: NewGroupScreen,
   NewCall: NewCallScreen,
-  NewChat: NewChatScreen,
   NewPost: NewPostScreen,
   NotificationSettings: NotificationSettingsScreen,
   Outbox: OutboxScreen,
