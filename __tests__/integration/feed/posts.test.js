@@ -52,6 +52,16 @@ describe.each([PRIVATE, PUBLIC])('a $visibility post', filter => {
     );
   });
 
+  test('leaves the cache when a reaction finds it deleted', async () => {
+    await alice.services.feed.remove(post);
+
+    await expect(bob.services.feed.react(post, '👍')).rejects.toMatchObject({
+      code: 'not_found',
+    });
+
+    expect(await bob.services.feed.listCached(filter)).toEqual([]);
+  });
+
   test('counts one reaction for each member', async () => {
     await alice.services.feed.react(post, '👍');
     await bob.services.feed.react(post, '😂');

@@ -96,6 +96,22 @@ test('deleting a queued post also deletes a copy that reached the server', async
   expect(await loadOwnTexts()).toEqual([]);
 });
 
+test('a deleted queued post leaves the cache that a page load added it to', async () => {
+  const {api, feed} = alice.services;
+  const post = await queueFailingPost({text: 'withdrawn'}, LOST_RESPONSE);
+  const spy = jest
+    .spyOn(api, 'call')
+    .mockRejectedValueOnce(new AppError('timeout', 'injected failure'));
+  await feed.remove(post);
+  await waitUntil(() => spy.mock.calls.length > 0);
+  expect(await loadOwnTexts()).toHaveLength(1);
+
+  await alice.platform.clock.advance(RETRY_DELAYS_MS[1]);
+  await waitForEmptyQueue();
+
+  expect(await feed.listCached({authorId: alice.id})).toEqual([]);
+});
+
 test('a refused post does not hold up later ones', async () => {
   await queueFailingPost({text: 'refused'}, REFUSAL);
 

@@ -68,6 +68,35 @@ export const createFeedService = async services => {
     return createPostCipher(sodium, postKey).encryptText('reaction', emoji);
   };
 
+  const removeLocalCopy = post =>
+    storage.transact(async transaction => {
+      await postKeys.remove(transaction, post);
+      postImages.remove(transaction, post);
+      await commitChange(transaction, {type: 'removed', post});
+    });
+
+  /** Awaits a request about `post`. `not_found` also removes the post from this phone. */
+  const awaitPostRequest = async (post, request) => {
+    try {
+      await request;
+    } catch (error) {
+      if (error.code === 'not_found') {
+        await removeLocalCopy(post);
+      }
+      throw error;
+    }
+  };
+
+  const sendReaction = async (post, emoji) => {
+    const path = {id: post.id};
+    if (emoji) {
+      const content = await encodeReaction(post, emoji);
+      await api.call(setPostReaction, {path, body: {content}});
+    } else {
+      await api.call(deletePostReaction, {path});
+    }
+  };
+
   return {
     start: queue.flush,
     /** The collection of unpublished posts. */
@@ -118,22 +147,12 @@ export const createFeedService = async services => {
       if (!(await queue.cancel(post.id))) {
         await deleteServerPost(api, post.id);
       }
-      await storage.transact(async transaction => {
-        await postKeys.remove(transaction, post);
-        postImages.remove(transaction, post);
-        await commitChange(transaction, {type: 'removed', post});
-      });
+      await removeLocalCopy(post);
     },
 
     /** Replaces the user's reaction. A null `emoji` removes it. */
     react: async (post, emoji) => {
-      const path = {id: post.id};
-      if (emoji) {
-        const content = await encodeReaction(post, emoji);
-        await api.call(setPostReaction, {path, body: {content}});
-      } else {
-        await api.call(deletePostReaction, {path});
-      }
+      await awaitPostRequest(post, sendReaction(post, emoji));
       await storage.transact(transaction =>
         commitChange(transaction, {
           type: 'updated',
@@ -143,6 +162,9 @@ export const createFeedService = async services => {
     },
 
     report: (post, reason) =>
-      api.call(reportPost, {path: {id: post.id}, body: {reason}}),
+      awaitPostRequest(
+        post,
+        api.call(reportPost, {path: {id: post.id}, body: {reason}}),
+      ),
   };
 };

@@ -64,11 +64,14 @@ export const createPostQueue = async ({
     });
   };
 
-  /** An attempt whose response was lost may have published the post. */
-  const discardPost = async ({id, images}) => {
-    await Promise.all(images.map(files.remove));
-    await deleteServerPost(api, id);
-    await storage.transact(transaction => posts.remove(transaction, id));
+  /** An attempt whose response was lost may have published the post, and a page may have loaded it. */
+  const discardPost = async post => {
+    await Promise.all(post.images.map(files.remove));
+    await deleteServerPost(api, post.id);
+    await storage.transact(async transaction => {
+      await commitChange(transaction, {type: 'removed', post});
+      posts.remove(transaction, post.id);
+    });
   };
 
   const recordFailure = (id, error) => {
