@@ -30,6 +30,8 @@ pub const JOB_BATCH_LENGTH: i64 = 1000;
 pub const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 pub const REGISTRATION_TOKEN_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 pub const BEARER_TOKEN_LIFETIME: TimeDelta = TimeDelta::days(90);
+/// Shorter than the app's 15 s request timeout, so the user sees the real cause.
+pub const SMTP_TIMEOUT: Duration = Duration::from_secs(10);
 pub const MAX_ATTEMPTS_PER_CHALLENGE: i32 = 5;
 pub const MAX_FAILURES_PER_EMAIL_PER_DAY: i64 = 10;
 pub const MAX_CODES_PER_EMAIL_PER_HOUR: i64 = 5;

@@ -1,16 +1,12 @@
-use std::time::Duration;
-
 use anyhow::Context;
 use lettre::message::Mailbox;
 use lettre::message::header::ContentType;
 use lettre::{Address, AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
+use tokio::time::timeout;
 
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 use crate::limits;
-
-/// Shorter than the app's 15 s request timeout, so the user sees the real cause.
-const SMTP_TIMEOUT: Duration = Duration::from_secs(10);
 
 pub struct Mailer {
     transport: AsyncSmtpTransport<Tokio1Executor>,
@@ -21,7 +17,6 @@ impl Mailer {
     pub fn new(config: &Config) -> anyhow::Result<Self> {
         let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(&config.smtp_url)
             .context("SMTP_URL is invalid")?
-            .timeout(Some(SMTP_TIMEOUT))
             .build();
         Ok(Self {
             transport,
@@ -42,18 +37,18 @@ impl Mailer {
                  If you didn't ask for it, you can ignore this email.\n"
             ))
             .map_err(|_| ApiError::InvalidEmail)?;
-        self.transport
-            .send(message)
+        // lettre's own asynchronous timeout covers only the TCP handshake.
+        timeout(limits::SMTP_TIMEOUT, self.transport.send(message))
             .await
+            .map_err(|_| {
+                tracing::warn!("SMTP delivery exceeded {:?}", limits::SMTP_TIMEOUT);
+                ApiError::Unavailable("mail server")
+            })?
             .map(drop)
             .map_err(|error| {
                 // The text of an SMTP reply can quote the recipient, so only its status is logged.
                 let status = error.status().map(u16::from);
-                tracing::warn!(
-                    status,
-                    is_timeout = error.is_timeout(),
-                    "SMTP delivery failed"
-                );
+                tracing::warn!(status, "SMTP delivery failed");
                 match status {
                     Some(501 | 550 | 553) => ApiError::InvalidEmail,
                     _ => ApiError::Unavailable("mail server"),

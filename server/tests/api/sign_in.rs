@@ -3,8 +3,9 @@ use lanyard_server::limits;
 use reqwest::RequestBuilder;
 use serde_json::{Value, json};
 use sqlx::PgPool;
+use tokio::net::TcpListener;
 
-use crate::support::{RequestExt, TestApp, generate_email};
+use crate::support::{RequestExt, TestApp, advance_clock, generate_email};
 
 const EMAIL: &str = "name@example.com";
 
@@ -257,4 +258,20 @@ async fn job_deletes_only_expired_registration_tokens(pool: PgPool) {
     app.run_jobs().await;
 
     assert_eq!(app.count_rows("registration_tokens").await, 1);
+}
+
+#[sqlx::test]
+async fn unresponsive_mail_server_times_out(pool: PgPool) {
+    let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
+    let smtp_url = format!("smtp://{}", listener.local_addr().unwrap());
+    let app = TestApp::start_with(pool, |config| config.smtp_url = smtp_url).await;
+
+    tokio::join!(
+        build_code_request(&app, EMAIL).expect_error(503, "unavailable"),
+        async {
+            let open_connection = listener.accept().await.unwrap();
+            advance_clock(limits::SMTP_TIMEOUT).await;
+            open_connection
+        }
+    );
 }
