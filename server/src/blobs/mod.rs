@@ -5,6 +5,7 @@ mod create;
 mod download;
 mod upload;
 
+use std::io::ErrorKind;
 use std::path::PathBuf;
 
 use chrono::{DateTime, Utc};
@@ -15,6 +16,7 @@ use utoipa_axum::router::OpenApiRouter;
 use uuid::Uuid;
 
 pub use self::cleanup::delete_expired_blobs;
+use crate::error::ApiError;
 use crate::limits;
 use crate::state::AppState;
 
@@ -35,6 +37,14 @@ struct UploadStatus {
 
 pub fn get_blob_path(state: &AppState, id: Uuid) -> PathBuf {
     state.config.blob_directory.join(id.to_string())
+}
+
+/// A row can lack its file during a deletion, or after a restore from backups of different ages.
+pub fn map_open_error(error: std::io::Error) -> ApiError {
+    match error.kind() {
+        ErrorKind::NotFound => ApiError::NotFound("blob"),
+        _ => error.into(),
+    }
 }
 
 fn hash_access_key(access_key: &[u8]) -> Vec<u8> {

@@ -11,7 +11,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::{UploadStatus, compute_expiry, get_blob_path};
+use super::{UploadStatus, compute_expiry, get_blob_path, map_open_error};
 use crate::auth::AuthenticatedDevice;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
@@ -71,7 +71,9 @@ async fn upload_blob_part(
     }
 
     let end = blob.size_bytes.min(offset + BLOB_PART_BYTES);
-    let file = open_at_offset(&state, id, offset).await?;
+    let file = open_at_offset(&state, id, offset)
+        .await
+        .map_err(map_open_error)?;
     timeout(
         BLOB_PART_TIMEOUT,
         write_part(multipart?, file, (end - offset) as usize),

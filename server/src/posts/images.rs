@@ -16,7 +16,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::auth::AuthenticatedDevice;
-use crate::blobs::get_blob_path;
+use crate::blobs::{get_blob_path, map_open_error};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::Path;
 use crate::limits::MAX_POST_IMAGE_BYTES;
@@ -49,7 +49,9 @@ async fn download_post_image(
     .await?
     .flatten()
     .ok_or(ApiError::NotFound("image"))?;
-    let file = File::open(get_blob_path(&state, id)).await?;
+    let file = File::open(get_blob_path(&state, id))
+        .await
+        .map_err(map_open_error)?;
     let headers = [
         (CONTENT_TYPE, content_type.as_str()),
         (X_CONTENT_TYPE_OPTIONS, "nosniff"),
@@ -88,7 +90,9 @@ pub async fn attach_images(
             )));
         }
         let content_type = if blob.is_public {
-            let detected_type = detect_content_type(state, blob_id).await?;
+            let detected_type = detect_content_type(state, blob_id)
+                .await
+                .map_err(map_open_error)?;
             Some(detected_type.ok_or_else(|| build_error("is not a JPEG or PNG"))?)
         } else {
             None

@@ -122,3 +122,15 @@ async fn concurrent_reservations_stop_at_the_quota(pool: PgPool) {
         .expect_error(403, "quota_exceeded")
         .await;
 }
+
+#[sqlx::test]
+async fn part_for_a_missing_file_is_not_found(pool: PgPool) {
+    let (app, alice) = start_with_device(pool).await;
+    let id = reserve_blob(&alice, PART_BYTES + CONTENT.len()).await;
+    app.execute_sql(&format!("UPDATE blobs SET uploaded_bytes = {PART_BYTES}"))
+        .await;
+
+    upload_part(&alice, id, 1, CONTENT)
+        .expect_error(404, "not_found")
+        .await;
+}

@@ -127,3 +127,17 @@ async fn image_of_a_post_does_not_expire(pool: PgPool) {
         1
     );
 }
+
+#[sqlx::test]
+async fn image_whose_file_is_missing_is_not_found(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let author = app.register_device().await;
+    let image_id = author.upload_image(JPEG).await;
+    author.publish_post(&build_public_post(&[image_id])).await;
+    std::fs::remove_file(app.blob_directory.path().join(image_id.to_string())).unwrap();
+
+    author
+        .get(&format!("/posts/images/{image_id}"))
+        .expect_error(404, "not_found")
+        .await;
+}
