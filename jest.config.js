@@ -43,6 +43,8 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/__tests__/{views,native}/**/*.test.js'],
       resolver: 'react-native-reanimated/jest/resolver',
+      // sodium-native's loader needs its Node build, and the preset omits the `node` export condition.
+      moduleNameMapper: {'^require-addon$': require.resolve('require-addon')},
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transform: {
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer',

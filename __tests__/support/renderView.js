@@ -23,11 +23,6 @@ import {setUpOfflinePhone} from './offlinePhone';
 // The Node platform needs the adapter that axios's React Native build lacks.
 jest.mock('axios', () => require('axios/dist/node/axios.cjs'));
 
-// sodium-native's loader exports its Node build only under the `node` condition, which the preset omits.
-jest.mock('require-addon', () =>
-  require('../../node_modules/require-addon/lib/node'),
-);
-
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
