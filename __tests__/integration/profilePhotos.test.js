@@ -60,6 +60,15 @@ test('a removal reaches contacts', async () => {
   expect(await loadAlicePhoto(bob)).toBeNull();
 });
 
+test('a removal reaches a contact who is added again', async () => {
+  await alice.services.contacts.remove(bob.id);
+  await alice.services.profilePhotos.remove();
+
+  await alice.services.contacts.addFromDirectory(bob.id);
+
+  expect(await loadAlicePhoto(bob)).toBeNull();
+});
+
 test('a photo that does not compress fits in one envelope', async () => {
   const raw = {width: 384, height: 384, channels: 3};
   const bytes = await sharp(randomBytes(384 * 384 * 3), {raw})

@@ -85,7 +85,8 @@ export const createProfilePhotoService = ({
 
   profile.onContactRequestSent(async (transaction, contactId) => {
     const record = await transaction.get(getRecordName(selfId));
-    if (record?.jpeg) {
+    // A null `jpeg` is sent too, because a former contact may hold a removed photo.
+    if (record) {
       sendPhoto(transaction, record.jpeg, [contactId]);
     }
   });
