@@ -21,6 +21,8 @@ const PostViewerScreen = ({route}) => {
   const query = useQuery(
     getImageQuery(useDispatch(), post, post.images[index]),
   );
+  // The grid's cached URI is invalid once Settings has removed the decrypted copies.
+  const uri = query.isFetchedAfterMount ? query.data : undefined;
   const stepBy = step => post.images[index + step] && setIndex(index + step);
 
   return (
@@ -36,7 +38,7 @@ const PostViewerScreen = ({route}) => {
           action={{label: 'Try again', onPress: () => query.refetch()}}
         />
       ) : (
-        <MediaView key={index} kind="image" uri={query.data} onSwipe={stepBy} />
+        <MediaView key={index} kind="image" uri={uri} onSwipe={stepBy} />
       )}
       {post.images.length > 1 && (
         <Pager index={index} count={post.images.length} onStep={stepBy} />
