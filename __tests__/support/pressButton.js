@@ -1,0 +1,7 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+/** Presses the button once it is enabled, and awaits its handler's promise inside `act`. */
+export const pressButton = async name => {
+  const button = await screen.findByRole('button', {name, disabled: false});
+  await act(async () => fireEvent.press(button));
+};
