@@ -35,6 +35,9 @@ export const selectTurns = createSelector(
 export const loadQuestionImageUri = createServiceThunk(({assistant}, turnId) =>
   assistant.getImageUri(turnId),
 );
+export const copyQuestionImage = createServiceThunk(({assistant}, turnId) =>
+  assistant.copyImage(turnId),
+);
 export const askQuestion = createServiceThunk(
   ({assistant}, question, onStored) =>
     assistant.askQuestion(question, onStored),

@@ -2,11 +2,30 @@ import {setUpViews} from '../../support/renderView';
 
 import {fireEventAsync, screen} from '@testing-library/react-native';
 
+import {createPickedFile} from '../../../dev/fakes/cacheFiles';
 import AssistantScreen from '../../../src/views/assistant/AssistantScreen';
+import {
+  UPRIGHT_PHOTO,
+  createCameraPhoto,
+  inspectPhoto,
+} from '../../support/photos';
+import {pressButton} from '../../support/pressButton';
+
+jest.mock('react-native/Libraries/Lists/FlatList', () =>
+  require('../../support/StaticFlatList'),
+);
 
 const sendResponse = jest.fn();
 const context = setUpViews(() => ({
-  textStream: {createAdapter: onText => () => sendResponse(onText)},
+  textStream: {createAdapter: onText => config => sendResponse(onText, config)},
+  mediaPicker: {
+    pickFromLibrary: async () => [
+      await createPickedFile(
+        context.phone.platform.fileSystem,
+        await createCameraPhoto(6),
+      ),
+    ],
+  },
 }));
 
 const streamEvents = (...events) =>
@@ -20,12 +39,16 @@ const streamError = code => streamEvents({type: 'error', code});
 const refuseRequest = code =>
   sendResponse.mockRejectedValueOnce({response: {data: {code, message: ''}}});
 
-const pressButton = async name =>
-  fireEventAsync.press(await screen.findByRole('button', {name}));
-
 const askQuestion = async () => {
   await context.renderScreen(AssistantScreen);
   await fireEventAsync.changeText(screen.getByLabelText('Question'), 'Why?');
+  await pressButton('Send');
+};
+
+const askWithPhoto = async () => {
+  await context.renderScreen(AssistantScreen);
+  await pressButton('Add a photo');
+  await screen.findByRole('button', {name: 'Remove photo'});
   await pressButton('Send');
 };
 
@@ -52,6 +75,38 @@ test('a question that is too long can be edited', async () => {
   await pressButton('Edit question');
 
   expect(screen.getByLabelText('Question')).toHaveDisplayValue('Why?');
+});
+
+test('editing a question that is too long restores its photo', async () => {
+  streamError('context_overflow');
+  await askWithPhoto();
+
+  await pressButton('Edit question');
+
+  expect(
+    await screen.findByRole('button', {name: 'Remove photo'}),
+  ).toBeOnTheScreen();
+});
+
+test('editing a question omits a photo that the model does not support', async () => {
+  const copyImage = jest.spyOn(context.phone.services.assistant, 'copyImage');
+  streamError('image_unsupported');
+  await askWithPhoto();
+
+  await pressButton('Edit question');
+
+  expect(copyImage).not.toHaveBeenCalled();
+});
+
+test('a picked geotagged photo is sent without its location', async () => {
+  streamText('A flag');
+
+  await askWithPhoto();
+  await screen.findByRole('button', {name: 'Copy answer'});
+
+  const [, request] = sendResponse.mock.lastCall;
+  const image = Buffer.from(JSON.parse(request.data).question.image, 'base64');
+  expect(await inspectPhoto(image)).toEqual(UPRIGHT_PHOTO);
 });
 
 test('Copy answer writes the answer to the clipboard', async () => {

@@ -4,7 +4,7 @@ import {generateId} from '../../crypto/encoding';
 import {MAX_MESSAGE_LENGTH} from '../../limits';
 import {isWithinLength} from '../../text/schemas';
 import {openAssistantHistory} from './assistantHistory';
-import {buildPrompt, decryptImage} from './prompt';
+import {buildPrompt, decryptImage, readImageBytes} from './prompt';
 import {streamAnswer} from './streamAnswer';
 
 /** Vision models scale a larger image down, and this stays under the server's 2 MiB. */
@@ -100,6 +100,15 @@ export const createAssistantService = async services => {
       platform.fileSystem.getUri(
         await decryptImage(files, history.turns.get(turnId).image),
       ),
+
+    /** Resolves with a copy of a question's image for `askQuestion`. The caller discards it. */
+    copyImage: async turnId => {
+      const {image} = history.turns.get(turnId);
+      const path = files.createTemporaryPath('.jpg');
+      const bytes = await readImageBytes(services, image);
+      await platform.fileSystem.write(path, 0, bytes);
+      return {path, width: image.width, height: image.height};
+    },
 
     /**
      * `image` is PreparedMedia made with QUESTION_IMAGE_OPTIONS; the caller discards it.

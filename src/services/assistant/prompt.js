@@ -28,8 +28,15 @@ export const selectHistory = turns => {
 export const decryptImage = (files, image) =>
   files.decrypt(image.file, 'image.jpg');
 
+export const readImageBytes = async ({platform, files}, image) =>
+  platform.fileSystem.read(
+    await decryptImage(files, image),
+    0,
+    image.file.sizeBytes,
+  );
+
 /** Builds the request for the last question of `turns`. Only the newest image is sent, for follow-up questions. */
-export const buildPrompt = async ({platform, files}, turns) => {
+export const buildPrompt = async (services, turns) => {
   const history = selectHistory(turns.slice(0, -2));
   const lastQuestion = turns.at(-2);
   const imageTurn = [
@@ -37,14 +44,12 @@ export const buildPrompt = async ({platform, files}, turns) => {
     lastQuestion,
   ].findLast(turn => turn.image);
 
-  const readImage = async image => {
-    const path = await decryptImage(files, image);
-    return toBase64(
-      platform.sodium,
-      await platform.fileSystem.read(path, 0, image.file.sizeBytes),
+  const image =
+    imageTurn &&
+    toBase64(
+      services.platform.sodium,
+      await readImageBytes(services, imageTurn.image),
     );
-  };
-  const image = imageTurn && (await readImage(imageTurn.image));
   const toQuestion = turn => ({
     text: turn.text,
     image: turn === imageTurn ? image : null,

@@ -38,7 +38,7 @@ const AssistantScreen = () => {
       />
       {!isOnline && <Banner icon="wifi-off" message="Needs internet" />}
       {hasTurns ? (
-        <TurnList onEditQuestion={draft.prependText} />
+        <TurnList onEditQuestion={draft.restoreQuestion} />
       ) : (
         <Suggestions
           hasTypedText={draft.text !== ''}

@@ -28,7 +28,7 @@ const TurnList = ({onEditQuestion}) => {
       <Answer
         isLatest
         turn={turn}
-        onEditQuestion={() => onEditQuestion(latestQuestion.text)}
+        onEditQuestion={() => onEditQuestion(latestQuestion, turn)}
       />
     ) : (
       <Answer turn={turn} />

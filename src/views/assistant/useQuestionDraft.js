@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {askQuestion} from '../../redux/assistantSlice';
+import {askQuestion, copyQuestionImage} from '../../redux/assistantSlice';
 import {discardMedia} from '../../redux/mediaThunks';
 import {
   QUESTION_IMAGE_OPTIONS,
@@ -46,6 +46,22 @@ export const useQuestionDraft = () => {
     setImage(null);
   };
 
+  const prependText = prefix => {
+    setText(current =>
+      current.startsWith(prefix) ? current : prefix + current,
+    );
+    inputRef.current.focus();
+  };
+
+  const restoreQuestion = async (question, {errorCode}) => {
+    prependText(question.text);
+    if (question.image && !image && errorCode !== 'image_unsupported') {
+      await runAction(async () =>
+        setImage(await dispatch(copyQuestionImage(question.id))),
+      );
+    }
+  };
+
   return {
     text,
     image,
@@ -54,12 +70,8 @@ export const useQuestionDraft = () => {
     dialog: picker.dialog,
     canSend: !picker.isBusy && isValidQuestion({text, image}),
     changeText: setText,
-    prependText: prefix => {
-      setText(current =>
-        current.startsWith(prefix) ? current : prefix + current,
-      );
-      inputRef.current.focus();
-    },
+    prependText,
+    restoreQuestion,
     pickImage: () => picker.pickFromLibrary({mediaType: 'photo', maxCount: 1}),
     captureImage: () => picker.captureWithCamera({mediaType: 'photo'}),
     removeImage: () => setImage(null),
