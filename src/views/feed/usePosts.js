@@ -75,9 +75,13 @@ export const usePosts = ({visibility, authorId}) => {
       await query.refetch();
       setIsRefreshing(false);
     },
-    loadMorePosts: () => {
-      if (query.hasNextPage && !query.isFetchingNextPage) {
-        query.fetchNextPage();
+    loadMorePosts: async () => {
+      // By default `fetchNextPage` cancels a running refetch, which loses the newest posts.
+      if (query.isRefetching) {
+        await query.refetch({cancelRefetch: false});
+      }
+      if (query.hasNextPage) {
+        await query.fetchNextPage({cancelRefetch: false});
       }
     },
   };
