@@ -36,6 +36,8 @@ export const usePosts = ({visibility, authorId}) => {
     [dispatch, filter],
   );
   const query = useInfiniteQuery(pagesQuery);
+  // React Query renders again only for the properties that have been read.
+  const {isRefetching} = query;
   const cache = useQuery(getCachedPostsQuery(dispatch, filter));
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -77,7 +79,7 @@ export const usePosts = ({visibility, authorId}) => {
     },
     loadMorePosts: async () => {
       // By default `fetchNextPage` cancels a running refetch, which loses the newest posts.
-      if (query.isRefetching) {
+      if (isRefetching) {
         await query.refetch({cancelRefetch: false});
       }
       if (query.hasNextPage) {
