@@ -13,6 +13,7 @@ import {createFakeNetwork} from '../fakes/network';
 import {createFakeNotifications} from '../fakes/notifications';
 import {createFakePermissions} from '../fakes/permissions';
 import {createFakePushGateway} from '../fakes/pushGateway';
+import {createFakeTextStream} from '../fakes/textStream';
 import {createFakeWebrtc} from '../fakes/webrtc';
 import {createBrowserAudio} from './audio';
 import {createAudiblePeerConnection, createBrowserCallMedia} from './callMedia';
@@ -26,7 +27,6 @@ import {createBrowserMediaPicker} from './mediaPicker';
 import {createBrowserMediaProcessor} from './mediaProcessor';
 import {createBrowserShare} from './share';
 import {createFakeSodium} from './sodium';
-import {createBrowserTextStream} from './textStream';
 import VideoPlayer from './VideoPlayer';
 import {createBrowserWebSocket} from './webSocket';
 
@@ -79,7 +79,7 @@ export const createBrowserPlatform = async ({
     reportError: console.error,
     share: createBrowserShare(),
     sodium: await createFakeSodium(window.libsodium),
-    textStream: createBrowserTextStream(network),
+    textStream: createFakeTextStream(network),
     views: {
       CallVideo,
       QrScanner: camera.QrScanner,

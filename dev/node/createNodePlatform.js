@@ -17,11 +17,11 @@ import {createFakeNetwork} from '../fakes/network';
 import {createFakeNotifications} from '../fakes/notifications';
 import {createFakePermissions} from '../fakes/permissions';
 import {createFakePushGateway} from '../fakes/pushGateway';
+import {createFakeTextStream} from '../fakes/textStream';
 import {createNodeAudio} from './audio';
 import {createNodeFileSystem} from './fileSystem';
 import {createNodeMediaProcessor} from './mediaProcessor';
 import {loadSodium} from './sodium';
-import {createNodeTextStream} from './textStream';
 import {createNodeWebrtc} from './webrtc';
 
 const sendHttpRequest = axios.getAdapter('http');
@@ -69,7 +69,7 @@ export const createNodePlatform = async ({
     pushGateway: createFakePushGateway(),
     reportError: console.error,
     sodium: await loadSodium(),
-    textStream: createNodeTextStream(network),
+    textStream: createFakeTextStream(network),
     webrtc: createNodeWebrtc({network}),
     ...overrides,
   };
