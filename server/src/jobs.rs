@@ -4,6 +4,7 @@ use std::sync::Arc;
 
 use futures_util::future::BoxFuture;
 use tokio::sync::Mutex;
+use tokio::time::timeout;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
 use crate::state::AppState;
@@ -90,7 +91,7 @@ pub async fn run_all_jobs(state: &AppState) -> anyhow::Result<()> {
 
 async fn run_job(state: &AppState, definition: &JobDefinition) -> anyhow::Result<()> {
     while !state.shutdown.is_cancelled() {
-        let row_count = (definition.run_batch)(state).await?;
+        let row_count = timeout(limits::JOB_BATCH_TIMEOUT, (definition.run_batch)(state)).await??;
         if row_count == 0 {
             break;
         }

@@ -25,6 +25,8 @@ pub const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 // Jobs
 /// Rows per transaction, which bounds how long a job holds its locks.
 pub const JOB_BATCH_LENGTH: i64 = 1000;
+/// Ends a batch whose database connection died silently, so the job's next run can start.
+pub const JOB_BATCH_TIMEOUT: Duration = Duration::from_secs(300);
 
 // Sign-in
 pub const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
