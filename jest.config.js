@@ -30,6 +30,8 @@ const serverProject = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which halves a 2-core machine.
+  maxWorkers: '100%',
   testTimeout: 90_000,
   projects: [
     {
