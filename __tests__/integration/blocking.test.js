@@ -1,4 +1,9 @@
-import {listTexts, waitForMessage} from '../support/phones';
+import {
+  getContact,
+  listTexts,
+  waitForEmptyOutboxes,
+  waitForMessage,
+} from '../support/phones';
 import {deliverText, storeTextOnRelay} from '../support/security';
 import {setUpPhones} from '../support/setUpPhones';
 
@@ -46,4 +51,34 @@ test('blocking fails the messages that have not left the phone', async () => {
   expect((await waitForMessage(alice, bob.id, {body: 'queued'})).status).toBe(
     'failed',
   );
+});
+
+test('unblocking sends a name that changed during the block', async () => {
+  await alice.services.contacts.block(bob.id);
+  await alice.services.profile.rename('Alicia');
+
+  await alice.services.contacts.unblock(bob.id);
+  await waitForEmptyOutboxes(alice);
+
+  expect(getContact(bob, alice).displayName).toBe('Alicia');
+});
+
+test('unblocking sends no contact request', async () => {
+  await alice.services.contacts.block(bob.id);
+  await bob.services.contacts.remove(alice.id);
+
+  await alice.services.contacts.unblock(bob.id);
+  await waitForEmptyOutboxes(alice);
+
+  expect(getContact(bob, alice).relation).toBe('none');
+});
+
+test('unblocking a peer who is not a contact sends nothing', async () => {
+  alice.setOnline(false);
+  await alice.services.contacts.remove(bob.id);
+  await alice.services.contacts.block(bob.id);
+
+  await alice.services.contacts.unblock(bob.id);
+
+  expect(alice.services.outbox.listEntries(bob.id)).toEqual([]);
 });

@@ -69,6 +69,15 @@ test('a removal reaches a contact who is added again', async () => {
   expect(await loadAlicePhoto(bob)).toBeNull();
 });
 
+test('unblocking sends a photo that changed during the block', async () => {
+  await alice.services.contacts.block(bob.id);
+  await setSampleProfilePhoto(alice.services, await drawLandscape('lake'));
+
+  await alice.services.contacts.unblock(bob.id);
+
+  expect(await loadAlicePhoto(bob)).toBe(await loadAlicePhoto(alice));
+});
+
 test('a photo that does not compress fits in one envelope', async () => {
   const raw = {width: 384, height: 384, channels: 3};
   const bytes = await sharp(randomBytes(384 * 384 * 3), {raw})

@@ -177,7 +177,14 @@ export const createContactService = ({
         await stopSending(transaction, id, 'contact_blocked');
       }),
 
-    unblock: id => updateContact(id, {blocked: false}),
+    /** A blocked contact gets no change of name or photo, so both are sent again. */
+    unblock: id =>
+      storage.transact(async transaction => {
+        const contact = contacts.update(transaction, id, {blocked: false});
+        if (isActiveContact(contact)) {
+          await profile.resend(transaction, id);
+        }
+      }),
 
     /** An empty nickname removes it. */
     setNickname: async (id, text) =>

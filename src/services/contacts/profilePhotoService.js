@@ -83,7 +83,7 @@ export const createProfilePhotoService = ({
     },
   });
 
-  profile.onContactRequestSent(async (transaction, contactId) => {
+  profile.onProfileSent(async (transaction, contactId) => {
     const record = await transaction.get(getRecordName(selfId));
     // A null `jpeg` is sent too, because a former contact may hold a removed photo.
     if (record) {

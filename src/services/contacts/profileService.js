@@ -15,7 +15,8 @@ export const createProfileService = ({
   outbox,
   conversations,
 }) => {
-  const introduced = createEmitter();
+  const profileSent = createEmitter();
+  const contactRequestSent = createEmitter();
 
   const enqueueProfile = (transaction, recipientIds, isContactRequest) =>
     outbox.enqueue(transaction, {
@@ -26,6 +27,11 @@ export const createProfileService = ({
       },
       recipientIds,
     });
+
+  const sendProfile = async (transaction, contactId, {isContactRequest}) => {
+    enqueueProfile(transaction, [contactId], isContactRequest);
+    await profileSent.emitAndWait(transaction, contactId);
+  };
 
   payloadTypes.register({
     type: PROFILE_TYPE,
@@ -49,12 +55,19 @@ export const createProfileService = ({
 
   return {
     sendContactRequest: async (transaction, contactId) => {
-      enqueueProfile(transaction, [contactId], true);
-      await introduced.emitAndWait(transaction, contactId);
+      await sendProfile(transaction, contactId, {isContactRequest: true});
+      await contactRequestSent.emitAndWait(transaction, contactId);
     },
 
     /** Awaits `listener(transaction, contactId)` when a contact is added or accepted, or has a new key. */
-    onContactRequestSent: introduced.subscribe,
+    onContactRequestSent: contactRequestSent.subscribe,
+
+    /** Sends the current profile to a contact who may have missed a change. */
+    resend: (transaction, contactId) =>
+      sendProfile(transaction, contactId, {isContactRequest: false}),
+
+    /** Awaits `listener(transaction, contactId)` in `sendContactRequest` and `resend`. */
+    onProfileSent: profileSent.subscribe,
 
     /** Needs internet, because the directory and public posts show the name too. */
     rename: async typedName => {
