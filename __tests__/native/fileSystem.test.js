@@ -59,6 +59,15 @@ test("a directory's size includes its subdirectories", async () => {
   expect(await fileSystem.getDirectorySize('/a')).toBe(7);
 });
 
+test('listFiles returns the paths of files, and of no directory', async () => {
+  mockDirectories({
+    '/a': [createEntry('/a/file', 3), createEntry('/a/b')],
+    '/a/b': [createEntry('/a/b/file', 4)],
+  });
+
+  expect(await fileSystem.listFiles('/a')).toEqual(['/a/file', '/a/b/file']);
+});
+
 test.each(['clearCache', 'clearAll'])(
   '%s removes the files that pickers left',
   async method => {

@@ -30,6 +30,7 @@ import {toFileUri} from './fileUri';
  * @property {(path: string) => Promise<void>} remove A file or a whole directory, if it exists.
  * @property {(path: string) => Promise<void>} makeDirectory With its parents, excluded from backups.
  * @property {(path: string) => Promise<?number>} getSize Null if the file does not exist.
+ * @property {(path: string) => Promise<string[]>} listFiles Paths of all files below it.
  * @property {(path: string) => Promise<number>} getDirectorySize Bytes of all files below it.
  * @property {(path: string) => Promise<string>} computeSha256 In hexadecimal.
  * @property {(path: string) => string} getUri For an Image or a VideoPlayer.
@@ -59,15 +60,21 @@ const listEntries = async path => ((await exists(path)) ? readDir(path) : []);
 const getSize = async path =>
   (await exists(path)) ? (await stat(path)).size : null;
 
-const getDirectorySize = async path => {
-  let sizeBytes = 0;
+const listFileEntries = async path => {
+  const entryLists = [];
   for (const entry of await listEntries(path)) {
-    sizeBytes += entry.isDirectory()
-      ? await getDirectorySize(entry.path)
-      : entry.size;
+    entryLists.push(
+      entry.isDirectory() ? await listFileEntries(entry.path) : [entry],
+    );
   }
-  return sizeBytes;
+  return entryLists.flat();
 };
+
+const listFiles = async directory =>
+  (await listFileEntries(directory)).map(({path}) => path);
+
+const getDirectorySize = async directory =>
+  (await listFileEntries(directory)).reduce((total, {size}) => total + size, 0);
 
 /** @returns {FileSystem} */
 export const createFileSystem = sodium => {
@@ -99,6 +106,7 @@ export const createFileSystem = sodium => {
     remove: removePath,
     makeDirectory,
     getSize,
+    listFiles,
     getDirectorySize,
     computeSha256: path => hash(path, 'sha256'),
     getUri: toFileUri,

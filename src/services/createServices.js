@@ -19,6 +19,7 @@ import {createFeedService} from './feed/feedService';
 import {createBlobService} from './files/blobService';
 import {createFileService} from './files/fileService';
 import {createMediaService} from './files/mediaService';
+import {scheduleOrphanCleanup} from './files/orphanCleanup';
 import {createGroupService} from './groups/groupService';
 import {createLanService} from './lan/lanService';
 import {createDisappearingService} from './messaging/disappearingService';
@@ -78,6 +79,7 @@ export const createServices = async base => {
   }
   startKeyMaintenance(services);
   startTransport(services);
+  scheduleOrphanCleanup(services);
   for (const name of Object.keys(SERVICE_FACTORIES)) {
     services[name].start?.();
   }

@@ -51,6 +51,8 @@ export const openAssistantHistory = async ({platform, storage, files}) => {
   return {
     turns,
 
+    listFileIds: () => turns.list().flatMap(({image}) => image?.file.id ?? []),
+
     /** Stores a question with an empty answer. `media` is PreparedMedia or null. */
     addQuestion: async ({text, media, answerId}) => {
       await removeOldTurns(2 * (MAX_ASSISTANT_QUESTIONS - 1));

@@ -109,6 +109,12 @@ export const createFeedService = async services => {
     loadPage,
     listCached: async filter => (await cache.list(filter)).filter(isVisible),
     loadImageUri: postImages.loadUri,
+    /** The StoredFiles of unpublished posts and of cached images. */
+    listFileIds: () =>
+      [
+        ...queue.posts.list().flatMap(({images}) => images),
+        ...postImages.listFiles(),
+      ].map(({id}) => id),
 
     /**
      * Queues `{visibility, text, images}` and resolves with the queued Post. Works offline.

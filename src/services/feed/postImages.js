@@ -92,6 +92,8 @@ export const createPostImages = async ({
       return fileSystem.getUri(await files.decrypt(file, COPY_NAME));
     },
 
+    listFiles: () => entries.list().map(({file}) => file),
+
     upload: async queuedPost => {
       for (const file of queuedPost.images) {
         if (queuedPost.visibility === 'public') {

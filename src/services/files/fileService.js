@@ -23,6 +23,7 @@ import {toSafeFileName} from '../../text/fileNames';
  *
  * @typedef {FilePointer & {id: string}} StoredFile `id` names this phone's
  *   copy. It is never a peer's choice, so a peer cannot overwrite another file.
+ *   A feature that stores one must be listed in orphanCleanup.js.
  */
 
 /** Parsing a StoredFile gives its pointer. */
@@ -38,6 +39,7 @@ export const createFileService = async ({platform: {fileSystem, sodium}}) => {
   const directory = `${fileSystem.dataDirectory}/files`;
   const copiesDirectory = `${fileSystem.cacheDirectory}/decrypted`;
   const decryptions = new Map();
+  const idsCreatedSinceStart = new Set();
   await fileSystem.makeDirectory(directory);
 
   const getEncryptedPath = file => `${directory}/${file.id}`;
@@ -55,7 +57,11 @@ export const createFileService = async ({platform: {fileSystem, sodium}}) => {
     }
   };
 
-  const createFromPointer = pointer => ({...pointer, id: generateId(sodium)});
+  const createFromPointer = pointer => {
+    const id = generateId(sodium);
+    idsCreatedSinceStart.add(id);
+    return {...pointer, id};
+  };
 
   const getStoredSize = async file =>
     (await fileSystem.getSize(getEncryptedPath(file))) ?? 0;
@@ -157,6 +163,12 @@ export const createFileService = async ({platform: {fileSystem, sodium}}) => {
       await fileSystem.remove(getCopyDirectory(file));
       await fileSystem.remove(getEncryptedPath(file));
     },
+
+    /** Resolves with the ids of the files on disk that were created before this service started. */
+    listPreexistingIds: async () =>
+      (await fileSystem.listFiles(directory))
+        .map(path => path.split('/').at(-1))
+        .filter(id => !idsCreatedSinceStart.has(id)),
 
     getStoredSize,
     measureDecryptedCopies: () => fileSystem.getDirectorySize(copiesDirectory),
