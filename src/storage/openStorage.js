@@ -22,8 +22,8 @@ const DEFAULT_ACCOUNT = {
 };
 
 /**
- * Opens the encrypted store with its core repositories. A feature opens its
- * own with `openCollection(storage, name)` or `openDocument`.
+ * Opens the encrypted store with its core repositories. A feature's service
+ * opens its own, as in `openDraftRepository(storage)`.
  */
 export const openStorage = async platform => {
   const store = createEncryptedStore(platform, await loadStoreKey(platform));

@@ -1,17 +1,6 @@
 import {generateId} from '../../crypto/encoding';
 import {MAX_ASSISTANT_QUESTIONS} from '../../limits';
-import {openCollection} from '../../storage/collection';
-
-/**
- * @typedef {object} AssistantTurn Turns alternate: each question is followed by its answer.
- * @property {string} id
- * @property {'user'|'assistant'} role
- * @property {string} text
- * @property {?{file: object, width: number, height: number}} image `file` is a StoredFile.
- * @property {number} createdAt
- * @property {'complete'|'truncated'|'stopped'|'failed'} [status] Of an answer.
- * @property {?string} [errorCode] Of a failed answer.
- */
+import {openAssistantRepository} from '../../storage/assistantRepository';
 
 /** What an answer remains if the app exits before it ends. */
 const INTERRUPTED_ANSWER = {
@@ -23,7 +12,7 @@ const INTERRUPTED_ANSWER = {
 
 /** The stored turns, and the encrypted image files that they own. */
 export const openAssistantHistory = async ({platform, storage, files}) => {
-  const turns = await openCollection(storage, 'assistantTurns');
+  const turns = await openAssistantRepository(storage);
 
   const addTurn = (transaction, fields) =>
     turns.put(transaction, {

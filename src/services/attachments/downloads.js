@@ -1,6 +1,6 @@
 import {AppError} from '../../AppError';
 import {isTransientError} from '../../api/createApi';
-import {openCollection} from '../../storage/collection';
+import {openDownloadRepository} from '../../storage/downloadRepository';
 import {
   FILE_RECEIVED_TYPE,
   FILE_UPLOADED_TYPE,
@@ -11,16 +11,6 @@ import {
 import {BLOB_LIFETIME_MS} from './offers';
 import {pullChunks} from './pullChunks';
 import {createTransferScheduler} from './transferScheduler';
-
-/**
- * @typedef {object} Download A received attachment whose file is incomplete.
- * @property {string} id The attachment's id.
- * @property {import('../files/fileService').StoredFile} file
- * @property {{id, conversationId, senderId, arrivedAt, attachment}} message
- * @property {boolean} isPaused
- * @property {boolean} isUploadPending While true, a missing blob has not expired: the sender may still upload it.
- * @property {boolean} isOffered False once the sender has declined a chunk request.
- */
 
 const FAILURE_STATUSES = {not_found: 'expired', file_corrupt: 'corrupt'};
 
@@ -39,7 +29,7 @@ export const createDownloads = async services => {
     files,
     blobs,
   } = services;
-  const downloads = await openCollection(storage, 'attachmentDownloads');
+  const downloads = await openDownloadRepository(storage);
 
   const setStatus = (transaction, {conversationId, id, attachment}, status) =>
     timeline.updateMessage(transaction, conversationId, id, {

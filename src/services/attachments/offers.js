@@ -1,6 +1,6 @@
 import {countChunks} from '../../crypto/fileCipher';
 import {DAY_MS, SECOND_MS} from '../../durations';
-import {openCollection} from '../../storage/collection';
+import {openOfferRepository} from '../../storage/offerRepository';
 import {getEntryId} from '../../transport/outbox/outbox';
 import {
   FILE_RECEIVED_TYPE,
@@ -9,17 +9,6 @@ import {
   fileNoticeSchema,
 } from './attachmentPayloads';
 import {createUploads} from './uploads';
-
-/**
- * @typedef {object} Offer A sent file that some recipient does not have yet.
- * @property {string} id The blob id.
- * @property {import('../files/fileService').StoredFile} file
- * @property {string} conversationId
- * @property {string} payloadId Identifies the message's outbox entries.
- * @property {string[]} recipientIds Those who have not sent `fileReceived`.
- * @property {number} createdAt
- * @property {?number} uploadedAt
- */
 
 export const BLOB_LIFETIME_MS = 30 * DAY_MS;
 /** A recipient stops requesting chunks without a notice, so the sender's progress ends after this. */
@@ -39,7 +28,7 @@ export const createOffers = async services => {
     progress,
   } = services;
   const {clock} = platform;
-  const offers = await openCollection(storage, 'attachmentOffers');
+  const offers = await openOfferRepository(storage);
   const idleTimers = new Map();
 
   /** A recipient who is blocked, or no longer in the group, gets nothing further. */

@@ -1,15 +1,5 @@
 import {generateId} from '../../crypto/encoding';
-import {openDocument} from '../../storage/document';
-
-/**
- * @typedef {object} RouteLogEntry
- * @property {string} id
- * @property {string} peerId
- * @property {'lan'|'direct'|'relay'} route
- * @property {'ok'|'timeout'|'refused'} result
- * @property {?number} latencyMs Null when no answer came.
- * @property {number} at
- */
+import {openRouteLogRepository} from '../../storage/routeLogRepository';
 
 export const MAX_ROUTE_LOG_ENTRIES = 50;
 
@@ -21,7 +11,7 @@ export const createDiagnosticsService = async ({
   dispatcher,
   direct,
 }) => {
-  const routeLog = await openDocument(storage, 'routeLog', {entries: []});
+  const routeLog = await openRouteLogRepository(storage);
 
   const isEnabled = () => storage.settings.get().diagnostics;
   const listEntries = () => routeLog.get().entries;

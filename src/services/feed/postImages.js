@@ -1,6 +1,6 @@
 import {downloadPostImage} from '../../api/generated/sdk.gen';
 import {MINUTE_MS} from '../../durations';
-import {openCollection} from '../../storage/collection';
+import {openPostImageRepository} from '../../storage/postImageRepository';
 
 const MAX_CACHED_IMAGES = 200;
 const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -18,7 +18,7 @@ export const createPostImages = async ({
   files,
   blobs,
 }) => {
-  const entries = await openCollection(storage, 'postImages');
+  const entries = await openPostImageRepository(storage);
   const downloads = new Map();
 
   const removeEntries = (transaction, removedEntries) => {

@@ -2,7 +2,7 @@ import {AppError} from '../../AppError';
 import {isTransientError} from '../../api/createApi';
 import {createPost, deletePost} from '../../api/generated/sdk.gen';
 import {createSerialQueue} from '../../async/serialQueue';
-import {openCollection} from '../../storage/collection';
+import {openQueuedPostRepository} from '../../storage/queuedPostRepository';
 import {RETRY_DELAYS_MS, getBackoffDelay} from '../../transport/backoff';
 import {decodePost, encodePost} from './postEncoding';
 
@@ -29,7 +29,7 @@ export const createPostQueue = async ({
   postImages,
   commitChange,
 }) => {
-  const posts = await openCollection(storage, 'queuedPosts');
+  const posts = await openQueuedPostRepository(storage);
   const runSerially = createSerialQueue();
   let failureCount = 0;
   let cancelRetry = null;

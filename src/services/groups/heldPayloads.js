@@ -1,6 +1,6 @@
 import {groupItems} from '../../arrays';
 import {DAY_MS} from '../../durations';
-import {openCollection} from '../../storage/collection';
+import {openHeldPayloadRepository} from '../../storage/heldPayloadRepository';
 import {countJsonBytes} from './operations';
 
 /** Four times the largest history, which is held until its last part arrives. */
@@ -16,7 +16,7 @@ const sumWeights = entries =>
 
 /** Group payloads that wait for roster operations or for a confirmed pin. */
 export const openHeldPayloads = async ({platform: {clock}, storage}) => {
-  const collection = await openCollection(storage, 'heldGroupPayloads');
+  const collection = await openHeldPayloadRepository(storage);
 
   const removeEntries = (transaction, entries) =>
     entries.forEach(({id}) => collection.remove(transaction, id));

@@ -1,14 +1,7 @@
 import {MAX_MESSAGE_LENGTH} from '../../limits';
-import {openCollection} from '../../storage/collection';
+import {openDraftRepository} from '../../storage/draftRepository';
 import {truncateGraphemes} from '../../text/graphemes';
 import {createQuote} from './quotes';
-
-/**
- * @typedef {object} Draft
- * @property {string} id The conversation's id.
- * @property {string} text
- * @property {?object} quote The message being replied to.
- */
 
 /** Keeps a text that is over the limit and still being edited, within Android's row size. */
 const MAX_DRAFT_LENGTH = 10 * MAX_MESSAGE_LENGTH;
@@ -19,7 +12,7 @@ export const createDraftService = async ({
   conversations,
   messaging,
 }) => {
-  const collection = await openCollection(storage, 'drafts');
+  const collection = await openDraftRepository(storage);
 
   const updateDraft = (transaction, id, changes) => {
     const draft = {
