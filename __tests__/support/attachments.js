@@ -19,8 +19,7 @@ export const createTextFile = (name, text) => ({
 export const prepareSample = async ({services, platform}, sample) =>
   services.media.prepare(await createPickedFile(platform.fileSystem, sample));
 
-export const computeDigest = bytes =>
-  createHash('sha256').update(bytes).digest('hex');
+const computeDigest = bytes => createHash('sha256').update(bytes).digest('hex');
 
 /** Resolves with `phone`'s copy of the sender's `message`, once its attachment has `status`. */
 export const waitForAttachment = (phone, message, status = 'ready') =>

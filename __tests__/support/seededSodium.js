@@ -5,7 +5,7 @@ import libsodium from 'libsodium-wrappers';
 import {loadSodium} from '../../dev/node/sodium';
 
 /** Real libsodium whose random bytes and key pairs follow from `seed`. */
-export const loadSeededSodium = async (seed = 'lanyard') => {
+const loadSeededSodium = async (seed = 'lanyard') => {
   await libsodium.ready;
   let callCount = 0;
   const generateBytes = length => {

@@ -5,7 +5,7 @@ import {SECOND_MS} from '../durations';
 import {createClient} from './generated/client';
 import {zErrorBody} from './generated/zod.gen';
 
-export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** Codes with which the server ends a sign-in. A proxy's bare 401 is not one. */
 export const AUTHENTICATION_ERROR_CODES = [

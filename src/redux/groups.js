@@ -5,14 +5,6 @@ import {selectConversation} from './conversationsSlice';
 import {createServiceThunk} from './createServiceThunk';
 import {selectSettings} from './settingsSlice';
 
-export {groupNameSchema} from '../services/groups/operations';
-export {
-  canPromote,
-  canRemove,
-  isAdmin,
-  isMember,
-} from '../services/groups/roster';
-
 /** The first member whose copies wait until the user accepts their new key. */
 export const selectHeldMember = (state, groupId) =>
   selectConversation(state, groupId)

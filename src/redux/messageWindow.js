@@ -16,7 +16,7 @@
  */
 
 /** chat-ui's work for each render is quadratic in this length. */
-export const MAX_WINDOW_LENGTH = 200;
+const MAX_WINDOW_LENGTH = 200;
 
 /** @type {MessageWindow} */
 export const EMPTY_WINDOW = {

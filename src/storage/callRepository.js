@@ -15,7 +15,7 @@ import {openCollection} from './collection';
  */
 
 /** The history is held in memory. Older calls keep their entries in the conversation. */
-export const MAX_CALL_RECORD_COUNT = 200;
+const MAX_CALL_RECORD_COUNT = 200;
 
 export const openCallRepository = async store => {
   const records = await openCollection(store, 'calls');

@@ -1,6 +1,4 @@
-import {countGraphemes, splitGraphemes} from 'unicode-segmenter/grapheme';
-
-export {countGraphemes};
+import {splitGraphemes} from 'unicode-segmenter/grapheme';
 
 /** Returns the first `maxCount` graphemes of `text`. */
 export const truncateGraphemes = (text, maxCount) => {

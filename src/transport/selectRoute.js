@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '../durations';
 
-export const LAN_FRESHNESS_MS = MINUTE_MS;
+const LAN_FRESHNESS_MS = MINUTE_MS;
 
 /**
  * The route order. `lanSeenAt` is when the peer last answered on the local

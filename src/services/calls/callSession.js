@@ -5,7 +5,7 @@ import {isAwaitingAnswer} from './callState';
 import {startLocalMedia} from './localMedia';
 import {openMediaConnection} from './mediaConnection';
 
-export const RETRANSMIT_INTERVAL_MS = 2 * SECOND_MS;
+const RETRANSMIT_INTERVAL_MS = 2 * SECOND_MS;
 
 /** Everything that runs for the call in `store`, from its first ring until `close`. */
 export const openCallSession = (services, {store, sendSignal}) => {

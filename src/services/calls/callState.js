@@ -16,7 +16,7 @@ import {SECOND_MS} from '../../durations';
 
 export const RING_TIMEOUT_MS = 45 * SECOND_MS;
 export const CONNECT_TIMEOUT_MS = 30 * SECOND_MS;
-export const RESULT_DISPLAY_MS = 1.5 * SECOND_MS;
+const RESULT_DISPLAY_MS = 1.5 * SECOND_MS;
 
 const ENDINGS = {hangUp: 'ended', remoteHangUp: 'ended', error: 'failed'};
 

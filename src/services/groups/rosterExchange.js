@@ -15,7 +15,7 @@ import {
 import {isFormerMember, isMember} from './roster';
 
 export const OPERATIONS_TYPE = 'rosterOperations';
-export const REQUEST_TYPE = 'rosterRequest';
+const REQUEST_TYPE = 'rosterRequest';
 
 /** With the longest list of heads (17 KiB), a part stays under MAX_PAYLOAD_BYTES. */
 const MAX_PART_BYTES = 96 * 1024;

@@ -1,7 +1,7 @@
 import {createEmitter} from '../../async/emitter';
 import {MINUTE_MS} from '../../durations';
 
-export const DEMAND_DURATION_MS = 10 * MINUTE_MS;
+const DEMAND_DURATION_MS = 10 * MINUTE_MS;
 
 /** Tracks which contacts the user is trying to reach, by an open chat or a queued message. */
 export const createDemand = ({

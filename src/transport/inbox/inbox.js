@@ -12,7 +12,7 @@ import {createSessionRecovery} from './sessionRecovery';
 const HELD_BATCH_LENGTH = 32;
 const HELD_RETRY_INTERVAL_MS = 15 * SECOND_MS;
 /** The relay has deleted a replaced device's last envelope by then. */
-export const PREVIOUS_PIN_LIFETIME_MS = 30 * DAY_MS;
+const PREVIOUS_PIN_LIFETIME_MS = 30 * DAY_MS;
 
 const needsDirectoryCheck = ({handshake}, fromDeviceId, device) => {
   if (!handshake) {

@@ -5,9 +5,7 @@ import {getBackoffDelay} from '../backoff';
 import {parseAddress} from './address';
 import {createConnection} from './connection';
 
-export const REDIAL_DELAYS_MS = [1, 2, 5, 15, 30].map(
-  seconds => seconds * SECOND_MS,
-);
+const REDIAL_DELAYS_MS = [1, 2, 5, 15, 30].map(seconds => seconds * SECOND_MS);
 const CONNECT_TIMEOUT_MS = 3 * SECOND_MS;
 
 /**

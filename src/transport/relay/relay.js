@@ -6,9 +6,7 @@ import {SECOND_MS} from '../../durations';
 import {getBackoffDelay} from '../backoff';
 import {openRelaySocket} from './relaySocket';
 
-export const RECONNECT_DELAYS_MS = [1, 2, 5, 15].map(
-  seconds => seconds * SECOND_MS,
-);
+const RECONNECT_DELAYS_MS = [1, 2, 5, 15].map(seconds => seconds * SECOND_MS);
 /** One transaction decrypts this many, which keeps the screen responsive during a backlog. */
 const RECEIVE_BATCH_LENGTH = 32;
 

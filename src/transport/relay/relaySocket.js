@@ -7,7 +7,7 @@ import {parseJson} from '../../text/json';
 const CONNECT_TIMEOUT_MS = 15 * SECOND_MS;
 const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
 /** Detects a half-open socket in time to deliver within 10 s. */
-export const RESPONSE_TIMEOUT_MS = 5 * SECOND_MS;
+const RESPONSE_TIMEOUT_MS = 5 * SECOND_MS;
 /** A slow uplink, 64 kbit/s, extends the timeout of a large frame. */
 const MIN_BYTES_PER_MS = 8;
 /** Also keeps a frame below the server's 512 envelopes, because each has over 300 characters. */

@@ -2,8 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
 import {RADII} from '../../assets/spacing';
+import {formatDuration} from '../../text/duration';
 import Touchable from '../components/Touchable';
-import {formatDayAndTime, formatDuration} from '../format/time';
+import {formatDayAndTime} from '../format/time';
 import {usePlatform} from '../hooks/usePlatform';
 import {useStoredMessage} from '../hooks/useStoredMessage';
 import {createThemedStyles} from '../theme/themeContext';

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
 import {RADII} from '../../assets/spacing';
+import {formatDuration} from '../../text/duration';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
-import {formatDuration} from '../format/time';
 import {createThemedStyles} from '../theme/themeContext';
 import AttachmentImage from './AttachmentImage';
 import PictureLabel from './PictureLabel';

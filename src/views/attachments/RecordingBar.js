@@ -3,11 +3,11 @@ import {I18nManager, View} from 'react-native';
 
 import {RADII, TOUCH_TARGET} from '../../assets/spacing';
 import {MAX_VOICE_SECONDS} from '../../limits';
+import {formatDuration} from '../../text/duration';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import IconButton from '../components/IconButton';
 import {createThemedStyles} from '../theme/themeContext';
-import {formatDuration} from '../format/time';
 import Waveform, {countBars} from './Waveform';
 
 const REFRESH_INTERVAL_MS = 100;

@@ -9,10 +9,10 @@ import {
   seekVoice,
   selectPlayback,
 } from '../../redux/attachmentsSlice';
+import {formatDuration} from '../../text/duration';
 import AppText from '../components/AppText';
 import IconButton from '../components/IconButton';
 import Touchable from '../components/Touchable';
-import {formatDuration} from '../format/time';
 import {useRunAction} from '../hooks/useRunAction';
 import {MEDIA_ERROR_TEXTS} from '../media/mediaErrorTexts';
 import {createThemedStyles} from '../theme/themeContext';

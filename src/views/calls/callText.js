@@ -1,5 +1,5 @@
 import {getDurationSeconds} from '../../services/calls/callState';
-import {formatDuration} from '../format/time';
+import {formatDuration} from '../../text/duration';
 
 export const CALL_ERROR_TEXTS = {
   call_in_progress: 'End your current call first.',

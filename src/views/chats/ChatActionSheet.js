@@ -8,7 +8,8 @@ import {
   selectConversationTitle,
   setConversationMuted,
 } from '../../redux/conversationsSlice';
-import {isMember, removeGroup} from '../../redux/groups';
+import {removeGroup} from '../../redux/groups';
+import {isMember} from '../../services/groups/roster';
 import ActionSheet from '../components/ActionSheet';
 import {useFeedback} from '../hooks/useFeedback';
 import {useRunAction} from '../hooks/useRunAction';

@@ -1,4 +1,6 @@
-import {countGraphemes, truncateGraphemes} from '../../text/graphemes';
+import {countGraphemes} from 'unicode-segmenter/grapheme';
+
+import {truncateGraphemes} from '../../text/graphemes';
 import AppText from './AppText';
 
 const VISIBLE_FROM_RATIO = 0.8;

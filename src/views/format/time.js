@@ -40,5 +40,3 @@ export const formatDayAndTime = (time, now) =>
   `${formatDay(time, now)} ${formatTime(time)}`;
 
 export const isSameDay = (first, second) => moment(first).isSame(second, 'day');
-
-export {formatDuration} from '../../text/duration';

@@ -3,7 +3,8 @@ import {useSelector} from 'react-redux';
 
 import {selectSelfId} from '../../redux/accountSlice';
 import {selectConversation} from '../../redux/conversationsSlice';
-import {isMember, selectHeldMember} from '../../redux/groups';
+import {selectHeldMember} from '../../redux/groups';
+import {isMember} from '../../services/groups/roster';
 import KeyChangeCard from '../security/KeyChangeCard';
 import FormerMemberCard from './FormerMemberCard';
 import GroupRequestCard from './GroupRequestCard';

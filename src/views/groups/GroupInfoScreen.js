@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 
 import {selectSelfId} from '../../redux/accountSlice';
 import {selectConversation} from '../../redux/conversationsSlice';
-import {isAdmin, isMember} from '../../redux/groups';
+import {isAdmin, isMember} from '../../services/groups/roster';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';

@@ -3,7 +3,7 @@ import {FlatList} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {selectConversation} from '../../redux/conversationsSlice';
-import {isAdmin} from '../../redux/groups';
+import {isAdmin} from '../../services/groups/roster';
 import {matchesQuery} from '../../text/search';
 import EmptyState from '../components/EmptyState';
 import Screen from '../components/Screen';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {MAX_GROUP_MEMBERS} from '../../limits';
-import {isAdmin} from '../../redux/groups';
+import {isAdmin} from '../../services/groups/roster';
 import IconTile from '../components/IconTile';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';

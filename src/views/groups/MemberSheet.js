@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 
 import {openConversation} from '../../navigation/actions';
 import {selectContact} from '../../redux/contactsSlice';
-import {canPromote, canRemove, isAdmin} from '../../redux/groups';
+import {canPromote, canRemove, isAdmin} from '../../services/groups/roster';
 import ActionSheet from '../components/ActionSheet';
 import {usePeople} from '../hooks/usePeople';
 import {useGroupActions} from './useGroupActions';

@@ -1,5 +1,6 @@
 import {MAX_GROUP_NAME_LENGTH} from '../../limits';
-import {groupNameSchema, renameGroup} from '../../redux/groups';
+import {renameGroup} from '../../redux/groups';
+import {groupNameSchema} from '../../services/groups/operations';
 import NameDialog from '../components/NameDialog';
 import {GROUP_ERROR_TEXTS} from './groupErrorTexts';
 

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {
-  isMember,
   leaveGroup,
   promoteGroupMember,
   removeGroup,
   removeGroupMember,
 } from '../../redux/groups';
+import {isMember} from '../../services/groups/roster';
 import {useFeedback} from '../hooks/useFeedback';
 import {usePeople} from '../hooks/usePeople';
 import {useRunAction} from '../hooks/useRunAction';

@@ -2,7 +2,7 @@ import {useFormik} from 'formik';
 import {z} from 'zod';
 
 import {MAX_GROUP_NAME_LENGTH} from '../../limits';
-import {groupNameSchema} from '../../redux/groups';
+import {groupNameSchema} from '../../services/groups/operations';
 import {createFormValidator} from '../format/formValidation';
 
 const validateForm = createFormValidator(z.object({title: groupNameSchema}));

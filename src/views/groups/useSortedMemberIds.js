@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 
-import {isAdmin} from '../../redux/groups';
+import {isAdmin} from '../../services/groups/roster';
 import {usePeople} from '../hooks/usePeople';
 
 /** Returns the user first, then the admins, then the others, each by name. */

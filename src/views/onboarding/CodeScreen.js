@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {SECOND_MS} from '../../durations';
+import {formatDuration} from '../../text/duration';
 import {CODE_LENGTH} from '../../text/signInCode';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import ErrorText from '../components/ErrorText';
 import {getErrorText} from '../format/errorText';
-import {formatDuration} from '../format/time';
 import {useNow} from '../hooks/useNow';
 import {useTheme} from '../theme/themeContext';
 import CodeField from './CodeField';

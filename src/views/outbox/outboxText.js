@@ -39,7 +39,7 @@ export const getFailureText = failureReason =>
   getErrorText({code: failureReason}, OUTBOX_ERROR_TEXTS);
 
 /** Words a result of `selectDelay`. */
-export const getDelayText = (delay, now) => {
+const getDelayText = (delay, now) => {
   if (!delay) {
     return 'Sending…';
   }
