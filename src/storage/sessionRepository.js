@@ -26,3 +26,15 @@ export const removeSessionRecords = (transaction, certificates) =>
   certificates
     .filter(Boolean)
     .forEach(certificate => transaction.remove(getRecordName(certificate)));
+
+const getBackoffName = contactId => `sessionRecovery/${contactId}`;
+
+/** Resolves with `{resetCount, nextResetAt}` for the resets of a contact's session. */
+export const readResetBackoff = async (transaction, contactId) =>
+  (await transaction.get(getBackoffName(contactId))) ?? {
+    resetCount: 0,
+    nextResetAt: 0,
+  };
+
+export const writeResetBackoff = (transaction, contactId, backoff) =>
+  transaction.set(getBackoffName(contactId), backoff);

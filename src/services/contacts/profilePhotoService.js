@@ -4,6 +4,7 @@ import {AppError} from '../../AppError';
 import {createEmitter} from '../../async/emitter';
 import {toBase64} from '../../crypto/encoding';
 import {isActiveContact} from '../../storage/contactRepository';
+import {readProfilePhoto, writeProfilePhoto} from '../../storage/profilePhotoRepository';
 
 const PROFILE_PHOTO_TYPE = 'profilePhoto';
 /** Its base64 fits in one envelope, so a photo needs no blob and travels on any route. */
@@ -23,8 +24,6 @@ const photoSchema = z.object({
     .max((MAX_PHOTO_BYTES / 3) * 4)
     .nullable(),
 });
-
-const getRecordName = identityId => `profilePhoto/${identityId}`;
 
 /** The user's photo and their contacts' photos. Each is read from the store when first shown. */
 export const createProfilePhotoService = ({
@@ -50,7 +49,7 @@ export const createProfilePhotoService = ({
   };
 
   const writeRecord = (transaction, identityId, record) => {
-    transaction.set(getRecordName(identityId), record);
+    writeProfilePhoto(transaction, identityId, record);
     transaction.afterCommit(() => setUri(identityId, record));
   };
 
@@ -76,7 +75,7 @@ export const createProfilePhotoService = ({
     type: PROFILE_PHOTO_TYPE,
     schema: photoSchema,
     handle: async (transaction, {sender, order, body}) => {
-      const record = await transaction.get(getRecordName(sender.id));
+      const record = await readProfilePhoto(transaction, sender.id);
       if (order > (record?.order ?? 0)) {
         writeRecord(transaction, sender.id, {jpeg: body.jpeg, order});
       }
@@ -84,7 +83,7 @@ export const createProfilePhotoService = ({
   });
 
   profile.onProfileSent(async (transaction, contactId) => {
-    const record = await transaction.get(getRecordName(selfId));
+    const record = await readProfilePhoto(transaction, selfId);
     // A null `jpeg` is sent too, because a former contact may hold a removed photo.
     if (record) {
       sendPhoto(transaction, record.jpeg, [contactId]);
@@ -93,7 +92,7 @@ export const createProfilePhotoService = ({
 
   // A new device's payload order is independent of the old one's.
   pins.onChanged(async (transaction, {id}) => {
-    const record = await transaction.get(getRecordName(id));
+    const record = await readProfilePhoto(transaction, id);
     if (record) {
       writeRecord(transaction, id, {...record, order: 0});
     }
@@ -107,7 +106,7 @@ export const createProfilePhotoService = ({
     load: async identityId => {
       if (!(identityId in uris)) {
         await storage.transact(async transaction =>
-          setUri(identityId, await transaction.get(getRecordName(identityId))),
+          setUri(identityId, await readProfilePhoto(transaction, identityId)),
         );
       }
     },

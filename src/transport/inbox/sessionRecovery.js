@@ -1,6 +1,10 @@
 import {z} from 'zod';
 
 import {HOUR_MS} from '../../durations';
+import {
+  readResetBackoff,
+  writeResetBackoff,
+} from '../../storage/sessionRepository';
 import {RETRY_DELAYS_MS, getBackoffDelay} from '../backoff';
 
 const RETRY_REQUEST_TYPE = 'retryRequest';
@@ -29,18 +33,17 @@ export const createSessionRecovery = ({
 
   /** Starts a new session at most once in each backoff period. Returns when to send the request. */
   const resetSession = async (transaction, contact) => {
-    const name = `sessionRecovery/${contact.id}`;
     const now = clock.now();
-    const {resetCount, nextResetAt} = (await transaction.get(name)) ?? {
-      resetCount: 0,
-      nextResetAt: 0,
-    };
+    const {resetCount, nextResetAt} = await readResetBackoff(
+      transaction,
+      contact.id,
+    );
     // A longer wait means that the phone's clock was set back.
     if (now < nextResetAt && nextResetAt - now <= RETRY_DELAYS_MS.at(-1)) {
       return nextResetAt;
     }
     const recentCount = now - nextResetAt > BACKOFF_RESET_MS ? 0 : resetCount;
-    transaction.set(name, {
+    writeResetBackoff(transaction, contact.id, {
       resetCount: recentCount + 1,
       nextResetAt: now + getBackoffDelay(RETRY_DELAYS_MS, recentCount),
     });
