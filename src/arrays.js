@@ -1,3 +1,6 @@
+export const sumItems = (items, getValue = item => item) =>
+  items.reduce((sum, item) => sum + getValue(item), 0);
+
 /** Returns a Map from each key to its items, in their original order. */
 export const groupItems = (items, getKey) => {
   const groups = new Map();

@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 
+import {sumItems} from '../arrays';
 import {CryptoError} from './CryptoError';
 
 const textEncoder = new TextEncoder();
@@ -33,9 +34,7 @@ export const encodeUint32 = value => {
 };
 
 export const concatBytes = (...parts) => {
-  const result = new Uint8Array(
-    parts.reduce((length, part) => length + part.length, 0),
-  );
+  const result = new Uint8Array(sumItems(parts, part => part.length));
   let offset = 0;
   for (const part of parts) {
     result.set(part, offset);

@@ -1,4 +1,4 @@
-import {CryptoError} from './CryptoError';
+import {ignoreCryptoError} from './CryptoError';
 import {decodeUtf8, encodeUtf8, fromBase64, toBase64} from './encoding';
 import {addPadding, removePadding} from './padding';
 import {KEY_BYTES, decodeKey, decryptBytes, encryptBytes} from './primitives';
@@ -34,10 +34,7 @@ export const createPostCipher = (sodium, {id, key: postKey}) => {
         });
         return decodeUtf8(sodium, removePadding(padded));
       } catch (error) {
-        if (error instanceof CryptoError) {
-          return null;
-        }
-        throw error;
+        return ignoreCryptoError(error);
       }
     },
   };

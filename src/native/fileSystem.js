@@ -13,6 +13,7 @@ import {
   write,
 } from '@dr.pogodin/react-native-fs';
 
+import {sumItems} from '../arrays';
 import {fromBase64, toBase64} from '../crypto/encoding';
 import {toFileUri} from './fileUri';
 
@@ -74,7 +75,7 @@ const listFiles = async directory =>
   (await listFileEntries(directory)).map(({path}) => path);
 
 const getDirectorySize = async directory =>
-  (await listFileEntries(directory)).reduce((total, {size}) => total + size, 0);
+  sumItems(await listFileEntries(directory), ({size}) => size);
 
 /** @returns {FileSystem} */
 export const createFileSystem = sodium => {

@@ -1,3 +1,5 @@
+import {sumItems} from '../../arrays';
+
 const measureConversation = async ({attachments, files}, conversationId) => {
   const entries = await attachments.list(conversationId);
   const sizes = await Promise.all(
@@ -5,7 +7,7 @@ const measureConversation = async ({attachments, files}, conversationId) => {
   );
   return {
     conversationId,
-    sizeBytes: sizes.reduce((total, size) => total + size, 0),
+    sizeBytes: sumItems(sizes),
   };
 };
 

@@ -1,4 +1,4 @@
-import {groupItems} from '../../arrays';
+import {groupItems, sumItems} from '../../arrays';
 import {DAY_MS} from '../../durations';
 import {openHeldPayloadRepository} from '../../storage/heldPayloadRepository';
 import {countJsonBytes} from './operations';
@@ -11,8 +11,7 @@ export const HELD_LIFETIME_MS = 30 * DAY_MS;
 
 const MIN_WEIGHT = MAX_HELD_BYTES / MAX_HELD_COUNT;
 
-const sumWeights = entries =>
-  entries.reduce((sum, {weight}) => sum + weight, 0);
+const sumWeights = entries => sumItems(entries, ({weight}) => weight);
 
 /** Group payloads that wait for roster operations or for a confirmed pin. */
 export const openHeldPayloads = async ({platform: {clock}, storage}) => {

@@ -1,5 +1,5 @@
 import {ignoreTransientError} from '../../api/createApi';
-import {groupItems, splitIntoBatches} from '../../arrays';
+import {groupItems, splitIntoBatches, sumItems} from '../../arrays';
 import {createEmitter} from '../../async/emitter';
 import {createBatchSender} from './batchSender';
 import {getHoldReason} from './holdReason';
@@ -10,9 +10,8 @@ const MAX_ENTRIES_PER_BATCH = 32;
 const TYPICAL_PAYLOAD_BYTES = 2048;
 
 const sumWeights = entries =>
-  entries.reduce(
-    (sum, {byteCount}) => sum + Math.ceil(byteCount / TYPICAL_PAYLOAD_BYTES),
-    0,
+  sumItems(entries, ({byteCount}) =>
+    Math.ceil(byteCount / TYPICAL_PAYLOAD_BYTES),
   );
 
 /**

@@ -2,6 +2,7 @@ import {usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {sumItems} from '../../arrays';
 import {sendAttachments} from '../../redux/attachmentsSlice';
 import {selectConversationTitle} from '../../redux/conversationsSlice';
 import {discardMedia} from '../../redux/mediaThunks';
@@ -17,9 +18,7 @@ import CaptionBar from './CaptionBar';
 import PreviewStrip from './PreviewStrip';
 
 const describeItems = items => {
-  const size = formatFileSize(
-    items.reduce((total, item) => total + item.sizeBytes, 0),
-  );
+  const size = formatFileSize(sumItems(items, item => item.sizeBytes));
   return items.length > 1 ? `${items.length} attachments · ${size}` : size;
 };
 

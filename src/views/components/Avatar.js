@@ -1,5 +1,6 @@
 import {Image, StyleSheet, View} from 'react-native';
 
+import {sumItems} from '../../arrays';
 import {AVATAR_FILLS} from '../../assets/palette';
 import {RADII} from '../../assets/spacing';
 import {getInitials} from '../../text/names';
@@ -8,7 +9,7 @@ import Icon from './Icon';
 
 export const getAvatarFill = id =>
   AVATAR_FILLS[
-    [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0) %
+    sumItems([...id], character => character.charCodeAt(0)) %
       AVATAR_FILLS.length
   ];
 
