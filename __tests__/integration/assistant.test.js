@@ -28,21 +28,21 @@ const listTurns = () => phone.services.assistant.turns.list();
 const getLastAnswer = () => listTurns().at(-1);
 const listSentImages = () => listImages(model.requestBodies.at(-1).messages);
 
-const askWithPhoto = async text => {
+const submitPhotoQuestion = async text => {
   const {media} = phone.services;
   const picked = await createPickedFile(
     phone.platform.fileSystem,
     await createCameraPhoto(6),
   );
   const image = await media.prepareImage(picked, QUESTION_IMAGE_OPTIONS);
-  await assistant.askQuestion({text, image});
+  await assistant.submitQuestion({text, image});
   await media.discard(image);
 };
 
 /** Resolves once the phone has received the first word of an unfinished answer. */
 const startAnswer = async () => {
   const intercepted = model.interceptRequest();
-  const ended = assistant.askQuestion({text: 'Why?'});
+  const ended = assistant.submitQuestion({text: 'Why?'});
   const request = await intercepted;
   request.sendText('Because');
   await waitUntil(() => assistant.getPendingAnswer().text === 'Because');
@@ -99,14 +99,16 @@ describe('answers', () => {
   test('a second question is refused during an answer', async () => {
     await startAnswer();
 
-    await expect(assistant.askQuestion({text: 'How?'})).rejects.toMatchObject({
+    await expect(
+      assistant.submitQuestion({text: 'How?'}),
+    ).rejects.toMatchObject({
       code: 'answer_pending',
     });
     expect(listTurns()).toHaveLength(2);
   });
 
   test('a failed retry keeps the earlier answer', async () => {
-    await assistant.askQuestion({text: 'Why?'});
+    await assistant.submitQuestion({text: 'Why?'});
     const {text} = getLastAnswer();
     phone.setOnline(false);
 
@@ -118,16 +120,16 @@ describe('answers', () => {
 
 describe('images', () => {
   test('a geotagged photo reaches the model upright and without metadata', async () => {
-    await askWithPhoto('What is this?');
+    await submitPhotoQuestion('What is this?');
 
     expect(await inspectPhoto(listSentImages()[0])).toEqual(UPRIGHT_PHOTO);
   });
 
   test('a follow-up question is sent with the newest image only', async () => {
-    await askWithPhoto('First');
-    await askWithPhoto('Second');
+    await submitPhotoQuestion('First');
+    await submitPhotoQuestion('Second');
 
-    await assistant.askQuestion({text: 'Which colour is it?'});
+    await assistant.submitQuestion({text: 'Which colour is it?'});
 
     const questions = model.requestBodies
       .at(-1)
@@ -141,7 +143,7 @@ describe('images', () => {
 describe('privacy', () => {
   test('the server neither stores nor logs a question that the model quotes in an error', async () => {
     const intercepted = model.interceptRequest();
-    const ended = assistant.askQuestion({text: 'alpenglow'});
+    const ended = assistant.submitQuestion({text: 'alpenglow'});
 
     (await intercepted).sendError(500, 'cannot tokenize "alpenglow"');
     await ended;
@@ -155,7 +157,7 @@ describe('privacy', () => {
 
   test('the history and its image are encrypted at rest', async () => {
     const {fileSystem, keyValueStore} = phone.platform;
-    await askWithPhoto('alpenglow');
+    await submitPhotoQuestion('alpenglow');
 
     await phone.restart();
 
@@ -171,7 +173,7 @@ describe('privacy', () => {
   });
 
   test('clearing during an answer leaves no text or file', async () => {
-    await askWithPhoto('alpenglow');
+    await submitPhotoQuestion('alpenglow');
     const {ended} = await startAnswer();
 
     await Promise.all([assistant.clearHistory(), ended]);
@@ -182,10 +184,10 @@ describe('privacy', () => {
 
   test('the oldest question and its image are removed at the history limit', async () => {
     phone.setOnline(false);
-    await askWithPhoto('Oldest');
+    await submitPhotoQuestion('Oldest');
 
     for (let index = 0; index < MAX_ASSISTANT_QUESTIONS; index += 1) {
-      await assistant.askQuestion({text: `Question ${index}`});
+      await assistant.submitQuestion({text: `Question ${index}`});
     }
 
     expect(listTurns()[0].text).toBe('Question 0');

@@ -35,7 +35,7 @@ const waitForNextSignal = async phone => {
   ).value;
 };
 
-test('the callee hears the ringtone and the caller hears ringback', async () => {
+test('the callee plays the ringtone and the caller plays ringback', async () => {
   const {alice, bob} = await createCallingContacts(context);
 
   await ringPhone(alice, bob);

@@ -40,11 +40,11 @@ const queuePost = () => {
 
 const publishPost = () => publishSamplePost(alice.services, {photos: [photo]});
 
-const sendPhotoQuestion = async () => {
+const submitPhotoQuestion = async () => {
   const {media, assistant} = alice.services;
   const picked = await createPickedFile(alice.platform.fileSystem, photo);
   const image = await media.prepareImage(picked, QUESTION_IMAGE_OPTIONS);
-  await assistant.askQuestion({text: 'Where is this?', image});
+  await assistant.submitQuestion({text: 'Where is this?', image});
 };
 
 test("a file that a crash left after its message's removal is removed after the next start", async () => {
@@ -64,7 +64,7 @@ test.each([
   ['a received attachment', receiveAttachment],
   ['a queued post', queuePost],
   ['a published post', publishPost],
-  ['a question to the assistant', sendPhotoQuestion],
+  ['a question to the assistant', submitPhotoQuestion],
 ])('the file of %s is not removed', async (_, storeFile) => {
   await storeFile();
   await alice.restart();

@@ -19,7 +19,7 @@ beforeAll(async () => {
 afterAll(() => backend.stop());
 
 describe('on SIGTERM', () => {
-  test('the server tells its sockets and exits with status 0', async () => {
+  test('the server notifies its sockets and exits with status 0', async () => {
     const node = await startNode();
     const socket = await connectDevice(node, await registerDevice(backend));
 

@@ -47,7 +47,7 @@ beforeAll(() => {
   global.XMLHttpRequest = ReactNativeRequest;
 });
 
-test('the request asks the native module for incremental updates', () => {
+test('the request enables incremental updates in the native module', () => {
   expect(startResponse(200).isIncremental).toBe(true);
 });
 

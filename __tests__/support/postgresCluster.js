@@ -21,19 +21,19 @@ export const startPostgresCluster = async () => {
       uid,
       gid,
     });
-  const start = () =>
+  const startServer = () =>
     runControlCommand('start', '-l', 'log', '-o', `-h '' -k ${directory}`);
-  const crash = () => runControlCommand('stop', '--mode=immediate');
+  const crashServer = () => runControlCommand('stop', '--mode=immediate');
 
   await runControlCommand('init', '-o', '-U postgres -A trust -E UTF8 -N');
-  await start();
+  await startServer();
   return {
     url: `postgres://postgres@localhost/postgres?host=${directory}`,
-    start,
+    start: startServer,
     /** Stops without a checkpoint, so the next start recovers from the WAL. */
-    crash,
+    crash: crashServer,
     dispose: async () => {
-      await crash();
+      await crashServer();
       await rm(directory, {recursive: true});
     },
   };

@@ -1,4 +1,4 @@
-// The TXT record of a LAN advertisement. Only a mutual contact can tell whose it is.
+// The TXT record of a LAN advertisement. Only a mutual contact can identify its device.
 import {parse as parseUuid} from 'uuid';
 import {z} from 'zod';
 
@@ -77,6 +77,6 @@ export const parseTxtRecord = (sodium, txt) => {
   }
 };
 
-/** Tells whether the device `deviceId` made the parsed record for the other holder of `tagKey`. */
+/** Returns whether the device `deviceId` made the parsed record for the other holder of `tagKey`. */
 export const hasMatchingTag = (sodium, {nonce, tags}, {tagKey, deviceId}) =>
   tags.has(deriveTag(sodium, {tagKey, nonce, deviceId}));

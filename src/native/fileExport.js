@@ -13,7 +13,7 @@ import {toFileUri} from './fileUri';
  * @property {(file: {path: string, mime: string}) => Promise<*>} open Rejects with `no_viewer`.
  * @property {(file: {path: string, mime: string}) => Promise<*>} share Also resolves when the user cancels.
  * @property {(file: {path: string, mime: string}) => Promise<'library'|'files'|null>} save
- *   Adds a photo or a video to the photo library, and otherwise asks for a directory. Resolves with
+ *   Adds a photo or a video to the photo library, and otherwise prompts for a directory. Resolves with
  *   the destination, or null when the user cancels. Rejects with `photo_library_denied`.
  */
 

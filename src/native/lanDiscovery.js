@@ -20,7 +20,7 @@ import {
  * @property {(error: Error) => void} onError
  *
  * @typedef {object} LanDiscovery One record and one browser at a time; each call returns its stop function.
- * @property {() => Promise<boolean>} isPromptRequired Always true on iOS, which cannot tell.
+ * @property {() => Promise<boolean>} isPromptRequired Always true on iOS, which has no status query.
  * @property {() => Promise<void>} requestPermission iOS prompts at the first `browse` instead.
  * @property {(record: {name, port, txt, onError}) => () => void} advertise
  * @property {(listeners: BrowseListeners) => () => void} browse

@@ -32,7 +32,7 @@ const isGranted = result =>
 
 /** @returns {Permissions} */
 export const createPermissions = () => {
-  // On Android only a request can tell a denial from a permission that was never requested.
+  // On Android only a request can distinguish a denial from a permission that was never requested.
   const requestedNames = new Set();
   return {
     check: async name => {

@@ -38,9 +38,9 @@ export const loadQuestionImageUri = createServiceThunk(({assistant}, turnId) =>
 export const copyQuestionImage = createServiceThunk(({assistant}, turnId) =>
   assistant.copyImage(turnId),
 );
-export const askQuestion = createServiceThunk(
+export const submitQuestion = createServiceThunk(
   ({assistant}, question, onStored) =>
-    assistant.askQuestion(question, onStored),
+    assistant.submitQuestion(question, onStored),
 );
 export const retryAnswer = createServiceThunk(({assistant}) =>
   assistant.retryAnswer(),

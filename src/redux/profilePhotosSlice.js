@@ -11,7 +11,7 @@ export const profilePhotosSlice = createSnapshotSlice({
   subscribe: ({profilePhotos}, listener) => profilePhotos.subscribe(listener),
 });
 
-/** A stranger's photo stays hidden until their request is accepted. */
+/** A non-contact's photo stays hidden until their request is accepted. */
 export const selectProfilePhotoUri = (state, id) =>
   id === selectSelfId(state) || isActiveContact(selectContact(state, id))
     ? state.profilePhotos[id]

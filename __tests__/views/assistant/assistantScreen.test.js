@@ -39,13 +39,13 @@ const streamError = code => streamEvents({type: 'error', code});
 const refuseRequest = code =>
   sendResponse.mockRejectedValueOnce({response: {data: {code, message: ''}}});
 
-const askQuestion = async () => {
+const submitQuestion = async () => {
   await context.renderScreen(AssistantScreen);
   await fireEventAsync.changeText(screen.getByLabelText('Question'), 'Why?');
   await pressButton('Send');
 };
 
-const askWithPhoto = async () => {
+const submitPhotoQuestion = async () => {
   await context.renderScreen(AssistantScreen);
   await pressButton('Add a photo');
   await screen.findByRole('button', {name: 'Remove photo'});
@@ -62,7 +62,7 @@ test.each([
 ])('%s keeps the question and shows "%s"', async (code, title, failRequest) => {
   failRequest(code);
 
-  await askQuestion();
+  await submitQuestion();
 
   expect(await screen.findByText(title)).toBeOnTheScreen();
   expect(screen.getByTestId('question')).toHaveTextContent('Why?');
@@ -70,7 +70,7 @@ test.each([
 
 test('a question that is too long can be edited', async () => {
   streamError('context_overflow');
-  await askQuestion();
+  await submitQuestion();
 
   await pressButton('Edit question');
 
@@ -79,7 +79,7 @@ test('a question that is too long can be edited', async () => {
 
 test('editing a question that is too long restores its photo', async () => {
   streamError('context_overflow');
-  await askWithPhoto();
+  await submitPhotoQuestion();
 
   await pressButton('Edit question');
 
@@ -91,7 +91,7 @@ test('editing a question that is too long restores its photo', async () => {
 test('editing a question omits a photo that the model does not support', async () => {
   const copyImage = jest.spyOn(context.phone.services.assistant, 'copyImage');
   streamError('image_unsupported');
-  await askWithPhoto();
+  await submitPhotoQuestion();
 
   await pressButton('Edit question');
 
@@ -101,7 +101,7 @@ test('editing a question omits a photo that the model does not support', async (
 test('a picked geotagged photo is sent without its location', async () => {
   streamText('A flag');
 
-  await askWithPhoto();
+  await submitPhotoQuestion();
   await screen.findByRole('button', {name: 'Copy answer'});
 
   const [, request] = sendResponse.mock.lastCall;
@@ -111,7 +111,7 @@ test('a picked geotagged photo is sent without its location', async () => {
 
 test('Copy answer writes the answer to the clipboard', async () => {
   streamText('Because');
-  await askQuestion();
+  await submitQuestion();
 
   await pressButton('Copy answer');
 
@@ -121,7 +121,7 @@ test('Copy answer writes the answer to the clipboard', async () => {
 test('Answer again replaces the answer', async () => {
   streamText('First');
   streamText('Second');
-  await askQuestion();
+  await submitQuestion();
 
   await pressButton('Answer again');
 
@@ -141,7 +141,7 @@ test('a suggestion starts a question', async () => {
 
 test('clearing the history shows the suggestions again', async () => {
   streamText('Because');
-  await askQuestion();
+  await submitQuestion();
 
   await pressButton('More options');
   await pressButton('Clear history');
@@ -155,7 +155,7 @@ test('a question that cannot be stored stays in the composer', async () => {
     .spyOn(context.phone.platform.keyValueStore, 'setMany')
     .mockRejectedValue(new Error('disk full'));
 
-  await askQuestion();
+  await submitQuestion();
 
   expect(
     await screen.findByText(/Couldn't save on this phone/),

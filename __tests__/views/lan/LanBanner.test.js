@@ -31,7 +31,7 @@ test('shows nothing before the first contact', async () => {
   expect(screen.queryByText(/network/)).toBeNull();
 });
 
-test('asks for Wi-Fi when there is no network at all', async () => {
+test('prompts for Wi-Fi when there is no network at all', async () => {
   await context.phone.addContact('Maya');
 
   await context.renderView(<LanBanner />);

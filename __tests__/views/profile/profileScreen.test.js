@@ -58,7 +58,7 @@ test('Add Contact accepts a request while offline', async () => {
   expect(await screen.findByText('In your contacts')).toBeOnTheScreen();
 });
 
-test('Add Contact adds a stranger after a directory lookup', async () => {
+test('Add Contact adds a non-contact after a directory lookup', async () => {
   const refreshPins = jest
     .spyOn(context.phone.services.pins, 'refresh')
     .mockResolvedValue();

@@ -24,12 +24,12 @@ export const openAssistantHistory = async ({platform, storage, files}) => {
 
   const removeImage = async image => image && files.remove(image.file);
 
-  const removeOldTurns = async keptCount => {
+  const removeOldTurns = async retainedCount => {
     const removedTurns = await storage.transact(transaction => {
       const allTurns = turns.list(transaction);
       const oldTurns = allTurns.slice(
         0,
-        Math.max(0, allTurns.length - keptCount),
+        Math.max(0, allTurns.length - retainedCount),
       );
       oldTurns.forEach(({id}) => turns.remove(transaction, id));
       return oldTurns;

@@ -102,7 +102,7 @@ export const createAssistantService = async services => {
         await decryptImage(files, history.turns.get(turnId).image),
       ),
 
-    /** Resolves with a copy of a question's image for `askQuestion`. The caller discards it. */
+    /** Resolves with a copy of a question's image for `submitQuestion`. The caller discards it. */
     copyImage: async turnId => {
       const {image} = history.turns.get(turnId);
       const path = files.createTemporaryPath('.jpg');
@@ -116,7 +116,7 @@ export const createAssistantService = async services => {
      * Calls `onStored` once the question is stored, and resolves when its answer
      * has ended. A failure to answer is recorded in the answer's turn.
      */
-    askQuestion: async ({text, image = null}, onStored) => {
+    submitQuestion: async ({text, image = null}, onStored) => {
       if (!isValidQuestion({text, image})) {
         throw new AppError(
           'invalid_question',

@@ -7,7 +7,7 @@ import {displayNameSchema} from '../../text/schemas';
 
 const PROFILE_TYPE = 'profile';
 
-/** Exchanges profiles. With `isContactRequest`, a profile also asks to become a contact. */
+/** Exchanges profiles. With `isContactRequest`, a profile is also a contact request. */
 export const createProfileService = ({
   storage,
   api,

@@ -69,7 +69,7 @@ export const hashOperation = (sodium, {authorId, parents, change}) => {
 /** The prefix keeps it apart from identity ids, which name direct chats. */
 export const deriveGroupId = createHash => `group-${createHash.slice(0, 56)}`;
 
-/** A single head is its own roster hash, so a recipient can tell what a sender lacks. */
+/** A single head is its own roster hash, so a recipient can determine what a sender lacks. */
 export const deriveRosterHash = (sodium, heads) =>
   heads.length === 1
     ? heads[0]

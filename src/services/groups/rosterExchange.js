@@ -20,7 +20,7 @@ const REQUEST_TYPE = 'rosterRequest';
 /** With the longest list of heads (17 KiB), a part stays under MAX_PAYLOAD_BYTES. */
 const MAX_PART_BYTES = 96 * 1024;
 const REPEAT_INTERVAL_MS = HOUR_MS;
-const REMEMBERED_MISMATCH_COUNT = 1024;
+const CACHED_MISMATCH_COUNT = 1024;
 
 const requestSchema = z.object({
   group: z.object({id: groupIdSchema}),
@@ -41,7 +41,7 @@ export const createRosterExchange = ({
   repository,
   state,
 }) => {
-  const mismatchTimes = new LRUCache({max: REMEMBERED_MISMATCH_COUNT});
+  const mismatchTimes = new LRUCache({max: CACHED_MISMATCH_COUNT});
 
   const enqueuePayload = (transaction, history, {type, body, recipientIds}) =>
     outbox.enqueue(transaction, {

@@ -28,7 +28,7 @@ export const createDisappearingService = services => {
     return (await listEarliestExpiries(transaction))[0]?.expiresAt;
   };
 
-  const sweepMessages = async () => {
+  const removeExpiredMessages = async () => {
     nextSweep?.cancel();
     nextSweep = null;
     try {
@@ -45,7 +45,7 @@ export const createDisappearingService = services => {
       const delayMs = Math.min(dueAt - clock.now(), MAX_SWEEP_DELAY_MS);
       nextSweep = {
         dueAt,
-        cancel: scope.setTimeout(sweepMessages, Math.max(0, delayMs)),
+        cancel: scope.setTimeout(removeExpiredMessages, Math.max(0, delayMs)),
       };
     }
   };
@@ -69,10 +69,10 @@ export const createDisappearingService = services => {
       );
       scope.addCleanup(
         appState.subscribe(
-          isForeground => isForeground && scope.runTask(sweepMessages),
+          isForeground => isForeground && scope.runTask(removeExpiredMessages),
         ),
       );
-      scope.runTask(sweepMessages);
+      scope.runTask(removeExpiredMessages);
     },
 
     /** Sets the lifetime of every member's new messages. Null turns the timer off. */

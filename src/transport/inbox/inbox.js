@@ -127,7 +127,7 @@ export const createInbox = dependencies => {
     }
   };
 
-  /** Asks the directory about each unpinned sender. An envelope whose sender it does not confirm is dropped. */
+  /** Queries the directory for each unpinned sender. An envelope whose sender it does not confirm is dropped. */
   const resolveHeldEnvelopes = () =>
     runSerially(async () => {
       const held = heldEnvelopes.list();

@@ -14,7 +14,7 @@ const peerSchema = z.object({
   txt: z.unknown(),
 });
 
-/** Browses until `scope` closes, and tells which contact each record belongs to. */
+/** Browses until `scope` closes, and identifies which contact each record belongs to. */
 export const startBrowser = ({
   platform: {sodium, lanDiscovery},
   scope,

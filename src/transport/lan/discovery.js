@@ -35,10 +35,10 @@ export const startDiscovery = async dependencies => {
     getActivityTime: demand.getActivityTime,
   });
 
-  const reachContacts = contactIds => {
+  const connectToContacts = contactIds => {
     advertiser.includeContacts(contactIds);
     contactIds.forEach(dialer.dial);
   };
-  scope.addCleanup(demand.subscribe(reachContacts));
+  scope.addCleanup(demand.subscribe(connectToContacts));
   demand.renew();
 };

@@ -17,7 +17,7 @@ export const createLanLinks = ({storage, links}) => {
       }
     });
 
-  // An empty batch of envelopes asks for nothing but an acknowledgement.
+  // An empty batch of envelopes requests only an acknowledgement.
   const probeLink = link => {
     const lastFrameAt = link.getLastFrameAt();
     link.sendRequest({type: 'envelope', envelopes: []}).catch(() => {

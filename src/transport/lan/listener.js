@@ -76,7 +76,7 @@ export const startListener = async ({
   const listenOnPort = port =>
     tcp.listen({port, onConnection: acceptSocket, onError});
 
-  // Contacts remember the previous port, and dial it when multicast is filtered.
+  // Contacts store the previous port, and dial it when multicast is filtered.
   const previousPort = repository.get().port;
   const server = await listenOnPort(previousPort).catch(() => listenOnPort(0));
   scope.addCleanup(() => {

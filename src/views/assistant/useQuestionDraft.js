@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {askQuestion, copyQuestionImage} from '../../redux/assistantSlice';
+import {submitQuestion, copyQuestionImage} from '../../redux/assistantSlice';
 import {discardMedia} from '../../redux/mediaThunks';
 import {
   QUESTION_IMAGE_OPTIONS,
@@ -76,6 +76,6 @@ export const useQuestionDraft = () => {
     captureImage: () => picker.captureWithCamera({mediaType: 'photo'}),
     removeImage: () => setImage(null),
     submitQuestion: () =>
-      runAction(askQuestion({text, image}, clearSentQuestion)),
+      runAction(submitQuestion({text, image}, clearSentQuestion)),
   };
 };

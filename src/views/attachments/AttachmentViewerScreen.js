@@ -36,7 +36,8 @@ const AttachmentViewerScreen = ({navigation, route}) => {
     }
   }, [message, navigation]);
 
-  const stepBy = step => setMessageId(messageIds[index + step] ?? messageId);
+  const changePage = step =>
+    setMessageId(messageIds[index + step] ?? messageId);
 
   return (
     <ViewerFrame
@@ -47,7 +48,11 @@ const AttachmentViewerScreen = ({navigation, route}) => {
         {icon: 'share-variant', label: 'Share', disabled, onPress: shareFile},
       ]}>
       {message ? (
-        <ViewerContent key={message.id} message={message} onSwipe={stepBy} />
+        <ViewerContent
+          key={message.id}
+          message={message}
+          onSwipe={changePage}
+        />
       ) : (
         <MediaView />
       )}
@@ -57,7 +62,7 @@ const AttachmentViewerScreen = ({navigation, route}) => {
         </AppText>
       )}
       {messageIds.length > 1 && (
-        <Pager index={index} count={messageIds.length} onStep={stepBy} />
+        <Pager index={index} count={messageIds.length} onStep={changePage} />
       )}
     </ViewerFrame>
   );

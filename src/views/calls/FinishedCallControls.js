@@ -10,7 +10,7 @@ const FinishedCallControls = ({call}) => {
   const startCall = useStartCall();
 
   // The call screen closes first, because it would cover the reason for a refusal.
-  const callAgain = () => {
+  const redialContact = () => {
     dispatch(dismissCall());
     startCall(call.contactId, call.media);
   };
@@ -26,7 +26,7 @@ const FinishedCallControls = ({call}) => {
         icon={call.media === 'video' ? 'video' : 'phone'}
         label="Call again"
         fill="accept"
-        onPress={callAgain}
+        onPress={redialContact}
       />
     </CallButtonRow>
   );

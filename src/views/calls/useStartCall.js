@@ -4,7 +4,7 @@ import {usePlatform} from '../hooks/usePlatform';
 import {useRunAction} from '../hooks/useRunAction';
 import {CALL_ERROR_TEXTS, CALL_MEDIA_STYLES} from './callText';
 
-/** Returns `startCall(contactId, media)`, which tells the user why a call cannot start. */
+/** Returns `startCall(contactId, media)`, which shows why a call cannot start. */
 export const useStartCall = () => {
   const runAction = useRunAction();
   const {confirmAction} = useFeedback();

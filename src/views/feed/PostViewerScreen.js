@@ -23,7 +23,8 @@ const PostViewerScreen = ({route}) => {
   );
   // The grid's cached URI is invalid once Settings has removed the decrypted copies.
   const uri = query.isFetchedAfterMount ? query.data : undefined;
-  const stepBy = step => post.images[index + step] && setIndex(index + step);
+  const changePage = step =>
+    post.images[index + step] && setIndex(index + step);
 
   return (
     <ViewerFrame
@@ -38,10 +39,10 @@ const PostViewerScreen = ({route}) => {
           action={{label: 'Try again', onPress: () => query.refetch()}}
         />
       ) : (
-        <MediaView key={index} kind="image" uri={uri} onSwipe={stepBy} />
+        <MediaView key={index} kind="image" uri={uri} onSwipe={changePage} />
       )}
       {post.images.length > 1 && (
-        <Pager index={index} count={post.images.length} onStep={stepBy} />
+        <Pager index={index} count={post.images.length} onStep={changePage} />
       )}
     </ViewerFrame>
   );

@@ -31,10 +31,10 @@ const restartPageQueries = (queryClient, isMatch) => {
   const queries = queryClient
     .getQueryCache()
     .findAll({queryKey: ['postPages'], predicate: isMatch});
-  const predicate = query => queries.includes(query);
+  const filters = {predicate: query => queries.includes(query)};
   queryClient
-    .cancelQueries({predicate})
-    .then(() => queryClient.invalidateQueries({predicate}));
+    .cancelQueries(filters)
+    .then(() => queryClient.invalidateQueries(filters));
 };
 
 export const refetchPrivatePosts = queryClient =>

@@ -10,7 +10,7 @@ import {useRunAction} from '../hooks/useRunAction';
 import LanPrivacyNote from './LanPrivacyNote';
 import {EXPLANATION} from './lanText';
 
-/** Appears once, with the first contact, before the system asks for local network access. */
+/** Appears once, with the first contact, before the system prompts for local network access. */
 const LanExplanationDialog = () => {
   const {status, hasContacts, isExplanationDismissed} = useSelector(selectLan);
   const runAction = useRunAction();

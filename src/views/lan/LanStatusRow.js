@@ -6,7 +6,7 @@ import Row from '../components/Row';
 import {LAN_STATUS_TEXT} from './lanText';
 import {useLanActions} from './useLanActions';
 
-/** Takes the place of the "On this network" section of Contacts while that is empty. */
+/** Replaces the "On this network" section of Contacts while that is empty. */
 const LanStatusRow = () => {
   const {status, hasContacts} = useSelector(selectLan);
   const {openLanScreen} = useLanActions();

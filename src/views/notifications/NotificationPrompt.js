@@ -5,7 +5,7 @@ import Banner from '../components/Banner';
 import {usePermission} from '../hooks/usePermission';
 import {useRunAction} from '../hooks/useRunAction';
 
-/** Explains the notification permission before the system asks, until it is answered or dismissed. */
+/** Explains the notification permission before the system prompt, until it is answered or dismissed. */
 const NotificationPrompt = () => {
   const runAction = useRunAction();
   const {notify, notificationPromptDismissed} = useSelector(selectSettings);
