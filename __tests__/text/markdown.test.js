@@ -1,4 +1,7 @@
+import fc from 'fast-check';
+
 import {parseMarkdown} from '../../src/text/markdown';
+import {createTextArbitrary} from '../support/arbitraries';
 
 const createParagraph = text => ({
   type: 'paragraph',
@@ -71,4 +74,31 @@ test.each([20, 10_000])('text inside %i nested quotes is kept', depth => {
   const blocks = parseMarkdown(`${'>'.repeat(depth)} deep`);
 
   expect(JSON.stringify(blocks)).toContain('deep');
+});
+
+test('any text gives only blocks that the screen can draw', () => {
+  const texts = createTextArbitrary([
+    '\n',
+    '# ',
+    '> ',
+    '- ',
+    '```',
+    '**',
+    '|',
+    '---',
+    '[a](',
+    ')',
+    '<a>',
+  ]);
+
+  fc.assert(
+    fc.property(texts, text => {
+      for (const {type} of parseMarkdown(text)) {
+        expect(type).toMatch(
+          /^(paragraph|heading|code|quote|list|table|rule)$/,
+        );
+      }
+    }),
+    {seed: 1},
+  );
 });

@@ -1,9 +1,12 @@
+import fc from 'fast-check';
+
 import {getTextDirection, isolateDirection} from '../../src/text/direction';
 import {isOnlyEmoji} from '../../src/text/emoji';
 import {splitLinks} from '../../src/text/links';
 import {getInitials} from '../../src/text/names';
 import {isWithinLength} from '../../src/text/schemas';
 import {createSearchSnippet} from '../../src/text/searchSnippet';
+import {createTextArbitrary} from '../support/arbitraries';
 
 const listUrls = text => splitLinks(text).flatMap(({url}) => url ?? []);
 
@@ -60,4 +63,38 @@ test('a snippet starts three words before the first match', () => {
     {text: 'José', isMatch: true},
     {text: ' six', isMatch: false},
   ]);
+});
+
+describe('any text', () => {
+  const texts = createTextArbitrary([
+    ' ',
+    'https://',
+    'ftp://',
+    'file://',
+    'example.com',
+    '@',
+    '/',
+  ]);
+
+  test('is split into links without loss', () => {
+    fc.assert(
+      fc.property(texts, text => {
+        const segments = splitLinks(text);
+
+        expect(segments.map(segment => segment.text).join('')).toBe(text);
+      }),
+      {seed: 1},
+    );
+  });
+
+  test('links only to web and email addresses', () => {
+    fc.assert(
+      fc.property(texts, text => {
+        for (const url of listUrls(text)) {
+          expect(url).toMatch(/^(https?:\/\/|mailto:)/);
+        }
+      }),
+      {seed: 1},
+    );
+  });
 });

@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 
-import fc from 'fast-check';
 import {z} from 'zod';
 
 import {setUpOfflinePhone} from '../support/offlinePhone';
@@ -68,21 +67,3 @@ test.each([{type: 'poll'}, {type: 'receipt', version: 2}])(
     expect(await listMessages(phone, senderId)).toEqual([]);
   },
 );
-
-test('an arbitrary body changes no record', async () => {
-  const {entries} = phone.platform.keyValueStore;
-  const expectedEntries = new Map(entries);
-
-  await fc.assert(
-    fc.asyncProperty(
-      fc.constantFrom('text', 'profile', 'receipt'),
-      fc.jsonValue(),
-      async (type, body) => {
-        expect(await phone.receivePayload(senderId, {type, body})).toBeNull();
-      },
-    ),
-    {seed: 1},
-  );
-
-  expect(entries).toEqual(expectedEntries);
-});

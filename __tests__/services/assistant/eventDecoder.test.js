@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {createEventDecoder} from '../../../src/services/assistant/streamAnswer';
 
 const EVENTS = [
@@ -19,4 +21,13 @@ test('an unknown or malformed line is skipped', () => {
   const decodeEvents = createEventDecoder();
 
   expect(decodeEvents(`{"type":"citation"}\n<html>\n${BODY}`)).toEqual(EVENTS);
+});
+
+test('an arbitrary line does not affect the events after it', () => {
+  fc.assert(
+    fc.property(fc.oneof(fc.string({unit: 'binary'}), fc.json()), line => {
+      expect(createEventDecoder()(`${line}\n${BODY}`)).toEqual(EVENTS);
+    }),
+    {seed: 1},
+  );
 });

@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {submitQuestion, copyQuestionImage} from '../../redux/assistantSlice';
+import {copyQuestionImage, submitQuestion} from '../../redux/assistantSlice';
 import {discardMedia} from '../../redux/mediaThunks';
 import {
   QUESTION_IMAGE_OPTIONS,

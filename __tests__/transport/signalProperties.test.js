@@ -1,0 +1,89 @@
+import fc from 'fast-check';
+
+import {PAYLOAD_VERSION} from '../../src/transport/payloads';
+import {createSchemaArbitrary} from '../support/arbitraries';
+import {setUpOfflinePhone} from '../support/offlinePhone';
+
+// Records the registrations, so that a new signal type is tested without being listed here.
+jest.mock('../../src/transport/signals', () => {
+  const actual = jest.requireActual('../../src/transport/signals');
+  return {
+    createSignals: services => {
+      const signals = actual.createSignals(services);
+      jest.spyOn(signals, 'register');
+      return signals;
+    },
+  };
+});
+
+/** A version byte and zeros: a message that parses. */
+const CIPHERTEXT = Buffer.from([1, ...Buffer.alloc(64)]).toString('base64');
+
+const context = setUpOfflinePhone();
+let phone;
+let sender;
+
+beforeEach(async () => {
+  ({phone} = context);
+  // LAN mode would store its listening port meanwhile.
+  await phone.client.updateSettings({lanMode: false});
+  sender = phone.services.storage.contacts.get(await phone.addContact('Maya'));
+});
+
+const copyState = () => ({
+  records: new Map(phone.platform.keyValueStore.entries),
+  call: phone.services.calls.getCall(),
+  directStates: phone.services.direct.getStates(),
+  typingIndicators: phone.services.typing.list(),
+});
+
+const receivePlaintext = plaintext => {
+  jest.spyOn(phone.services.sessions, 'decrypt').mockResolvedValue(plaintext);
+  return phone.services.signals.receive('relay', {
+    fromDeviceId: sender.certificate.deviceId,
+    ciphertext: CIPHERTEXT,
+  });
+};
+
+const encodeSignal = (type, body) =>
+  JSON.stringify({version: PAYLOAD_VERSION, signal: type, body});
+
+/** Generates the plaintext of a signal of every registered type. */
+const createSignalArbitrary = createBodyArbitrary =>
+  fc.oneof(
+    ...phone.services.signals.register.mock.calls.map(([{type, schema}]) =>
+      createBodyArbitrary(schema).map(body => encodeSignal(type, body)),
+    ),
+  );
+
+test('a valid signal reaches its handler', async () => {
+  await receivePlaintext(encodeSignal('typing', {isTyping: true}));
+
+  expect(phone.services.typing.list()).toHaveLength(1);
+});
+
+test.each([
+  ['plaintext', () => fc.oneof(fc.string(), fc.json())],
+  ['body of any type', () => createSignalArbitrary(() => fc.jsonValue())],
+])('an arbitrary %s changes no state', async (_, createArbitrary) => {
+  const expectedState = copyState();
+
+  await fc.assert(fc.asyncProperty(createArbitrary(), receivePlaintext), {
+    seed: 1,
+    numRuns: 300,
+  });
+
+  expect(copyState()).toEqual(expectedState);
+});
+
+test('no handler throws on a well-formed body with arbitrary values', () =>
+  fc.assert(
+    fc.asyncProperty(
+      createSignalArbitrary(createSchemaArbitrary),
+      async plaintext => {
+        await receivePlaintext(plaintext);
+        expect(phone.reportedErrors.splice(0)).toEqual([]);
+      },
+    ),
+    {seed: 1, numRuns: 200},
+  ));
