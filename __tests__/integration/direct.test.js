@@ -221,7 +221,9 @@ describe('when the link is silently dead', () => {
     await receiptSent;
 
     alice.platform.clock.advance(ACK_TIMEOUT_MS);
-    await waitUntil(() => alice.services.outbox.countWaiting(bob.id) === 0);
+    await waitUntil(
+      () => alice.services.outbox.listWaitingRecipientIds().length === 0,
+    );
     bob.platform.clock.advance(ACK_TIMEOUT_MS);
 
     await waitForMessage(alice, bob.id, {status: 'delivered', route: 'direct'});

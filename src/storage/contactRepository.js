@@ -60,6 +60,12 @@ export const openContactRepository = async store => {
 
   return {
     ...contacts,
+    listActiveIds: () =>
+      contacts
+        .list()
+        .filter(isActiveContact)
+        .map(({id}) => id),
+
     upsert: (transaction, id, changes) =>
       contacts.put(transaction, {
         ...DEFAULTS,

@@ -3,8 +3,10 @@ import {z} from 'zod';
 import {AppError} from '../../AppError';
 import {createEmitter} from '../../async/emitter';
 import {toBase64} from '../../crypto/encoding';
-import {isActiveContact} from '../../storage/contactRepository';
-import {readProfilePhoto, writeProfilePhoto} from '../../storage/profilePhotoRepository';
+import {
+  readProfilePhoto,
+  writeProfilePhoto,
+} from '../../storage/profilePhotoRepository';
 
 const PROFILE_PHOTO_TYPE = 'profilePhoto';
 /** Its base64 fits in one envelope, so a photo needs no blob and travels on any route. */
@@ -62,13 +64,8 @@ export const createProfilePhotoService = ({
 
   const saveOwnPhoto = jpeg =>
     storage.transact(transaction => {
-      const contacts = storage.contacts.list().filter(isActiveContact);
       writeRecord(transaction, selfId, {jpeg});
-      sendPhoto(
-        transaction,
-        jpeg,
-        contacts.map(({id}) => id),
-      );
+      sendPhoto(transaction, jpeg, storage.contacts.listActiveIds());
     });
 
   payloadTypes.register({

@@ -2,7 +2,6 @@ import {z} from 'zod';
 
 import {updateAccount} from '../../api/generated/sdk.gen';
 import {createEmitter} from '../../async/emitter';
-import {isActiveContact} from '../../storage/contactRepository';
 import {displayNameSchema} from '../../text/schemas';
 
 const PROFILE_TYPE = 'profile';
@@ -75,14 +74,7 @@ export const createProfileService = ({
       await api.call(updateAccount, {body: {displayName}});
       await storage.transact(transaction => {
         storage.account.update(transaction, {displayName});
-        enqueueProfile(
-          transaction,
-          storage.contacts
-            .list()
-            .filter(isActiveContact)
-            .map(({id}) => id),
-          false,
-        );
+        enqueueProfile(transaction, storage.contacts.listActiveIds(), false);
       });
     },
   };

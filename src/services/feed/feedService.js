@@ -7,7 +7,6 @@ import {
 import {createEmitter} from '../../async/emitter';
 import {generateId} from '../../crypto/encoding';
 import {createPostCipher, generatePostKey} from '../../crypto/postCipher';
-import {isActiveContact} from '../../storage/contactRepository';
 import {createPostCache} from './postCache';
 import {createPostImages} from './postImages';
 import {createPostKeys} from './postKeys';
@@ -50,10 +49,7 @@ export const createFeedService = async services => {
 
   const createAudience = () => ({
     key: generatePostKey(sodium),
-    recipientIds: storage.contacts
-      .list()
-      .filter(isActiveContact)
-      .map(({id}) => id),
+    recipientIds: storage.contacts.listActiveIds(),
   });
 
   const encodeReaction = async (post, emoji) => {

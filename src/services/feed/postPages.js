@@ -1,5 +1,4 @@
 import {listPosts, lookupPosts} from '../../api/generated/sdk.gen';
-import {isActiveContact} from '../../storage/contactRepository';
 import {decodePost} from './postEncoding';
 import {mergeNewestFirst} from './posts';
 
@@ -119,8 +118,10 @@ export const createPageFetcher = ({
 
   return ({visibility, authorId}, cursor) => {
     if (visibility === 'private') {
-      const contacts = storage.contacts.list().filter(isActiveContact);
-      return fetchPrivatePage([selfId, ...contacts.map(({id}) => id)], cursor);
+      return fetchPrivatePage(
+        [selfId, ...storage.contacts.listActiveIds()],
+        cursor,
+      );
     }
     return visibility === 'public' || authorId === selfId
       ? fetchListedPage(authorId, cursor)

@@ -63,7 +63,6 @@ export const createOutboxIndex = ({scope, storage: {outboxEntries}}) => {
   return {
     listRecipientIds: () => [...allIds.keys()],
     listWaitingRecipientIds: () => [...waitingIds.keys()],
-    countWaiting: recipientId => waitingIds.get(recipientId)?.size ?? 0,
     /** Returns an iterable of entry ids, oldest first. */
     getWaitingIds: recipientId => waitingIds.get(recipientId) ?? [],
     /** Entries that `transaction` itself added are not listed. */
