@@ -5,10 +5,10 @@ import {
   createCallingContacts,
   getCall,
   hangUp,
+  initiateCall,
   listCallRecords,
   listOpenTrackKinds,
   missCall,
-  placeCall,
   ringPhone,
   waitForCall,
   waitForCallRecord,
@@ -132,7 +132,7 @@ test('a microphone that opens after the hang-up is released', async () => {
     return openMicrophone();
   };
 
-  await placeCall(alice, bob);
+  await initiateCall(alice, bob);
 
   await waitForCallRecord(alice, 'ended');
   expect(await listOpenTrackKinds(alice)).toEqual([]);
@@ -165,7 +165,7 @@ test('an unavailable microphone fails the call with its reason', async () => {
   const {alice, bob} = await createCallingContacts(context);
   alice.platform.mediaCapture.unavailableKinds.add('audio');
 
-  await placeCall(alice, bob);
+  await initiateCall(alice, bob);
 
   const call = await waitForCall(alice, {state: 'failed'});
   expect(call.errorCode).toBe('microphone_unavailable');

@@ -8,9 +8,9 @@ import {
   createCallingPhone,
   getCall,
   hangUp,
+  initiateCall,
   listCallRecords,
   listOpenTrackKinds,
-  placeCall,
   ringPhone,
   waitForCall,
   waitForCallRecord,
@@ -104,7 +104,7 @@ test('a declined call is declined on both phones', async () => {
 test('when both call at once, one call connects', async () => {
   const {alice, bob} = await createCallingContacts(context);
 
-  await Promise.all([placeCall(alice, bob), placeCall(bob, alice)]);
+  await Promise.all([initiateCall(alice, bob), initiateCall(bob, alice)]);
 
   const [aliceCall] = await waitUntilConnected(alice, bob);
   await hangUp(alice);
@@ -117,7 +117,7 @@ test('when both call at once, one call connects', async () => {
 test('an offline callee causes no ringback, and sees a missed call on return', async () => {
   const {alice, bob} = await createCallingContacts(context);
   bob.setOnline(false);
-  await placeCall(alice, bob, 'video');
+  await initiateCall(alice, bob, 'video');
   alice.platform.clock.advance(RING_TIMEOUT_MS);
   await waitForCallRecord(alice, 'ended');
 
@@ -131,7 +131,7 @@ test('an offline callee causes no ringback, and sees a missed call on return', a
 test('a callee who comes online during the call rings', async () => {
   const {alice, bob} = await createCallingContacts(context);
   await bob.stop();
-  await placeCall(alice, bob);
+  await initiateCall(alice, bob);
 
   await bob.restart();
 
@@ -159,7 +159,7 @@ test('a second caller gets busy, and the first call continues', async () => {
   await connectPhones(carol, bob);
   await connectCall(alice, bob);
 
-  await placeCall(carol, bob);
+  await initiateCall(carol, bob);
 
   await waitForCall(carol, {state: 'busy'});
   expect(carol.platform.callAudio.history).toContain('busyTone');
@@ -173,7 +173,7 @@ test('a blocked contact does not ring', async () => {
   const {alice, bob} = await createCallingContacts(context);
   await bob.services.contacts.block(alice.id);
 
-  await Promise.all([waitForNextSignal(bob), placeCall(alice, bob)]);
+  await Promise.all([waitForNextSignal(bob), initiateCall(alice, bob)]);
 
   expect(await getCall(bob)).toBeNull();
 });
@@ -184,7 +184,7 @@ test('a contact request neither rings nor leaves a missed call', async () => {
   await alice.services.contacts.addFromLink(bob.services.contacts.getOwnLink());
   await waitForEmptyOutboxes(alice);
 
-  await Promise.all([waitForNextSignal(bob), placeCall(alice, bob)]);
+  await Promise.all([waitForNextSignal(bob), initiateCall(alice, bob)]);
   await hangUp(alice);
 
   await waitForCallRecord(alice, 'ended');
@@ -198,7 +198,7 @@ test('a pending key change blocks calling', async () => {
   await context.createPhone('Bob', {email: bob.email});
   await alice.services.pins.refresh([bob.id]);
 
-  await expect(placeCall(alice, bob)).rejects.toMatchObject({
+  await expect(initiateCall(alice, bob)).rejects.toMatchObject({
     code: 'key_changed',
   });
 });
@@ -207,7 +207,7 @@ test('a call with no route is refused at once', async () => {
   const {alice, bob} = await createCallingContacts(context);
   alice.setOnline(false);
 
-  await expect(placeCall(alice, bob)).rejects.toMatchObject({
+  await expect(initiateCall(alice, bob)).rejects.toMatchObject({
     code: 'call_unreachable',
   });
 });

@@ -25,9 +25,9 @@ export const waitForCallRecord = (phone, state) =>
     (await listCallRecords(phone)).find(record => record.state === state),
   );
 
-export const placeCall = (caller, callee, media = 'voice') =>
+export const initiateCall = (caller, callee, media = 'voice') =>
   caller.run(
-    ({services}, args) => services.calls.place(...args),
+    ({services}, args) => services.calls.initiate(...args),
     [callee.id, media],
   );
 
@@ -35,7 +35,7 @@ export const hangUp = phone =>
   phone.run(({services}) => services.calls.hangUp());
 
 export const ringPhone = async (caller, callee, media) => {
-  await placeCall(caller, callee, media);
+  await initiateCall(caller, callee, media);
   await waitForCall(caller, {state: 'ringing'});
 };
 

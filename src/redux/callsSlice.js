@@ -31,8 +31,8 @@ export const selectMissedCallCount = createSelector(
   records => records.filter(record => record.isUnseen).length,
 );
 
-export const placeCall = createServiceThunk(({calls}, contactId, media) =>
-  calls.place(contactId, media),
+export const initiateCall = createServiceThunk(({calls}, contactId, media) =>
+  calls.initiate(contactId, media),
 );
 export const acceptCall = createServiceThunk(({calls}, options) =>
   calls.accept(options),

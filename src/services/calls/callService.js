@@ -41,7 +41,7 @@ export const createCallService = services => {
     }
   };
 
-  const placeCall = async (contactId, media) => {
+  const initiateCall = async (contactId, media) => {
     await storage.transact(transaction =>
       conversations.assertCanSend(transaction, contactId),
     );
@@ -109,7 +109,7 @@ export const createCallService = services => {
     subscribe: store.subscribe,
 
     /** Returns to, or accepts, an active call with the same contact. */
-    place: placeCall,
+    initiate: initiateCall,
     accept: acceptCall,
     /** Declines an incoming call, and ends any other. */
     hangUp: () => store.dispatch('hangUp'),

@@ -1,4 +1,4 @@
-import {placeCall} from '../../redux/callsSlice';
+import {initiateCall} from '../../redux/callsSlice';
 import {useFeedback} from '../hooks/useFeedback';
 import {usePlatform} from '../hooks/usePlatform';
 import {useRunAction} from '../hooks/useRunAction';
@@ -26,7 +26,8 @@ export const useStartCall = () => {
 
   return (contactId, media) =>
     runAction(
-      dispatch => dispatch(placeCall(contactId, media))?.catch(offerSettings),
+      dispatch =>
+        dispatch(initiateCall(contactId, media))?.catch(offerSettings),
       CALL_ERROR_TEXTS,
     );
 };
