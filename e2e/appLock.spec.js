@@ -1,4 +1,4 @@
-import {placeCall, waitUntilConnected} from '../__tests__/support/calls';
+import {initiateCall, waitUntilConnected} from '../__tests__/support/calls';
 import {waitForMessage} from '../__tests__/support/phones';
 import {expect, test} from './support/fixtures';
 import {exchangeLinks} from './support/phoneDriver';
@@ -58,7 +58,7 @@ test('a call can be answered while the app stays locked', async ({
   await exchangeLinks(sam, maya);
   await lockApp(sam);
 
-  await placeCall(maya, sam);
+  await initiateCall(maya, sam);
   await sam.press('Accept');
   await waitUntilConnected(sam, maya);
   await sam.press('End call');

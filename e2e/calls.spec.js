@@ -1,8 +1,8 @@
 import {
   connectCall,
+  initiateCall,
   listOpenTrackKinds,
   missCall,
-  placeCall,
   waitForCall,
   waitForNotification,
 } from '../__tests__/support/calls';
@@ -103,7 +103,7 @@ test('a video call on LAN carries audio and video both ways with the server unre
   await joinWifi(alice, bob);
   await waitForLanLink(alice, bob);
 
-  await placeCall(alice, bob, 'video');
+  await initiateCall(alice, bob, 'video');
   await bob.press('Accept');
 
   await waitForMediaFlow(alice, bob);

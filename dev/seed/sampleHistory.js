@@ -44,7 +44,7 @@ const createActions = (phones, clock) => {
     },
     /** Without `durationMs`, the call is missed. */
     holdCall: async (caller, callee, media, durationMs) => {
-      await caller.calls.place(callee.selfId, media);
+      await caller.calls.initiate(callee.selfId, media);
       await waitForCallState(caller, 'ringing');
       if (durationMs) {
         await callee.calls.accept();

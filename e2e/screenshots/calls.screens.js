@@ -1,8 +1,8 @@
 import {
   connectCall,
   hangUp,
+  initiateCall,
   missCall,
-  placeCall,
   ringPhone,
   waitForCall,
 } from '../../__tests__/support/calls';
@@ -34,7 +34,7 @@ test('unanswered calls', async ({openPhone, createNodePhone}) => {
   await sam.run(({platform}) =>
     platform.mediaCapture.unavailableKinds.add('audio'),
   );
-  await placeCall(sam, maya);
+  await initiateCall(sam, maya);
   await captureScreen(sam, 'call-failed');
   await sam.setPermission('microphone', 'denied');
   await sam.press('Call again');
