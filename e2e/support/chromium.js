@@ -1,7 +1,13 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 
-const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is first, because it opens a page in a fraction of the time.
+const PROGRAM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const findChromium = () => {
   const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
