@@ -51,13 +51,11 @@ export const createFakeRelay = () => {
     } else if (event.type === 'heartbeat') {
       connection.sendEvent(event);
     } else {
-      connections
-        .get(event.toDeviceId)
-        ?.sendEvent({
-          type: event.type,
-          fromDeviceId: connection.deviceId,
-          ciphertext: event.ciphertext,
-        });
+      connections.get(event.toDeviceId)?.sendEvent({
+        type: event.type,
+        fromDeviceId: connection.deviceId,
+        ciphertext: event.ciphertext,
+      });
     }
   };
 

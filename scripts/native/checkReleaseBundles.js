@@ -47,6 +47,7 @@ const checkBundle = platform => {
   );
   execFileSync(hermesc, [
     '-w',
+    '-O0',
     '-emit-binary',
     '-out',
     `${bundle}.hbc`,
