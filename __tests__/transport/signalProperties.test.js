@@ -27,6 +27,10 @@ beforeEach(async () => {
   ({phone} = context);
   // LAN mode would store its listening port meanwhile.
   await phone.client.updateSettings({lanMode: false});
+  // Keeps a probe's arbitrary SDP out of the native WebRTC library.
+  jest
+    .spyOn(phone.services.iceServers, 'list')
+    .mockReturnValue(new Promise(() => {}));
   sender = phone.services.storage.contacts.get(await phone.addContact('Maya'));
 });
 
