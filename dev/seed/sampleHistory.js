@@ -138,6 +138,7 @@ export const playSampleHistory = async (phonesByName, clock) => {
     text: 'Two days, one ridge, zero bars of signal.',
     photos: [await drawLandscape('sunset'), await drawLandscape('lake')],
   });
+  await skipTime(MINUTE_MS);
   await Promise.all([
     jonas.feed.react(post, '👍'),
     priya.feed.react(post, '😍'),
