@@ -61,6 +61,10 @@ const createFakeClipboard = () => {
  * `{name, params}` is appended to `context.navigations`.
  */
 export const setUpViews = (getOverrides = () => ({})) => {
+  // The views follow a real client and real timers, so updates also arrive outside `act`.
+  beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  });
   // Registered first, so that the views unmount before their client stops.
   afterEach(cleanupAsync);
   const context = setUpOfflinePhone(() => ({
