@@ -29,7 +29,7 @@ async fn each_model_error_maps_to_its_code(pool: PgPool) {
         (500, "image input is not supported", "image_unsupported"),
         (404, "model not found", "model_failed"),
     ] {
-        let (mut answer, request) = fixture.ask_question().await;
+        let (mut answer, request) = fixture.submit_question().await;
         request.send_error(status, message);
         answer.expect_error(expected_code).await;
     }
@@ -54,7 +54,7 @@ async fn a_context_overflow_is_retried_without_the_older_history(pool: PgPool) {
 #[sqlx::test]
 async fn an_error_chunk_fails_the_answer(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, request) = fixture.ask_question().await;
+    let (mut answer, request) = fixture.submit_question().await;
     let stream = request.start_stream();
 
     stream.send_text("One");
@@ -68,7 +68,7 @@ async fn an_error_chunk_fails_the_answer(pool: PgPool) {
 #[sqlx::test]
 async fn a_stream_that_ends_without_done_fails(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, request) = fixture.ask_question().await;
+    let (mut answer, request) = fixture.submit_question().await;
 
     request.start_stream().send_text("One");
 
@@ -79,7 +79,7 @@ async fn a_stream_that_ends_without_done_fails(pool: PgPool) {
 #[sqlx::test]
 async fn an_empty_answer_fails(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, request) = fixture.ask_question().await;
+    let (mut answer, request) = fixture.submit_question().await;
 
     request.start_stream().send_done();
 
@@ -89,7 +89,7 @@ async fn an_empty_answer_fails(pool: PgPool) {
 #[sqlx::test]
 async fn an_idle_model_times_out(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, _request) = fixture.ask_question().await;
+    let (mut answer, _request) = fixture.submit_question().await;
 
     advance_clock(MODEL_IDLE_TIMEOUT).await;
 
@@ -99,7 +99,7 @@ async fn an_idle_model_times_out(pool: PgPool) {
 #[sqlx::test]
 async fn shutdown_ends_an_open_answer(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, _request) = fixture.ask_question().await;
+    let (mut answer, _request) = fixture.submit_question().await;
 
     fixture.app.stop().await;
 
@@ -111,7 +111,7 @@ async fn the_rate_limit_applies_per_account(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
     let prompt = build_prompt("Why?");
     for _ in 0..QUESTION_BURST.get() {
-        fixture.ask_question().await;
+        fixture.submit_question().await;
     }
 
     fixture
@@ -128,7 +128,7 @@ async fn a_node_at_its_concurrency_limit_is_busy(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
     let mut open_answers = Vec::new();
     for _ in 0..MAX_CONCURRENT_ANSWERS {
-        open_answers.push(fixture.ask_question().await);
+        open_answers.push(fixture.submit_question().await);
         if open_answers
             .len()
             .is_multiple_of(QUESTION_BURST.get() as usize)

@@ -42,7 +42,7 @@ impl Fixture {
         (answer, self.model.receive_request().await)
     }
 
-    async fn ask_question(&mut self) -> (AnswerReader, ModelRequest) {
+    async fn submit_question(&mut self) -> (AnswerReader, ModelRequest) {
         self.send_prompt(&build_prompt("Why?")).await
     }
 }

@@ -51,10 +51,10 @@ async fn the_largest_image_reaches_the_model_as_a_data_uri(pool: PgPool) {
 #[sqlx::test]
 async fn the_request_to_the_model_is_the_same_for_every_account(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (_, first_request) = fixture.ask_question().await;
+    let (_, first_request) = fixture.submit_question().await;
 
     fixture.device = fixture.app.register_device().await;
-    let (_, second_request) = fixture.ask_question().await;
+    let (_, second_request) = fixture.submit_question().await;
 
     assert_eq!(first_request.body, second_request.body);
 }

@@ -8,7 +8,7 @@ use crate::support::{advance_clock, wait_until};
 #[sqlx::test]
 async fn each_delta_arrives_before_the_model_sends_the_next(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, request) = fixture.ask_question().await;
+    let (mut answer, request) = fixture.submit_question().await;
     let stream = request.start_stream();
 
     for text in ["Because", " it is.\n"] {
@@ -25,7 +25,7 @@ async fn each_delta_arrives_before_the_model_sends_the_next(pool: PgPool) {
 #[sqlx::test]
 async fn an_event_split_inside_a_character_is_reassembled(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, request) = fixture.ask_question().await;
+    let (mut answer, request) = fixture.submit_question().await;
     let stream = request.start_stream();
 
     let chunk = json!({"choices": [{"delta": {"content": "山🏔"}}]});
@@ -39,7 +39,7 @@ async fn an_event_split_inside_a_character_is_reassembled(pool: PgPool) {
 #[sqlx::test]
 async fn chunks_without_answer_text_are_skipped(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, request) = fixture.ask_question().await;
+    let (mut answer, request) = fixture.submit_question().await;
     let stream = request.start_stream();
 
     stream.send_bytes(b": keep-alive\n\n");
@@ -54,7 +54,7 @@ async fn chunks_without_answer_text_are_skipped(pool: PgPool) {
 #[sqlx::test]
 async fn the_token_limit_marks_the_answer_as_truncated(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, request) = fixture.ask_question().await;
+    let (mut answer, request) = fixture.submit_question().await;
     let stream = request.start_stream();
 
     stream.send_text("One, two");
@@ -70,7 +70,7 @@ async fn the_token_limit_marks_the_answer_as_truncated(pool: PgPool) {
 #[sqlx::test]
 async fn an_answer_ends_at_the_byte_limit(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, request) = fixture.ask_question().await;
+    let (mut answer, request) = fixture.submit_question().await;
     let stream = request.start_stream();
     let longest_text = "a".repeat(MAX_ANSWER_BYTES);
 
@@ -86,7 +86,7 @@ async fn an_answer_ends_at_the_byte_limit(pool: PgPool) {
 #[sqlx::test]
 async fn a_heartbeat_is_sent_while_the_model_is_idle(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, _request) = fixture.ask_question().await;
+    let (mut answer, _request) = fixture.submit_question().await;
 
     advance_clock(ANSWER_HEARTBEAT_INTERVAL).await;
 
@@ -96,7 +96,7 @@ async fn a_heartbeat_is_sent_while_the_model_is_idle(pool: PgPool) {
 #[sqlx::test]
 async fn a_client_disconnect_cancels_the_model_request(pool: PgPool) {
     let mut fixture = Fixture::start(pool).await;
-    let (mut answer, request) = fixture.ask_question().await;
+    let (mut answer, request) = fixture.submit_question().await;
     let stream = request.start_stream();
     stream.send_text("One");
     answer.expect_delta("One").await;

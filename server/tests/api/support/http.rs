@@ -12,7 +12,12 @@ pub struct ApiClient {
 
 impl ApiClient {
     pub fn new(address: SocketAddr, token: Option<String>) -> Self {
-        let client = Client::builder().no_proxy().build().unwrap();
+        // Loading the system's root certificates is slow, and the tests use no TLS.
+        let client = Client::builder()
+            .no_proxy()
+            .tls_certs_only([])
+            .build()
+            .unwrap();
         Self {
             address,
             client,
