@@ -15,8 +15,7 @@ use super::dispatcher::Dispatcher;
 use crate::limits;
 use crate::metrics::Metrics;
 
-/// More writers commit smaller batches, which costs more CPU per envelope at moderate rates.
-const WRITER_COUNT: usize = 2;
+const WRITER_COUNT: usize = 4;
 const MAX_BATCH_LENGTH: usize = 4096;
 /// Charged to the queue for each request, in addition to its ciphertext.
 const REQUEST_OVERHEAD_BYTES: usize = 256;
