@@ -176,5 +176,8 @@ test('a group conversation', async ({openPhone, createNodePhone}) => {
   await captureScreen(sam, 'conversation-group');
   await sam.getField('Message').fill('And the key is under');
   await sam.press('Back');
+  await captureScreen(sam, 'chats-typing');
+  maya.services.typing.stopTyping(groupId);
+  await sam.getText('Draft:').waitFor();
   await captureScreen(sam, 'chats-draft');
 });

@@ -110,6 +110,8 @@ test('public feed', async ({openPhone, createNodePhone}) => {
   await sam.getButton('Something else').waitFor();
   await captureScreen(sam, 'post-report');
   await sam.pressInDialog('Something else');
+  await sam.getText('Report sent').waitFor();
+  await sam.getText('Report sent').waitFor({state: 'hidden'});
 
   await sam.press(/^Magdalena/);
   await captureScreen(sam, 'profile-member', {isMain: true});

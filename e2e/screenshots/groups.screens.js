@@ -38,6 +38,7 @@ test('creating and managing a group', async ({openPhone, createNodePhone}) => {
   await sam.press('Maya Okafor');
   await captureScreen(sam, 'group-member-menu');
   await sam.pressInDialog('Remove from group');
+  await sam.getButton('Remove').waitFor();
   await captureScreen(sam, 'group-remove-confirmation');
   await sam.pressInDialog('Cancel');
   await sam.press('Rename group');
