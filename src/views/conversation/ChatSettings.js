@@ -15,7 +15,7 @@ import {useRunAction} from '../hooks/useRunAction';
 import TimerSheet, {formatTimer} from './TimerSheet';
 
 /** The rows that a contact's and a group's info screens share. */
-const ChatSettings = ({conversationId}) => {
+const ChatSettings = ({conversationId, canSetTimer = true}) => {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const [isChoosingTimer, setIsChoosingTimer] = useState(false);
@@ -50,7 +50,7 @@ const ChatSettings = ({conversationId}) => {
           icon="timer-outline"
           title="Disappearing messages"
           subtitle={formatTimer(expiresInSeconds)}
-          onPress={() => setIsChoosingTimer(true)}
+          onPress={canSetTimer ? () => setIsChoosingTimer(true) : undefined}
         />
       </RowGroup>
       <TimerSheet

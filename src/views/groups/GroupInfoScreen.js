@@ -43,7 +43,10 @@ const GroupInfoScreen = ({route}) => {
       actions={canEdit ? [renameAction] : []}>
       <GroupSummary group={group} />
       {!isMember(group, selfId) && <FormerMemberCard group={group} />}
-      <ChatSettings conversationId={conversationId} />
+      <ChatSettings
+        conversationId={conversationId}
+        canSetTimer={isMember(group, selfId)}
+      />
       {group.memberIds.length > 0 && (
         <MemberSection group={group} canEdit={canEdit} />
       )}
