@@ -25,7 +25,9 @@ const TabButton = ({tab, isSelected, onPress}) => {
           name={isSelected ? tab.icon : `${tab.icon}-outline`}
           color={color}
         />
-        {count > 0 && <CountBadge count={count} style={styles.count} />}
+        {count > 0 && (
+          <CountBadge hasFixedSize count={count} style={styles.count} />
+        )}
       </View>
       {/* Five labels share the width, so they keep their size. */}
       <AppText

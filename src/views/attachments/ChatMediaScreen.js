@@ -65,7 +65,7 @@ const ChatMediaScreen = ({navigation, route}) => {
         <EmptyState
           icon={tab.icon}
           title={`No ${tab.noun} yet`}
-          message="Those you send and receive in this chat will be here."
+          message="The ones you send and receive in this chat will appear here."
           action={{
             label: 'Go to chat',
             variant: 'tonal',

@@ -40,7 +40,7 @@ const CallAvatar = ({contactId, isPulsing}) => {
 };
 
 const styles = StyleSheet.create({
-  frame: {marginVertical: 12, padding: 16},
+  frame: {marginTop: 12, marginBottom: 20, padding: 16},
   halo: {
     padding: 16,
     borderRadius: RADII.round,

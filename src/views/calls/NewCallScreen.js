@@ -28,7 +28,7 @@ const NewCallScreen = ({navigation}) => {
   });
 
   return (
-    <Screen isPlain title="New call">
+    <Screen isPlain title="New Call">
       {contacts.length === 0 ? (
         <EmptyState
           icon="account-multiple-outline"

@@ -15,6 +15,7 @@ export const useStartCall = () => {
       throw error;
     }
     const isConfirmed = await confirmAction({
+      icon: 'microphone',
       title: 'Calls need the microphone',
       message: CALL_ERROR_TEXTS.microphone_denied,
       confirmLabel: 'Open settings',

@@ -9,18 +9,18 @@ import ContactList from '../contacts/ContactList';
 const NewChatScreen = ({navigation}) => {
   const contacts = useSelector(selectActiveContacts);
   return (
-    <Screen isPlain title="New chat">
+    <Screen isPlain title="New Chat">
       <ContactList
         header={
           <>
             <Row
               title="New Group"
-              leading={<IconTile icon="account-group" size={46} />}
+              leading={<IconTile isRound icon="account-group" size={46} />}
               onPress={() => navigation.navigate('NewGroup')}
             />
             <Row
               title="Add Contact"
-              leading={<IconTile icon="account-plus" size={46} />}
+              leading={<IconTile isRound icon="account-plus" size={46} />}
               onPress={() => navigation.navigate('AddContact')}
             />
           </>

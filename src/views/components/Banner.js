@@ -22,7 +22,7 @@ const Banner = ({tone = 'warning', icon, message, action, onDismiss}) => {
         <AppText
           variant="secondary"
           color={text}
-          style={[styles.message, {flexBasis: 160 * textScale}]}>
+          style={[styles.message, {flexBasis: 152 * textScale}]}>
           {message}
         </AppText>
         {action && (
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: SCREEN_MARGIN,
   },
   content: {
@@ -66,12 +67,18 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 12,
+    rowGap: 4,
+    paddingVertical: 10,
   },
-  message: {flexGrow: 1, flexShrink: 1, paddingVertical: 10},
+  message: {flexGrow: 1, flexShrink: 1},
+  // The touch target extends into the padding of `content`.
   action: {
+    alignItems: 'flex-end',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    marginVertical: -10,
+    paddingVertical: 10,
   },
   actionLabel: {fontWeight: '700'},
   dismiss: {marginHorizontal: -12},

@@ -32,6 +32,7 @@ const Button = ({
       disabled={disabled || isBusy}
       style={[
         styles.button,
+        icon && styles.withIcon,
         isText && styles.textButton,
         {backgroundColor: tone.fill},
         style,
@@ -61,6 +62,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: RADII.button,
   },
+  withIcon: {paddingHorizontal: 12},
   textButton: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

@@ -6,10 +6,11 @@ import {usePermission} from '../hooks/usePermission';
 import {usePlatform} from '../hooks/usePlatform';
 import {createThemedStyles} from '../theme/themeContext';
 import AppText from './AppText';
+import Banner from './Banner';
 import EmptyState from './EmptyState';
 
-/** The camera with a viewfinder, or the state that keeps it from opening. */
-const CodeScanner = ({hint, onScan}) => {
+/** The camera with a viewfinder, or the state that keeps it from opening. `errorText` replaces `hint`. */
+const CodeScanner = ({hint, errorText, onScan}) => {
   const styles = useStyles();
   const {views, permissions} = usePlatform();
   const {status, requestPermission} = usePermission('camera');
@@ -60,9 +61,15 @@ const CodeScanner = ({hint, onScan}) => {
         />
       )}
       <View style={styles.viewfinder} />
-      <AppText variant="secondaryStrong" color="white" isCentered>
-        {hint}
-      </AppText>
+      {errorText ? (
+        <View style={styles.error}>
+          <Banner icon="alert-circle-outline" message={errorText} />
+        </View>
+      ) : (
+        <AppText variant="secondaryStrong" color="white" isCentered>
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 };
@@ -85,6 +92,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADII.sheet,
     boxShadow: `0 0 0 999px ${colors.scrim}`,
   },
+  error: {alignSelf: 'stretch', overflow: 'hidden', borderRadius: RADII.card},
 }));
 
 export default CodeScanner;

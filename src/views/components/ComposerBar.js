@@ -11,7 +11,7 @@ const ComposerBar = ({leading, trailing, action, ...inputProps}) => {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <View style={styles.field}>
+      <View style={[styles.field, !leading && styles.withoutButtons]}>
         {leading}
         <View style={styles.inputFrame}>
           <Input multiline style={styles.input} {...inputProps} />
@@ -28,7 +28,7 @@ const ComposerBar = ({leading, trailing, action, ...inputProps}) => {
   );
 };
 
-const useStyles = createThemedStyles(({colors}) => ({
+const useStyles = createThemedStyles(({colors, textScale}) => ({
   bar: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
   field: {
     flex: 1,
@@ -38,13 +38,15 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
+  withoutButtons: {paddingHorizontal: 12},
   inputFrame: {flex: 1},
   input: {
     minHeight: TOUCH_TARGET,
     maxHeight: 140,
     paddingHorizontal: 4,
-    paddingTop: 12,
-    paddingBottom: 12,
+    // One line is as tall as the buttons at every textScale.
+    paddingTop: 12 / textScale,
+    paddingBottom: 12 / textScale,
   },
   counter: {alignSelf: 'flex-end', paddingEnd: 12, paddingBottom: 8},
 }));

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     marginBottom: 16,
     borderRadius: RADII.round,
   },
-  action: {marginTop: 16},
+  action: {minWidth: 160, marginTop: 16, paddingHorizontal: 20},
 });
 
 export default EmptyState;

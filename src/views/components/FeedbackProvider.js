@@ -39,6 +39,7 @@ const FeedbackProvider = ({children}) => {
       {question && (
         <Dialog
           isVisible={question.answer === null}
+          icon={question.icon}
           title={question.title}
           message={question.message}
           cancelLabel={question.cancelLabel}

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: 60,
     paddingHorizontal: 6,
-    paddingVertical: 4,
+    paddingVertical: 8,
   },
   tabHeader: {paddingStart: SCREEN_MARGIN, gap: 4},
   content: {flex: 1},

@@ -1,9 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
+import {RADII} from '../../assets/spacing';
 import {useTheme} from '../theme/themeContext';
 import Icon from './Icon';
 
-const IconTile = ({icon, tone = 'accent', size = 34}) => {
+/** `isRound` is for a tile in a list of avatars. */
+const IconTile = ({icon, tone = 'accent', size = 34, isRound}) => {
   const {text, fill} = useTheme().tones[tone];
   return (
     <View
@@ -12,7 +14,7 @@ const IconTile = ({icon, tone = 'accent', size = 34}) => {
         {
           width: size,
           height: size,
-          borderRadius: size * 0.3,
+          borderRadius: isRound ? RADII.round : size * 0.3,
           backgroundColor: fill,
         },
       ]}>

@@ -24,6 +24,8 @@ const Screen = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
+  // Without a footer, content scrolls beneath the home indicator.
+  const scrollInset = isScrollable && !footer ? bottomInset : 0;
   return (
     <View
       style={[
@@ -39,7 +41,7 @@ const Screen = ({
         style={[
           styles.sheet,
           isPlain && styles.plainSheet,
-          {paddingBottom: bottomInset},
+          {paddingBottom: bottomInset - scrollInset},
         ]}>
         <KeyboardAvoidingView
           automaticOffset
@@ -48,7 +50,10 @@ const Screen = ({
           {isScrollable ? (
             <ScrollView
               tabIndex={0}
-              contentContainerStyle={styles.scrollContent}
+              contentContainerStyle={[
+                styles.scrollContent,
+                {paddingBottom: SCREEN_MARGIN + scrollInset},
+              ]}
               keyboardShouldPersistTaps="handled">
               {children}
             </ScrollView>

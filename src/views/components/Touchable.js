@@ -20,7 +20,7 @@ const Touchable = ({
       style={({pressed}) => [
         style,
         pressed && styles[feedback],
-        disabled && styles.disabled,
+        disabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />

@@ -7,12 +7,12 @@ import {useLinkPreview} from './useLinkPreview';
 
 const ScanContactScreen = ({navigation}) => {
   const readLink = useLinkPreview();
-  const [hint, setHint] = useState("Point at the code on your friend's phone");
+  const [scanErrorText, setScanErrorText] = useState(null);
 
   const handleScan = link => {
     const {errorText} = readLink(link);
     if (errorText) {
-      setHint(errorText);
+      setScanErrorText(errorText);
     } else if (navigation.isFocused()) {
       navigation.replace('ContactPreview', {link});
     }
@@ -29,7 +29,11 @@ const ScanContactScreen = ({navigation}) => {
           onPress={() => navigation.replace('PasteLink')}
         />
       }>
-      <CodeScanner hint={hint} onScan={handleScan} />
+      <CodeScanner
+        hint="Point at the code on your friend's phone"
+        errorText={scanErrorText}
+        onScan={handleScan}
+      />
     </Screen>
   );
 };

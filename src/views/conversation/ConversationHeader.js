@@ -38,7 +38,7 @@ const ConversationHeader = ({conversationId}) => {
 
   return (
     <Header actions={canCall ? callActions : []}>
-      <View style={styles.identity}>
+      <View style={[styles.identity, canCall && styles.besideActions]}>
         <Touchable
           label={isGroup ? 'Group info' : 'Contact info'}
           style={styles.avatarRing}
@@ -63,6 +63,8 @@ const ConversationHeader = ({conversationId}) => {
 
 const styles = StyleSheet.create({
   identity: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  // Uses the first action's padding, so that the status fits at 320 points.
+  besideActions: {marginEnd: -8},
   avatarRing: {
     borderWidth: 1.5,
     borderColor: 'rgba(255, 255, 255, 0.55)',

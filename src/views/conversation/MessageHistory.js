@@ -44,7 +44,7 @@ const MessageHistory = ({conversationId}) => {
         <EmptyState
           icon="lock-outline"
           title="Say hello"
-          message="Messages here are end-to-end encrypted. Nobody else can read them, not even Lanyard."
+          message="Messages here are end-to-end encrypted. Not even Lanyard can read them."
         />
       ) : (
         <MessageList key={revision} conversationId={conversationId} />

@@ -24,7 +24,7 @@ const ScrollToBottomButton = ({conversationId}) => {
       onPress={() => runAction(jumpToLatest(conversationId))}>
       <Icon name="chevron-down" size={28} color="textSecondary" />
       {unreadCount > 0 && (
-        <CountBadge count={unreadCount} style={styles.count} />
+        <CountBadge hasFixedSize count={unreadCount} style={styles.count} />
       )}
     </Touchable>
   );

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {summarizeMessage} from '../../text/messageSummary';
 import AppText from '../components/AppText';
@@ -9,24 +9,17 @@ const SystemMessage = ({message}) => {
   const {icon, text, isAlert} = summarizeMessage(message, usePeople());
   const color = isAlert ? 'error' : 'textSecondary';
   return (
-    <View style={styles.row}>
-      <Icon name={icon} size={16} color={color} />
-      <AppText variant="caption" color={color} isCentered style={styles.text}>
+    <AppText variant="caption" isCentered style={styles.line}>
+      <Icon name={icon} size={14} color={color} />{' '}
+      <AppText variant="caption" color={color}>
         {text}
       </AppText>
-    </View>
+    </AppText>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: 4,
-    paddingHorizontal: 24,
-    paddingVertical: 6,
-  },
-  text: {flexShrink: 1},
+  line: {paddingHorizontal: 24, paddingVertical: 6},
 });
 
 export default SystemMessage;

@@ -27,7 +27,7 @@ const MemberSection = ({group, canEdit}) => {
           <Row
             title="Add members"
             subtitle={isFull && GROUP_ERROR_TEXTS.group_full}
-            leading={<IconTile icon="account-plus" size={40} />}
+            leading={<IconTile isRound icon="account-plus" size={40} />}
             trailing={null}
             disabled={isFull}
             onPress={() => openScreen('AddMembers')}
@@ -44,7 +44,7 @@ const MemberSection = ({group, canEdit}) => {
         {memberIds.length > MAX_LISTED_MEMBERS && (
           <Row
             title={`See all ${memberIds.length} members`}
-            leading={<IconTile icon="account-multiple" size={40} />}
+            leading={<IconTile isRound icon="account-multiple" size={40} />}
             onPress={() => openScreen('GroupMembers')}
           />
         )}

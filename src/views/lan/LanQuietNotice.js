@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     gap: 12,
     minHeight: TOUCH_TARGET,
   },
-  text: {flexShrink: 1},
+  text: {flexShrink: 1, paddingVertical: 10},
 });
 
 export default LanQuietNotice;

@@ -17,7 +17,7 @@ const LanStatusRow = () => {
     <Row
       title="On this network"
       subtitle={LAN_STATUS_TEXT[status].summary}
-      leading={<IconTile icon="wifi" size={46} />}
+      leading={<IconTile isRound icon="wifi" size={46} />}
       onPress={openLanScreen}
     />
   );

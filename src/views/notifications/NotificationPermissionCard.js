@@ -11,7 +11,7 @@ const NotificationPermissionCard = () => {
       <NoticeCard
         icon="bell-ring-outline"
         title="Don't miss a message or call"
-        message="Your phone asks once before Lanyard may alert you.">
+        message="Lanyard needs your permission to show notifications.">
         <Button label="Allow notifications" onPress={requestPermission} />
       </NoticeCard>
     );

@@ -4,7 +4,10 @@ import AppText from '../components/AppText';
 import Screen from '../components/Screen';
 
 const OnboardingStep = ({title, message, footer, children}) => (
-  <Screen isPlain isScrollable footer={footer}>
+  <Screen
+    isPlain
+    isScrollable
+    footer={footer && <View style={styles.footer}>{footer}</View>}>
     <View style={styles.content}>
       <View style={styles.heading}>
         <AppText role="heading" variant="title">
@@ -20,6 +23,7 @@ const OnboardingStep = ({title, message, footer, children}) => (
 const styles = StyleSheet.create({
   content: {gap: 16, paddingHorizontal: 8, paddingTop: 16},
   heading: {gap: 8, marginBottom: 12},
+  footer: {paddingHorizontal: 8},
 });
 
 export default OnboardingStep;

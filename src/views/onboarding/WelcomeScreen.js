@@ -61,6 +61,7 @@ const WelcomeScreen = ({navigation}) => {
       footer={
         <Button
           label="Get started"
+          style={styles.button}
           onPress={() => navigation.navigate('SignIn')}
         />
       }>
@@ -99,6 +100,7 @@ const styles = StyleSheet.create({
     paddingTop: 12,
   },
   featureText: {flex: 1},
+  button: {marginHorizontal: 8},
 });
 
 export default WelcomeScreen;

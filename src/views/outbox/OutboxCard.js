@@ -50,7 +50,7 @@ const OutboxCard = ({unsentMessage}) => {
           <AppText variant="bodyStrong" numberOfLines={1}>
             {title}
           </AppText>
-          <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+          <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
             {message && summarizeMessage(message, people).text}
           </AppText>
         </View>

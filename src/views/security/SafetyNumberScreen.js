@@ -28,6 +28,7 @@ const SafetyNumberScreen = ({navigation, route}) => {
     [certificate, dispatch],
   );
   const name = getFirstName(getContactName(contact));
+  const hasJustChanged = keyChangedAt !== initialKeyChangedAt && !verified;
 
   return (
     <Screen
@@ -40,7 +41,7 @@ const SafetyNumberScreen = ({navigation, route}) => {
           onPress={() => navigation.navigate('ScanSafetyCode', {contactId})}
         />
       }>
-      {keyChangedAt !== initialKeyChangedAt && !verified && (
+      {hasJustChanged && (
         <NoticeCard
           icon="key-alert"
           tone="error"
@@ -55,14 +56,16 @@ const SafetyNumberScreen = ({navigation, route}) => {
           <VerificationBadge isVerified={verified} />
         </View>
       </Card>
-      <AppText
-        variant="secondary"
-        color="textSecondary"
-        isCentered
-        style={styles.explanation}>
-        Scan the code on {name}'s phone, or read the numbers to each other. If
-        they match, only the two of you can read your messages.
-      </AppText>
+      {!hasJustChanged && (
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          isCentered
+          style={styles.explanation}>
+          Scan the code on {name}'s phone, or read the numbers to each other. If
+          they match, only the two of you can read your messages.
+        </AppText>
+      )}
       {/* A second button in the footer would hide digits on a small phone. */}
       <Button
         variant="tonal"

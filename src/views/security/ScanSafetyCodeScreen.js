@@ -64,10 +64,10 @@ const ScanSafetyCodeScreen = ({navigation, route}) => {
         />
       ) : (
         <CodeScanner
-          hint={
-            hasSeenOtherCode
-              ? `That isn't a safety number. Ask ${name} to open your contact and tap Safety number.`
-              : `Point at the safety number on ${name}'s phone`
+          hint={`Point at the safety number on ${name}'s phone`}
+          errorText={
+            hasSeenOtherCode &&
+            `That isn't a safety number. Ask ${name} to open your contact and tap Safety number.`
           }
           onScan={handleScan}
         />

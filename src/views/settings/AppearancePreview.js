@@ -39,14 +39,16 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: RADII.card,
-    backgroundColor: colors.header,
   },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
+    marginBottom: -RADII.card,
     paddingHorizontal: 16,
-    paddingVertical: 12,
+    paddingTop: 12,
+    paddingBottom: 12 + RADII.card,
+    backgroundColor: colors.header,
   },
   sheet: {
     gap: 8,

@@ -7,13 +7,13 @@ const PrivacySettings = () => (
       name="readReceipts"
       icon="check-circle-outline"
       title="Read receipts"
-      subtitle="See and share when messages are read"
+      subtitle="See and share read status"
     />
     <SettingSwitch
       name="typingIndicators"
       icon="message-processing-outline"
       title="Typing indicators"
-      subtitle="See and share when someone is typing"
+      subtitle="See and share typing status"
     />
   </RowGroup>
 );
