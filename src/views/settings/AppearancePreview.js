@@ -39,16 +39,14 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: RADII.card,
+    backgroundColor: colors.header,
   },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    marginBottom: -RADII.card,
     paddingHorizontal: 16,
-    paddingTop: 12,
-    paddingBottom: 12 + RADII.card,
-    backgroundColor: colors.header,
+    paddingVertical: 12,
   },
   sheet: {
     gap: 8,
