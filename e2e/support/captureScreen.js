@@ -39,6 +39,8 @@ export const captureScreen = async (phone, name, {isMain = false} = {}) => {
   await page.emulateMedia({colorScheme: 'dark'});
   await saveScreenshot(page, `${name}-dark`);
   await page.emulateMedia({colorScheme: 'light'});
+  // Chromium dispatches the media query's change event on the next frame.
+  await page.evaluate(() => new Promise(window.requestAnimationFrame));
   if (isMain) {
     await page.setViewportSize(NARROW_VIEWPORT);
     await saveScreenshot(page, `${name}-narrow`);
