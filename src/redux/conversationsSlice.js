@@ -13,6 +13,14 @@ export const conversationsSlice = createCollectionSlice({
 
 export const selectConversation = conversationsSlice.selectById;
 
+export const selectIsGroup = (state, id) =>
+  selectConversation(state, id)?.type === 'group';
+
+/** True for a contact request or a group invitation that the user has not accepted. */
+export const selectIsRequest = (state, id) =>
+  Boolean(selectConversation(state, id)?.isRequest) ||
+  selectContact(state, id)?.relation === 'request';
+
 /** Newest activity first, without requests that were blocked. */
 export const selectChats = createSelector(
   conversationsSlice.selectAll,
