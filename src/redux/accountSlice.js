@@ -1,5 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+import {createClientThunk} from './createClientThunk';
 import {createServiceThunk} from './createServiceThunk';
 
 const slice = createSlice({
@@ -11,7 +12,7 @@ const slice = createSlice({
     displayName: '',
   },
   reducers: {
-    clientChanged: (state, {payload}) => payload,
+    clientChanged: (state, {payload}) => payload.account,
     profileChanged: (state, {payload}) => ({...state, ...payload}),
   },
 });
@@ -35,12 +36,6 @@ export const accountSlice = {
 
 export const selectAccount = state => state.account;
 export const selectSelfId = state => state.account.identityId;
-
-const createClientThunk =
-  callClient =>
-  (...args) =>
-  (dispatch, getState, client) =>
-    callClient(client, ...args);
 
 export const startClient = createClientThunk(client => client.start());
 export const eraseStore = createClientThunk(client => client.eraseStore());

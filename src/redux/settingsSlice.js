@@ -1,14 +1,26 @@
-import {DEFAULT_SETTINGS} from '../storage/settingsRepository';
-import {createSnapshotSlice} from './mirrorSlices';
+import {createSlice} from '@reduxjs/toolkit';
 
-export const settingsSlice = createSnapshotSlice({
+import {DEFAULT_SETTINGS} from '../storage/settingsRepository';
+import {clientChanged} from './accountSlice';
+import {createClientThunk} from './createClientThunk';
+
+/** Needs no services, because the theme and text size also apply while signed out. */
+export const settingsSlice = createSlice({
   name: 'settings',
   initialState: DEFAULT_SETTINGS,
-  getSnapshot: ({storage}) => storage.settings.get(),
-  subscribe: ({storage}, listener) => storage.settings.subscribe(listener),
+  reducers: {settingsChanged: (state, {payload}) => payload},
+  extraReducers: builder => {
+    builder.addCase(
+      clientChanged,
+      (state, {payload}) => payload.settings ?? DEFAULT_SETTINGS,
+    );
+  },
 });
 
-export const selectSettings = settingsSlice.selectSnapshot;
+export const {settingsChanged} = settingsSlice.actions;
 
-export const updateSettings = changes => (dispatch, getState, client) =>
-  client.updateSettings(changes);
+export const selectSettings = state => state.settings;
+
+export const updateSettings = createClientThunk((client, changes) =>
+  client.updateSettings(changes),
+);

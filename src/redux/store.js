@@ -3,8 +3,8 @@ import {combineReducers, configureStore} from '@reduxjs/toolkit';
 import {accountSlice, clientChanged} from './accountSlice';
 import {appLockSlice} from './appLockSlice';
 import {assistantTurnsSlice, pendingAnswerSlice} from './assistantSlice';
-import {callLogSlice, callSlice} from './callsSlice';
 import {playbackSlice, transfersSlice} from './attachmentsSlice';
+import {callLogSlice, callSlice} from './callsSlice';
 import {connectionSlice} from './connectionSlice';
 import {contactsSlice} from './contactsSlice';
 import {conversationsSlice} from './conversationsSlice';
@@ -16,7 +16,7 @@ import {messagesSlice} from './messagesSlice';
 import {notificationTargetSlice} from './notificationsSlice';
 import {outboxSlice} from './outboxSlice';
 import {profilePhotosSlice} from './profilePhotosSlice';
-import {settingsSlice} from './settingsSlice';
+import {settingsChanged, settingsSlice} from './settingsSlice';
 import {typingSlice} from './typingSlice';
 
 const SLICES = [
@@ -64,22 +64,40 @@ export const createStore = client =>
       }),
   });
 
-/** Keeps `store` in step with `client`. Returns the function that disconnects them. */
-export const connectStore = ({dispatch}, client) => {
-  let scope = null;
-  const handleClientState = ({status, signOutReason, storage, services}) => {
+/** Mirrors one ClientState. Returns the function that disconnects it. */
+const connectClientState = (
+  dispatch,
+  {status, signOutReason, storage, services},
+) => {
+  const {identityId = null, displayName = ''} = storage?.account.get() ?? {};
+  dispatch(
+    clientChanged({
+      account: {status, signOutReason, identityId, displayName},
+      settings: storage?.settings.get(),
+    }),
+  );
+  const unsubscribeSettings = storage?.settings.subscribe(settings =>
+    dispatch(settingsChanged(settings)),
+  );
+  const scope = services?.scope.createChild();
+  if (services) {
+    SLICES.forEach(slice => slice.connect?.({...services, scope}, dispatch));
+  }
+  return () => {
+    unsubscribeSettings?.();
     scope?.close();
-    scope = services?.scope.createChild();
-    const {identityId = null, displayName = ''} = storage?.account.get() ?? {};
-    dispatch(clientChanged({status, signOutReason, identityId, displayName}));
-    if (services) {
-      SLICES.forEach(slice => slice.connect?.({...services, scope}, dispatch));
-    }
   };
-  handleClientState(client.getState());
-  const unsubscribe = client.subscribe(handleClientState);
+};
+
+/** Synchronizes `store` with `client`. Returns the function that disconnects them. */
+export const connectStore = ({dispatch}, client) => {
+  let disconnectState = connectClientState(dispatch, client.getState());
+  const unsubscribe = client.subscribe(state => {
+    disconnectState();
+    disconnectState = connectClientState(dispatch, state);
+  });
   return () => {
     unsubscribe();
-    scope?.close();
+    disconnectState();
   };
 };

@@ -6,21 +6,27 @@ import {createServiceThunk} from './createServiceThunk';
  * `messageId`. Returns the function that unsubscribes.
  */
 export const watchMessage = createServiceThunk(
-  ({storage, messaging, unsentMessages}, address, listener) => {
+  ({scope, storage, messaging, unsentMessages}, address, listener) => {
     const messageId =
       address.messageId ?? unsentMessages.getMessageId(address.payloadId);
+    const watchScope = scope.createChild();
+    const emitResult = result => !watchScope.isClosed() && listener(result);
     const loadMessage = () =>
       Promise.all([
         messaging.getMessage(address.conversationId, messageId),
         messaging.getDeliveries(messageId),
       ]).then(
-        ([message, deliveries]) => listener({message, deliveries}),
-        error => listener({error}),
+        ([message, deliveries]) => emitResult({message, deliveries}),
+        error => emitResult({error}),
       );
     loadMessage();
-    return storage.messages.subscribe(
-      changes =>
-        changes.some(({message}) => message.id === messageId) && loadMessage(),
+    watchScope.addCleanup(
+      storage.messages.subscribe(
+        changes =>
+          changes.some(({message}) => message.id === messageId) &&
+          loadMessage(),
+      ),
     );
+    return watchScope.close;
   },
 );
