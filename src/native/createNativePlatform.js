@@ -1,5 +1,4 @@
 import {getVersion} from 'react-native-device-info';
-import * as sodium from 'react-native-libsodium';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {createAppState} from './appState';
@@ -27,54 +26,51 @@ import {createPermissions} from './permissions';
 import {createPushGateway} from './pushGateway';
 import QrScanner from './QrScanner';
 import {createShare} from './share';
+import {createSodium} from './sodium';
 import {createTcp} from './tcp';
 import {createTextStream} from './textStream';
 import VideoPlayer from './VideoPlayer';
 import {createWebrtc} from './webrtc';
 
-/** Android gives the app one foreground service, so these two share it. */
-const createBackgroundCapabilities = () => {
+/** The phone's capabilities. Each is documented in its own file, and holds no product logic. */
+export const createNativePlatform = serverUrl => {
   const foregroundService = createForegroundService();
+  const sodium = createSodium();
   return {
+    appState: createAppState(),
+    appSwitcher: createAppSwitcher(),
+    audio: createAudio(),
     callAudio: createCallAudio(foregroundService),
+    clipboard: createClipboard(),
+    clock: createClock(),
+    config: {serverUrl, appVersion: getVersion()},
+    fileExport: createFileExport(),
+    fileSystem: createFileSystem(sodium),
+    fileTransfer: createFileTransfer(),
+    keychain: createKeychain(),
+    keyguard: createKeyguard(),
+    keyValueStore: createKeyValueStore(),
+    lanDiscovery: createLanDiscovery(),
+    linking: createLinking(),
+    mediaCapture: createMediaCapture(),
+    mediaPicker: createMediaPicker(),
+    mediaProcessor: createMediaProcessor(),
+    network: createNetwork(serverUrl),
+    notifications: createNotifications(),
+    permissions: createPermissions(),
     pushGateway: createPushGateway(foregroundService),
+    // Errors reach the phone's own log only; nothing is uploaded.
+    reportError: error => console.error(error),
+    share: createShare(),
+    sodium,
+    tcp: createTcp(sodium),
+    textStream: createTextStream(),
+    views: {
+      CallVideo,
+      QrScanner,
+      SafeAreaProvider,
+      VideoPlayer,
+    },
+    webrtc: createWebrtc(),
   };
 };
-
-/** The phone's capabilities. Each is documented in its own file, and holds no product logic. */
-export const createNativePlatform = serverUrl => ({
-  ...createBackgroundCapabilities(),
-  appState: createAppState(),
-  appSwitcher: createAppSwitcher(),
-  audio: createAudio(),
-  clipboard: createClipboard(),
-  clock: createClock(),
-  config: {serverUrl, appVersion: getVersion()},
-  fileExport: createFileExport(),
-  fileSystem: createFileSystem(sodium),
-  fileTransfer: createFileTransfer(),
-  keychain: createKeychain(),
-  keyguard: createKeyguard(),
-  keyValueStore: createKeyValueStore(),
-  lanDiscovery: createLanDiscovery(),
-  linking: createLinking(),
-  mediaCapture: createMediaCapture(),
-  mediaPicker: createMediaPicker(),
-  mediaProcessor: createMediaProcessor(),
-  network: createNetwork(serverUrl),
-  notifications: createNotifications(),
-  permissions: createPermissions(),
-  // Errors reach the phone's own log only; nothing is uploaded.
-  reportError: error => console.error(error),
-  share: createShare(),
-  sodium,
-  tcp: createTcp(sodium),
-  textStream: createTextStream(),
-  views: {
-    CallVideo,
-    QrScanner,
-    SafeAreaProvider,
-    VideoPlayer,
-  },
-  webrtc: createWebrtc(),
-});
