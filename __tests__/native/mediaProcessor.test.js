@@ -1,4 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {Platform} from 'react-native';
 import {createThumbnail} from 'react-native-create-thumbnail';
 
 import {createMediaProcessor} from '../../src/native/mediaProcessor';
@@ -12,7 +13,9 @@ jest.mock('react-native-create-thumbnail', () => ({
 
 const IMAGE = {path: '/cache/image.jpg', width: 4, height: 3};
 
-test('the resizer is told to drop metadata and never to enlarge', async () => {
+afterEach(() => jest.restoreAllMocks());
+
+test('resizeImage disables metadata and upscaling', async () => {
   ImageResizer.createResizedImage.mockResolvedValue(IMAGE);
 
   await createMediaProcessor().resizeImage('/cache/a.heic', {
@@ -36,4 +39,16 @@ test.each([
   expect(
     await createMediaProcessor().extractVideoFrame('/cache/a.mp4'),
   ).toEqual(IMAGE);
+});
+
+test.each([
+  ['ios', '/cache/My clip.mov'],
+  ['android', 'file:///cache/My%20clip.mov'],
+])('on %s, the thumbnail library receives %s', async (os, expectedUrl) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  createThumbnail.mockResolvedValue(IMAGE);
+
+  await createMediaProcessor().extractVideoFrame('/cache/My clip.mov');
+
+  expect(createThumbnail).toHaveBeenLastCalledWith({url: expectedUrl});
 });

@@ -1,4 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {Platform} from 'react-native';
 import {createThumbnail} from 'react-native-create-thumbnail';
 
 import {toFilePath, toFileUri} from './fileUri';
@@ -40,6 +41,9 @@ export const createMediaProcessor = () => ({
         {mode: 'contain', onlyScaleDown: true},
       ),
     ),
-  extractVideoFrame: async path =>
-    toTemporaryImage(await createThumbnail({url: toFileUri(path)})),
+  extractVideoFrame: async path => {
+    // The library parses `url` as a plain path on iOS, and as a URI on Android.
+    const url = Platform.OS === 'ios' ? path : toFileUri(path);
+    return toTemporaryImage(await createThumbnail({url}));
+  },
 });
