@@ -41,11 +41,15 @@ test('a library asset becomes a path', async () => {
   ]);
 });
 
-test('a cancelled picker returns no file', async () => {
+test('a cancelled camera returns no file', async () => {
   launchCamera.mockResolvedValue({didCancel: true});
-  pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
 
   expect(await picker.captureWithCamera({mediaType: 'photo'})).toEqual([]);
+});
+
+test('a cancelled document picker returns no file', async () => {
+  pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+
   expect(await picker.pickDocuments({maxBytes: 10})).toEqual([]);
 });
 

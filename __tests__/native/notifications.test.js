@@ -32,6 +32,10 @@ test('markup in a message stays text on Android', async () => {
   expect(body).toBe('&lt;b&gt;a&lt;/b&gt; &amp;amp;');
 });
 
+test('a line break is kept on Android', async () => {
+  expect((await displayNotification({body: 'a\nb'})).body).toBe('a<br>b');
+});
+
 test('text is not escaped on iOS', async () => {
   Platform.OS = 'ios';
 
@@ -46,10 +50,15 @@ test('a silent update has no sound on iOS', async () => {
   ).toBeUndefined();
 });
 
-test('an incoming call has a full-screen intent, and only Accept opens the app', async () => {
+test('an incoming call has a full-screen intent', async () => {
   const {android} = await displayNotification({channel: 'incomingCalls'});
 
   expect(android.fullScreenAction).toEqual({id: 'default'});
+});
+
+test("only an incoming call's Accept action launches the activity", async () => {
+  const {android} = await displayNotification({channel: 'incomingCalls'});
+
   expect(android.actions.map(({pressAction}) => pressAction)).toEqual([
     {id: 'decline'},
     {id: 'accept', launchActivity: 'default'},

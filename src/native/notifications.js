@@ -47,9 +47,13 @@ const ANDROID_CALL_FIELDS = {
   ],
 };
 
-/** Notifee parses text as HTML on Android. */
+/** Notifee parses text as HTML on Android, where a newline is only a space. */
 const escapeHtml = text =>
-  text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
+  text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;')
+    .replaceAll('\n', '<br>');
 
 const displayOnAndroid = async notification => {
   const {id, channel, title, body, lines = [], data, isSilent} = notification;
