@@ -1,7 +1,8 @@
 import {AppError} from '../../AppError';
 import {SECOND_MS} from '../../durations';
 import {MAX_VOICE_SECONDS} from '../../limits';
-import {assertNoCall, onActiveCall} from './callGuard';
+import {isCallActive} from '../calls/callState';
+import {assertNoCall} from './callGuard';
 import {WAVEFORM_LENGTH, convertToLevel, resampleLevels} from './waveform';
 
 /**
@@ -56,12 +57,14 @@ export const createVoiceRecorder = ({
         recordingScope.close,
         MAX_VOICE_SECONDS * SECOND_MS,
       );
-      recordingScope.addCleanup(onActiveCall(calls, recordingScope.close));
-      recordingScope.addCleanup(
-        appState.subscribe(
-          isForeground => !isForeground && recordingScope.close(),
-        ),
-      );
+      const stopIfInterrupted = () => {
+        if (isCallActive(calls.getCall()) || !appState.isForeground()) {
+          recordingScope.close();
+        }
+      };
+      recordingScope.addCleanup(calls.subscribe(stopIfInterrupted));
+      recordingScope.addCleanup(appState.subscribe(stopIfInterrupted));
+      stopIfInterrupted();
 
       const getDurationSeconds = () =>
         Math.min(

@@ -36,6 +36,7 @@ export const createCallService = services => {
       platform,
       call.media === 'video' && isCameraAllowed,
     );
+    await platform.callAudio.requestHeadsetAccess();
     if (isStillRinging()) {
       signalling.getSession().accept(cameraFields);
     }
@@ -52,7 +53,6 @@ export const createCallService = services => {
       );
     }
     const cameraFields = await requestCamera(platform, media === 'video');
-    // Accept omits this prompt, which would delay answering on a locked phone.
     await platform.callAudio.requestHeadsetAccess();
     const activeCall = store.getActive();
     if (activeCall?.contactId === contactId) {
