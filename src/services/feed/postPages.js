@@ -8,7 +8,7 @@ const EMPTY_PAGE = {posts: [], nextCursor: null};
 
 /** Orders newest first. The id breaks ties, so that a cursor is unambiguous. */
 const compareKeys = (first, second) =>
-  second.createdAt - first.createdAt || first.id.localeCompare(second.id);
+  second.createdAt - first.createdAt || (first.id < second.id ? -1 : 1);
 
 /**
  * Returns `fetchPage(filter, cursor)`, which resolves with `{posts, nextCursor}`.

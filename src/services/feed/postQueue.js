@@ -90,14 +90,16 @@ export const createPostQueue = async ({
 
   const processQueue = async () => {
     cancelRetry?.();
-    for (const post of posts.list().filter(({status}) => status !== 'failed')) {
+    for (const {id} of posts.list().filter(({status}) => status !== 'failed')) {
+      // Read again, because the user can cancel it while an earlier post uploads.
+      const post = posts.get(id);
       try {
         await (post.status === 'queued'
           ? publishPost(post)
           : discardPost(post));
         failureCount = 0;
       } catch (error) {
-        await recordFailure(post.id, error);
+        await recordFailure(id, error);
         if (isTransientError(error)) {
           cancelRetry = scope.setTimeout(
             flushQueue,
