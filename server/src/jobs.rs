@@ -57,7 +57,8 @@ const JOBS: &[JobDefinition] = &[
     },
 ];
 
-pub(crate) async fn start_scheduler(state: &AppState) -> anyhow::Result<JobScheduler> {
+/// No batch starts after `state.shutdown` is cancelled.
+pub(crate) async fn start_scheduler(state: &AppState) -> anyhow::Result<()> {
     let scheduler = JobScheduler::new().await?;
     for definition in JOBS {
         let state = state.clone();
@@ -77,8 +78,7 @@ pub(crate) async fn start_scheduler(state: &AppState) -> anyhow::Result<JobSched
         })?;
         scheduler.add(job).await?;
     }
-    scheduler.start().await?;
-    Ok(scheduler)
+    Ok(scheduler.start().await?)
 }
 
 /// Runs each job once, whatever its schedule.

@@ -31,6 +31,7 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
         tokio::spawn(serve_metrics(state.clone(), listener));
     }
     let listener = bind_listener("BIND_ADDRESS", state.config.bind_address).await?;
+    start_scheduler(&state).await?;
     let mut terminate = signal(SignalKind::terminate())?;
     let mut interrupt = signal(SignalKind::interrupt())?;
     let shutdown_deadline = async {
@@ -53,7 +54,6 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
 
 /// Returns once `state.shutdown` is cancelled and open requests and writes have finished.
 pub async fn serve_api(state: AppState, listener: TcpListener) -> anyhow::Result<()> {
-    let mut scheduler = start_scheduler(&state).await?;
     tracing::info!("listening on {}", listener.local_addr()?);
     let listener = listener.tap_io(|stream| {
         if let Err(error) = stream.set_nodelay(true) {
@@ -65,7 +65,7 @@ pub async fn serve_api(state: AppState, listener: TcpListener) -> anyhow::Result
         .with_graceful_shutdown(state.shutdown.clone().cancelled_owned())
         .await?;
     state.relay.stop().await;
-    Ok(scheduler.shutdown().await?)
+    Ok(())
 }
 
 pub async fn serve_metrics(state: AppState, listener: TcpListener) -> std::io::Result<()> {

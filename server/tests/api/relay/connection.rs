@@ -7,7 +7,7 @@ use sqlx::PgPool;
 use tokio_tungstenite::tungstenite::Message;
 
 use super::{build_envelopes, overflow_socket_buffers};
-use crate::support::{TestApp, TestSocket, advance_clock};
+use crate::support::{TestApp, TestSocket, advance_clock, wait_until};
 
 /// Real time that may pass in a test, in addition to what it advances.
 const MARGIN: Duration = Duration::from_secs(5);
@@ -71,15 +71,22 @@ async fn connection_closes_when_a_write_stalls(pool: PgPool) {
     let (mut sender, recipient) = app.create_pair().await;
     let mut stalled_socket = recipient.connect().await;
     let envelopes = overflow_socket_buffers(&mut sender, recipient.id).await;
+    drop(sender);
 
-    advance_clock(limits::SOCKET_WRITE_TIMEOUT).await;
-    sender.expect_no_event().await;
+    // The timeout starts only once the buffers are full, which the client cannot observe.
+    wait_until(async || {
+        advance_clock(limits::SOCKET_WRITE_TIMEOUT).await;
+        app.read_metrics()
+            .await
+            .contains(&"lanyard_connections 0".into())
+    })
+    .await;
 
     let mut frame_count = 0;
     while stalled_socket.receive_event().await.is_some() {
         frame_count += 1;
-        assert!(frame_count < envelopes.len());
     }
+    assert!(frame_count < envelopes.len());
 }
 
 #[sqlx::test]

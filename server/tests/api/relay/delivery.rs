@@ -4,7 +4,7 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{BLOCKED_BACKENDS, build_envelopes, list_ids, lock_mailboxes, overflow_socket_buffers};
+use super::{build_envelopes, list_ids, overflow_socket_buffers};
 use crate::support::{TestApp, build_envelope};
 
 #[sqlx::test]
@@ -29,13 +29,13 @@ async fn server_sets_the_sender_of_an_envelope(pool: PgPool) {
 async fn envelope_is_acknowledged_only_after_its_commit(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let (mut sender, recipient) = app.create_pair().await;
-    let blocker = lock_mailboxes(&app).await;
+    let blocker = app.lock_rows("mailboxes").await;
 
     sender
         .send_event(json!({"type": "envelope", "envelopes": build_envelopes(recipient.id, 1)}))
         .await;
 
-    app.wait_for_row_count(BLOCKED_BACKENDS, 1).await;
+    app.wait_for_blocked_queries(1).await;
     sender.expect_no_event().await;
     blocker.rollback().await.unwrap();
     sender.expect_event("ack").await;

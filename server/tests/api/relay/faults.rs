@@ -2,7 +2,7 @@ use lanyard_server::limits::COMMIT_TIMEOUT;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{BLOCKED_BACKENDS, build_envelopes, lock_mailboxes};
+use super::build_envelopes;
 use crate::support::{RequestExt, TestApp, TestSocket, advance_clock, build_envelope};
 
 #[sqlx::test]
@@ -47,11 +47,11 @@ async fn failed_commit_is_refused_and_can_be_repeated(pool: PgPool) {
 async fn stalled_commit_is_refused_at_its_timeout(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let (mut sender, recipient) = app.create_pair().await;
-    let _blocker = lock_mailboxes(&app).await;
+    let _blocker = app.lock_rows("mailboxes").await;
     sender
         .send_event(json!({"type": "envelope", "envelopes": build_envelopes(recipient.id, 1)}))
         .await;
-    app.wait_for_row_count(BLOCKED_BACKENDS, 1).await;
+    app.wait_for_blocked_queries(1).await;
 
     advance_clock(COMMIT_TIMEOUT).await;
 

@@ -7,13 +7,9 @@ mod signals;
 
 use lanyard_server::limits::MAX_ENVELOPE_BYTES;
 use serde_json::Value;
-use sqlx::PgTransaction;
 use uuid::Uuid;
 
-use crate::support::{TestApp, TestSocket, build_envelope};
-
-const BLOCKED_BACKENDS: &str =
-    "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+use crate::support::{TestSocket, build_envelope};
 
 /// Each has one byte of ciphertext.
 fn build_envelopes(recipient_id: Uuid, count: usize) -> Vec<Value> {
@@ -35,14 +31,4 @@ async fn overflow_socket_buffers(sender: &mut TestSocket, recipient_id: Uuid) ->
         assert_eq!(sender.send_envelopes(frame).await, ["stored"; 4]);
     }
     envelopes
-}
-
-/// Blocks every commit of the relay until the returned transaction ends.
-async fn lock_mailboxes(app: &TestApp) -> PgTransaction<'static> {
-    let mut transaction = app.state.pool.begin().await.unwrap();
-    sqlx::query("SELECT FROM mailboxes FOR UPDATE")
-        .execute(&mut *transaction)
-        .await
-        .unwrap();
-    transaction
 }

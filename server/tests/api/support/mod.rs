@@ -9,11 +9,13 @@ use std::time::{Duration, Instant};
 
 pub use app::{TOKEN_SECRET, TestApp};
 pub use device::{TestDevice, generate_email};
-pub use http::{ApiClient, RequestExt};
+pub use http::RequestExt;
 pub use keys::{DeviceKeys, encode_base64};
 pub use socket::{TestSocket, build_envelope};
 
 const TIMEOUT: Duration = Duration::from_secs(60);
+/// Fixed, because the kernel's automatic sizes differ between machines and can reach tens of MiB.
+const SOCKET_BUFFER_BYTES: u32 = 256 * 1024;
 
 /// Polls `condition` until it returns true.
 pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {

@@ -3,13 +3,13 @@ use std::net::SocketAddr;
 
 use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
-use tokio::net::TcpStream;
+use tokio::net::{TcpSocket, TcpStream};
 use tokio::time::timeout;
 use tokio_tungstenite::tungstenite::Message;
 use tokio_tungstenite::{WebSocketStream, client_async};
 use uuid::Uuid;
 
-use super::{TIMEOUT, encode_base64};
+use super::{SOCKET_BUFFER_BYTES, TIMEOUT, encode_base64};
 
 pub fn build_envelope(recipient_id: Uuid, ciphertext: impl AsRef<[u8]>) -> Value {
     json!({"id": Uuid::new_v4(), "toDeviceId": recipient_id, "ciphertext": encode_base64(ciphertext)})
@@ -21,7 +21,9 @@ pub struct TestSocket {
 
 impl TestSocket {
     pub async fn open(address: SocketAddr) -> Self {
-        let tcp_stream = TcpStream::connect(address).await.unwrap();
+        let socket = TcpSocket::new_v4().unwrap();
+        socket.set_recv_buffer_size(SOCKET_BUFFER_BYTES).unwrap();
+        let tcp_stream = socket.connect(address).await.unwrap();
         tcp_stream.set_nodelay(true).unwrap();
         let (stream, _) = client_async(format!("ws://{address}/ws"), tcp_stream)
             .await
