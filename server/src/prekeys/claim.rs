@@ -103,9 +103,23 @@ async fn take_bundles(pool: &PgPool, device_ids: &[Uuid]) -> sqlx::Result<Vec<Pr
     )
     .map(|row| PrekeyBundle {
         device_id: row.device_id,
-        signed_prekey: SignedPrekey { id: row.prekey_id, public_key: row.public_key.into(), signature: row.signature.into() },
-        kem_prekey: SignedPrekey { id: row.kem_prekey_id, public_key: row.kem_public_key.into(), signature: row.kem_signature.into() },
-        one_time_prekey: row.one_time_id.zip(row.one_time_key).map(|(id, key)| OneTimePrekey { id, public_key: key.into() }),
+        signed_prekey: SignedPrekey {
+            id: row.prekey_id,
+            public_key: row.public_key.into(),
+            signature: row.signature.into(),
+        },
+        kem_prekey: SignedPrekey {
+            id: row.kem_prekey_id,
+            public_key: row.kem_public_key.into(),
+            signature: row.kem_signature.into(),
+        },
+        one_time_prekey: row
+            .one_time_id
+            .zip(row.one_time_key)
+            .map(|(id, key)| OneTimePrekey {
+                id,
+                public_key: key.into(),
+            }),
     })
     .fetch_all(pool)
     .await

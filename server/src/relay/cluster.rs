@@ -21,7 +21,7 @@ pub struct Cluster {
 
 impl Cluster {
     /// Succeeds while NATS is unreachable too, and connects in the background.
-    pub async fn join(
+    pub async fn connect(
         urls: &[String],
         on_notification: impl Fn(Notification) + Send + 'static,
     ) -> anyhow::Result<Self> {

@@ -89,7 +89,7 @@ impl Committer {
         }
         if !last_sequences.is_empty() {
             self.dispatcher
-                .broadcast(Notification::MailboxesChanged { last_sequences });
+                .broadcast_notification(Notification::MailboxesChanged { last_sequences });
         }
     }
 

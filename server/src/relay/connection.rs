@@ -154,10 +154,13 @@ impl<'a> Connection<'a> {
                 ciphertext: signal.ciphertext,
             });
             self.state.metrics.signals.inc();
-            self.state.relay.dispatcher.broadcast(Notification::Signal {
-                device_id: signal.to_device_id,
-                frame: event.to_json(),
-            });
+            self.state
+                .relay
+                .dispatcher
+                .broadcast_notification(Notification::Signal {
+                    device_id: signal.to_device_id,
+                    frame: event.to_json(),
+                });
         }
     }
 

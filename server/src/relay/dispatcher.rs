@@ -44,12 +44,12 @@ impl Dispatcher {
         } else {
             let registry = registry.clone();
             let on_notification = move |notification| apply_notification(&registry, notification);
-            Some(Cluster::join(nats_urls, on_notification).await?)
+            Some(Cluster::connect(nats_urls, on_notification).await?)
         };
         Ok(Self { registry, cluster })
     }
 
-    pub fn broadcast(&self, notification: Notification) {
+    pub fn broadcast_notification(&self, notification: Notification) {
         if let Some(cluster) = &self.cluster {
             cluster.publish_notification(&notification);
         }

@@ -77,7 +77,7 @@ impl Relay {
 
     pub fn disconnect_device(&self, device_id: Uuid, reason: CloseReason) {
         self.dispatcher
-            .broadcast(Notification::Disconnect { device_id, reason });
+            .broadcast_notification(Notification::Disconnect { device_id, reason });
     }
 
     pub fn count_connections(&self) -> usize {

@@ -33,7 +33,7 @@ async fn run_session(state: &AppState, socket: &mut EventSocket) -> ApiResult<()
     let dispatcher = &state.relay.dispatcher;
     let registration = dispatcher.registry.register_connection(device_id);
     let inbox = &registration.inbox;
-    dispatcher.broadcast(Notification::Connected {
+    dispatcher.broadcast_notification(Notification::Connected {
         device_id,
         connected_at: inbox.connected_at,
     });
