@@ -1,14 +1,14 @@
 use axum::extract::State;
 use axum::http::StatusCode;
 use serde::Deserialize;
-use sqlx::{PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor, PgPool};
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::auth::AuthenticatedDevice;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::extract::Json;
 use crate::relay::{CloseReason, close_mailboxes, purge_mailbox};
 use crate::state::AppState;
@@ -57,29 +57,38 @@ async fn delete_account(
 /// Returns the ids of the account's devices, whose mailboxes are closed and remain to be purged.
 async fn delete_account_rows(pool: &PgPool, account_id: Uuid) -> ApiResult<Vec<Uuid>> {
     let mut transaction = pool.begin().await?;
-    // The lock keeps a concurrent registration from adding a device.
-    let subject = sqlx::query_scalar!(
-        "SELECT subject FROM accounts WHERE id = $1 FOR UPDATE",
+    // A sign-in locks its challenge before the account, so the challenges are deleted first.
+    sqlx::query!(
+        "DELETE FROM sign_in_challenges WHERE subject = (SELECT subject FROM accounts WHERE id = $1)",
         account_id
     )
-    .fetch_optional(&mut *transaction)
-    .await?
-    .ok_or(ApiError::AccountDeleted)?;
+    .execute(&mut *transaction)
+    .await?;
+    lock_account(&mut transaction, account_id).await?;
     let device_ids = sqlx::query_scalar!(
         "DELETE FROM devices WHERE account_id = $1 RETURNING id",
         account_id
     )
     .fetch_all(&mut *transaction)
     .await?;
-    sqlx::query!("DELETE FROM sign_in_challenges WHERE subject = $1", subject)
-        .execute(&mut *transaction)
-        .await?;
     sqlx::query!("DELETE FROM accounts WHERE id = $1", account_id)
         .execute(&mut *transaction)
         .await?;
     close_mailboxes(&mut transaction, &device_ids).await?;
     transaction.commit().await?;
     Ok(device_ids)
+}
+
+/// Serializes the transactions that change an account's devices, tokens, prekeys or blobs.
+/// Each takes this lock before those rows, so none can deadlock with the account's deletion.
+pub async fn lock_account(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE",
+        account_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 pub async fn set_display_name(

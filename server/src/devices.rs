@@ -7,7 +7,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use crate::account::set_display_name;
+use crate::account::{lock_account, set_display_name};
 use crate::auth::{AuthenticatedDevice, BearerToken, consume_registration_token};
 use crate::binary::Base64;
 use crate::certificate::DeviceCertificate;
@@ -59,7 +59,6 @@ async fn register_device(
             "certificate.identityId does not match registrationToken".into(),
         ));
     }
-    // This update also locks the account, which serializes concurrent registrations.
     set_display_name(&mut *transaction, account_id, &request.display_name).await?;
 
     let active = find_active_certificate(&mut transaction, account_id).await?;
@@ -96,6 +95,7 @@ async fn delete_device(
         return Err(ApiError::NotFound("device"));
     }
     let mut transaction = state.pool.begin().await?;
+    lock_account(&mut transaction, device.account_id).await?;
     revoke_device(&mut transaction, id).await?;
     transaction.commit().await?;
     state

@@ -7,6 +7,7 @@ use sha2::{Digest, Sha256};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use crate::account::lock_account;
 use crate::error::{ApiError, ApiResult};
 use crate::limits;
 use crate::state::AppState;
@@ -27,14 +28,23 @@ pub async fn issue_registration_token(
     Ok(token)
 }
 
-/// Returns the id of the account that the token was issued for.
+/// Locks the account that the token was issued for, and returns its id.
 pub async fn consume_registration_token(
     connection: &mut PgConnection,
     token: &str,
 ) -> ApiResult<Uuid> {
+    let token_hash = Sha256::digest(token).to_vec();
+    let account_id = sqlx::query_scalar!(
+        "SELECT account_id FROM registration_tokens WHERE token_hash = $1 AND expires_at > now()",
+        token_hash,
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .ok_or(ApiError::CodeExpired)?;
+    lock_account(connection, account_id).await?;
     sqlx::query_scalar!(
-        "DELETE FROM registration_tokens WHERE token_hash = $1 AND expires_at > now() RETURNING account_id",
-        Sha256::digest(token).to_vec(),
+        "DELETE FROM registration_tokens WHERE token_hash = $1 RETURNING account_id",
+        token_hash,
     )
     .fetch_optional(connection)
     .await?

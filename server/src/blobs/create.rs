@@ -7,6 +7,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::{UploadStatus, compute_expiry, hash_access_key};
+use crate::account::lock_account;
 use crate::auth::AuthenticatedDevice;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
@@ -35,14 +36,9 @@ async fn create_blob(
 ) -> ApiResult<Json<UploadStatus>> {
     validate_size(blob.size_bytes)?;
     let mut transaction = state.pool.begin().await?;
-    // Serializes an account's reservations, so concurrent ones cannot exceed the quota.
-    sqlx::query!(
-        "SELECT id FROM accounts WHERE id = $1 FOR NO KEY UPDATE",
-        device.account_id
-    )
-    .fetch_optional(&mut *transaction)
-    .await?
-    .ok_or(ApiError::AccountDeleted)?;
+    // Without the lock, concurrent reservations could exceed the quota.
+    lock_account(&mut transaction, device.account_id).await?;
+    device.require_active(&mut *transaction).await?;
     let uploaded_bytes = sqlx::query_scalar!(
         "INSERT INTO blobs (id, owner_id, access_key_hash, size_bytes, expires_at)
          VALUES ($1, $2, $3, $4, $5)

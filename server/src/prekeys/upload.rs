@@ -6,6 +6,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{OneTimePrekey, SignedPrekey};
+use crate::account::lock_account;
 use crate::auth::AuthenticatedDevice;
 use crate::certificate::{DeviceCertificate, X25519_KEY_BYTES};
 use crate::directory::find_active_certificate;
@@ -60,10 +61,11 @@ pub async fn upload_prekeys(
     Json(upload): Json<PrekeyUpload>,
 ) -> ApiResult<StatusCode> {
     let mut transaction = state.pool.begin().await?;
-    let certificate = find_active_certificate(&mut transaction, device.account_id).await?;
-    // After the read, so that `certificate` is not that of a device that has replaced this one.
+    lock_account(&mut transaction, device.account_id).await?;
     device.require_active(&mut *transaction).await?;
-    let certificate = certificate.ok_or(ApiError::NotFound("device"))?;
+    let certificate = find_active_certificate(&mut transaction, device.account_id)
+        .await?
+        .ok_or(ApiError::NotFound("device"))?;
     store_prekeys(&mut transaction, &certificate, &upload).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)

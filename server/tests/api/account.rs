@@ -11,6 +11,18 @@ fn build_rename(device: &TestDevice, display_name: &str) -> RequestBuilder {
         .json(&json!({"displayName": display_name}))
 }
 
+/// Deletes the account, and runs `request` while the deletion holds the account's lock.
+async fn run_during_deletion(app: &TestApp, device: &TestDevice, request: impl Future) {
+    let blocker = app.lock_rows("devices").await;
+    tokio::join!(device.delete("/account").expect_status(204), async {
+        app.wait_for_blocked_queries(1).await;
+        tokio::join!(request, async {
+            app.wait_for_blocked_queries(2).await;
+            blocker.rollback().await.unwrap();
+        });
+    });
+}
+
 #[sqlx::test]
 async fn display_name_is_trimmed(pool: PgPool) {
     let app = TestApp::start(pool).await;
@@ -151,4 +163,40 @@ async fn address_of_a_deleted_account_gets_a_new_identity(pool: PgPool) {
     let device = app.register_device_with_email(&deleted.email).await;
 
     assert_ne!(device.account_id, deleted.account_id);
+}
+
+#[sqlx::test]
+async fn deletion_does_not_deadlock_with_a_sign_in(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let device = app.register_device().await;
+    let attempt = app.request_code(&device.email).await;
+
+    let request = app.post("/auth/verify").json(&attempt);
+
+    run_during_deletion(&app, &device, request.expect_error(400, "code_expired")).await;
+}
+
+#[sqlx::test]
+async fn deletion_does_not_deadlock_with_a_registration(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let device = app.register_device().await;
+    let token = app.verify_email(&device.email).await.registration_token;
+
+    let request = app
+        .post("/devices")
+        .json(&device.keys.build_registration(&token));
+
+    run_during_deletion(&app, &device, request.expect_error(400, "code_expired")).await;
+}
+
+#[sqlx::test]
+async fn deletion_does_not_deadlock_with_a_prekey_upload(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let device = app.register_device().await;
+
+    let request = device
+        .put("/prekeys")
+        .json(&device.keys.build_prekeys(2, 1000..1001));
+
+    run_during_deletion(&app, &device, request.expect_error(401, "account_deleted")).await;
 }
