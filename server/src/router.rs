@@ -1,7 +1,10 @@
 use axum::Router;
 use axum::extract::DefaultBodyLimit;
+use axum::http::HeaderValue;
+use axum::http::header::CACHE_CONTROL;
 use axum::middleware::map_response_with_state;
 use tower_http::cors::{AllowHeaders, Any, CorsLayer};
+use tower_http::set_header::SetResponseHeaderLayer;
 use utoipa::OpenApi;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa_axum::router::OpenApiRouter;
@@ -55,10 +58,14 @@ pub(crate) fn build_router(state: AppState) -> Router {
         .allow_origin(state.config.cors_origins.clone())
         .allow_methods(Any)
         .allow_headers(AllowHeaders::mirror_request());
+    // A phone's HTTP cache is outside the app's encrypted store.
+    let no_store =
+        SetResponseHeaderLayer::if_not_present(CACHE_CONTROL, HeaderValue::from_static("no-store"));
     Router::from(collect_routes())
         .fallback(async || ApiError::NotFound("route"))
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .layer(DefaultBodyLimit::max(limits::MAX_JSON_BODY_BYTES))
+        .layer(no_store)
         .layer(cors)
         .layer(map_response_with_state(state.clone(), count_response))
         .with_state(state)

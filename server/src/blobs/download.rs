@@ -1,8 +1,7 @@
 use axum::body::Body;
 use axum::extract::{Request, State};
 use axum::http::StatusCode;
-use axum::http::header::CACHE_CONTROL;
-use axum::response::{IntoResponse, Response};
+use axum::response::Response;
 use tower_http::services::ServeFile;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -61,6 +60,6 @@ async fn download_blob(
         StatusCode::RANGE_NOT_SATISFIABLE => Err(ApiError::InvalidRequest(
             "Range must be one range inside the blob".into(),
         )),
-        _ => Ok(([(CACHE_CONTROL, "no-store")], response.map(Body::new)).into_response()),
+        _ => Ok(response.map(Body::new)),
     }
 }

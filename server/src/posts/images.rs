@@ -3,8 +3,7 @@
 use axum::body::Body;
 use axum::extract::State;
 use axum::http::header::{
-    CACHE_CONTROL, CONTENT_DISPOSITION, CONTENT_SECURITY_POLICY, CONTENT_TYPE,
-    X_CONTENT_TYPE_OPTIONS,
+    CONTENT_DISPOSITION, CONTENT_SECURITY_POLICY, CONTENT_TYPE, X_CONTENT_TYPE_OPTIONS,
 };
 use axum::response::{IntoResponse, Response};
 use sqlx::PgConnection;
@@ -57,7 +56,6 @@ async fn download_post_image(
         (X_CONTENT_TYPE_OPTIONS, "nosniff"),
         (CONTENT_SECURITY_POLICY, "default-src 'none'; sandbox"),
         (CONTENT_DISPOSITION, "attachment"),
-        (CACHE_CONTROL, "no-store"),
     ];
     Ok((headers, Body::from_stream(ReaderStream::new(file))).into_response())
 }

@@ -59,3 +59,14 @@ async fn expired_token_still_reports_a_revocation(pool: PgPool) {
     let mut socket = TestSocket::open(app.address).await;
     assert_eq!(socket.authenticate(&expired_token).await["type"], "revoked");
 }
+
+#[sqlx::test]
+async fn authenticated_responses_are_not_cacheable(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let device = app.register_device().await;
+
+    for path in ["/ice-servers", "/posts", "/prekeys"] {
+        let response = device.get(path).expect_status(200).await;
+        assert_eq!(response.headers()["cache-control"], "no-store", "{path}");
+    }
+}
