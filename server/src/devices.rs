@@ -11,6 +11,7 @@ use crate::account::{lock_account, set_display_name};
 use crate::auth::{AuthenticatedDevice, BearerToken, consume_registration_token};
 use crate::binary::Base64;
 use crate::certificate::DeviceCertificate;
+use crate::client_id::validate_client_id;
 use crate::directory::find_active_certificate;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
@@ -41,6 +42,7 @@ async fn register_device(
     Json(request): Json<DeviceRegistration>,
 ) -> ApiResult<Json<BearerToken>> {
     let certificate = &request.certificate;
+    validate_client_id("certificate.deviceId", certificate.device_id)?;
     certificate.verify_self_signature()?;
     certificate.verify_signature(
         "registrationToken",

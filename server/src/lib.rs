@@ -7,6 +7,7 @@ mod binary;
 mod blobs;
 mod certificate;
 mod client_address;
+mod client_id;
 pub mod config;
 mod devices;
 mod directory;

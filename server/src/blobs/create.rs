@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::{UploadStatus, compute_expiry, hash_access_key};
 use crate::account::lock_account;
 use crate::auth::AuthenticatedDevice;
+use crate::client_id::validate_client_id;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
 use crate::limits::{MAX_BLOB_BYTES, MAX_BLOB_BYTES_PER_ACCOUNT, MIN_CHARGED_BLOB_BYTES};
@@ -34,6 +35,7 @@ async fn create_blob(
     Path(id): Path<Uuid>,
     Json(blob): Json<NewBlob>,
 ) -> ApiResult<Json<UploadStatus>> {
+    validate_client_id("id", id)?;
     validate_size(blob.size_bytes)?;
     let mut transaction = state.pool.begin().await?;
     // Without the lock, concurrent reservations could exceed the quota.

@@ -9,6 +9,7 @@ use super::images::attach_images;
 use super::read::{Post, find_posts};
 use crate::auth::AuthenticatedDevice;
 use crate::binary::Base64;
+use crate::client_id::validate_client_id;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
 use crate::limits::{self, MAX_POST_CIPHERTEXT_BYTES};
@@ -38,6 +39,7 @@ async fn create_post(
     Json(post): Json<NewPost>,
 ) -> ApiResult<Json<Post>> {
     let author_id = device.account_id;
+    validate_client_id("id", id)?;
     validate_post(&post)?;
     state
         .rate_limiters

@@ -16,6 +16,7 @@ use super::mailbox::read_envelopes;
 use super::socket::EventSocket;
 use super::window::DeliveryWindow;
 use super::writer::Operation;
+use crate::client_id::validate_client_id;
 use crate::error::{ApiError, ApiResult};
 use crate::limits;
 use crate::state::AppState;
@@ -105,6 +106,7 @@ impl<'a> Connection<'a> {
         limits::require_max_items("envelopes", &envelopes, limits::MAX_ENVELOPES_PER_FRAME)?;
         let writers = &self.state.relay.writers;
         for envelope in envelopes {
+            validate_client_id("envelopes[].id", envelope.id)?;
             if let Err(code) = self.check_size_and_rate(&envelope.ciphertext) {
                 self.state.metrics.count_refusals(code, 1);
                 self.inbox.push_outcomes([(envelope.id, Some(code))]);

@@ -5,6 +5,7 @@ mod support;
 mod account;
 mod assistant;
 mod blobs;
+mod client_ids;
 mod devices;
 mod directory;
 mod health;
