@@ -21,7 +21,7 @@ const createPage = (number, previous) => ({
   messages: [],
 });
 
-export const isPageFull = ({messages}) =>
+const fillsPage = messages =>
   messages.length >= MAX_PAGE_MESSAGES ||
   JSON.stringify(messages).length >= MAX_PAGE_LENGTH;
 
@@ -90,27 +90,52 @@ export const openMessagePages = (transaction, conversationId) => {
     }
   };
 
+  /** Links and returns an empty page. `lastPage` is null in an empty conversation. */
+  const appendPage = async lastPage => {
+    const page = createPage(
+      (lastPage?.number ?? 0) + 1,
+      lastPage?.number ?? null,
+    );
+    if (lastPage) {
+      const searchSlot = await addIndexedPage(
+        transaction,
+        summarizePage(lastPage),
+      );
+      writePage({...lastPage, next: page.number, searchSlot});
+    }
+    transaction.set(tailName, page.number);
+    return page;
+  };
+
+  /** Messages that no longer fit in `page` move to the start of the next one. */
+  const insertMessages = async ({page, index}, inserted) => {
+    const messages = [
+      ...page.messages.slice(0, index),
+      ...inserted,
+      ...page.messages.slice(index),
+    ];
+    const overflow = [];
+    while (fillsPage(messages.slice(0, -1))) {
+      overflow.unshift(messages.pop());
+    }
+    inserted.forEach(({id}) =>
+      transaction.set(getLocatorName(id), page.number),
+    );
+    const updatedPage = {...page, messages};
+    await writeAndIndexPage(updatedPage);
+    if (overflow.length > 0) {
+      const nextPage =
+        (await readPage(page.next)) ?? (await appendPage(updatedPage));
+      await insertMessages({page: nextPage, index: 0}, overflow);
+    }
+  };
+
   return {
     readPage,
     writePage,
+    appendPage,
+    insertMessages,
     readLastPage: async () => readPage(await transaction.get(tailName)),
-
-    /** Links and returns an empty page. `lastPage` is null in an empty conversation. */
-    appendPage: async lastPage => {
-      const page = createPage(
-        (lastPage?.number ?? 0) + 1,
-        lastPage?.number ?? null,
-      );
-      if (lastPage) {
-        const searchSlot = await addIndexedPage(
-          transaction,
-          summarizePage(lastPage),
-        );
-        writePage({...lastPage, next: page.number, searchSlot});
-      }
-      transaction.set(tailName, page.number);
-      return page;
-    },
 
     /** Returns `{page, index}`, or null for an unknown id. */
     locateMessage: async id => {
@@ -121,16 +146,6 @@ export const openMessagePages = (transaction, conversationId) => {
           index: page.messages.findIndex(message => message.id === id),
         }
       );
-    },
-
-    insertMessage: async ({page, index}, message) => {
-      const messages = [
-        ...page.messages.slice(0, index),
-        message,
-        ...page.messages.slice(index),
-      ];
-      await writeAndIndexPage({...page, messages});
-      transaction.set(getLocatorName(message.id), page.number);
     },
 
     removeMessage: async ({page, index}) => {

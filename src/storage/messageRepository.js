@@ -1,7 +1,7 @@
 import {createEmitter} from '../async/emitter';
 import {SECOND_MS} from '../durations';
 import {dequeueExpiry, enqueueExpiry} from './expiryQueue';
-import {isPageFull, openMessagePages} from './messagePages';
+import {openMessagePages} from './messagePages';
 
 /**
  * @typedef {object} Message Times are Unix milliseconds.
@@ -54,10 +54,10 @@ const findOvertakingPosition = async (pages, lastPage, message) => {
   return position;
 };
 
-const findEndPosition = async (pages, lastPage) =>
-  lastPage && !isPageFull(lastPage)
-    ? {page: lastPage, index: lastPage.messages.length}
-    : {page: await pages.appendPage(lastPage), index: 0};
+const findEndPosition = async (pages, lastPage) => {
+  const page = lastPage ?? (await pages.appendPage(null));
+  return {page, index: page.messages.length};
+};
 
 const updateExpiryQueue = async (transaction, previous, next) => {
   if (previous?.expiresAt === next?.expiresAt) {
@@ -101,7 +101,7 @@ export const createMessageRepository = () => {
         (canBeOvertaken &&
           (await findOvertakingPosition(pages, lastPage, message))) ||
         (await findEndPosition(pages, lastPage));
-      await pages.insertMessage(position, message);
+      await pages.insertMessages(position, [message]);
       await updateExpiryQueue(transaction, null, message);
       recordChange(transaction, {
         type: 'added',
