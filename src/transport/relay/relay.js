@@ -7,6 +7,11 @@ import {getBackoffDelay} from '../backoff';
 import {openRelaySocket} from './relaySocket';
 
 const RECONNECT_DELAYS_MS = [1, 2, 5, 15].map(seconds => seconds * SECOND_MS);
+/**
+ * The first detects a half-open socket in time to deliver within 10 s. The later
+ * ones let a slow downlink finish the large envelope that precedes the response.
+ */
+const RESPONSE_TIMEOUTS_MS = [5, 15, 45].map(seconds => seconds * SECOND_MS);
 /** One transaction decrypts this many, which keeps the screen responsive during a backlog. */
 const RECEIVE_BATCH_LENGTH = 32;
 
@@ -17,7 +22,9 @@ export const createRelay = ({platform, scope, api, onAuthenticationError}) => {
   const signalReceived = createEmitter();
   let socketScope = null;
   let readySocket = null;
-  let failureCount = 0;
+  let connectFailureCount = 0;
+  let commitFailureCount = 0;
+  let timeoutCount = 0;
   let cancelReconnect = null;
 
   const setReadySocket = socket => {
@@ -35,12 +42,14 @@ export const createRelay = ({platform, scope, api, onAuthenticationError}) => {
         while (queue.length > 0 && !connectionScope.isClosed()) {
           const batch = queue.slice(0, RECEIVE_BATCH_LENGTH);
           await envelopesReceived.emitAndWait(batch);
+          commitFailureCount = 0;
           sendEvent({type: 'ack', ids: batch.map(({id}) => id)});
           queue.splice(0, batch.length);
         }
       } catch (error) {
         // The next connection gets the unacknowledged envelopes again.
         connectionScope.close();
+        commitFailureCount += 1;
         throw error;
       }
     };
@@ -63,9 +72,12 @@ export const createRelay = ({platform, scope, api, onAuthenticationError}) => {
       socketScope = null;
       cancelReconnect = scope.setTimeout(
         openSocket,
-        getBackoffDelay(RECONNECT_DELAYS_MS, failureCount),
+        getBackoffDelay(
+          RECONNECT_DELAYS_MS,
+          connectFailureCount + commitFailureCount,
+        ),
       );
-      failureCount += 1;
+      connectFailureCount += 1;
       setReadySocket(null);
     });
     const receiveEnvelopes = createReceiver(socketScope, event =>
@@ -75,10 +87,18 @@ export const createRelay = ({platform, scope, api, onAuthenticationError}) => {
       platform,
       scope: socketScope,
       token: api.getToken(),
+      getResponseTimeoutMs: () =>
+        getBackoffDelay(RESPONSE_TIMEOUTS_MS, timeoutCount),
+      onTimeout: () => {
+        timeoutCount += 1;
+        socketScope.close();
+      },
       onEvent: event => {
         if (event.type === 'ready') {
-          failureCount = 0;
+          connectFailureCount = 0;
           setReadySocket(socket);
+        } else if (event.type === 'heartbeat') {
+          timeoutCount = 0;
         } else if (event.type === 'envelope') {
           receiveEnvelopes(event.envelopes);
         } else if (event.type === 'revoked') {
@@ -113,7 +133,8 @@ export const createRelay = ({platform, scope, api, onAuthenticationError}) => {
         // A socket of the previous network is half open at best.
         platform.network.subscribe(() => {
           socketScope?.close();
-          failureCount = 0;
+          connectFailureCount = 0;
+          timeoutCount = 0;
           openSocket();
         }),
       );

@@ -6,8 +6,6 @@ import {parseJson} from '../../text/json';
 
 const CONNECT_TIMEOUT_MS = 15 * SECOND_MS;
 const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
-/** Detects a half-open socket in time to deliver within 10 s. */
-const RESPONSE_TIMEOUT_MS = 5 * SECOND_MS;
 /** A slow uplink, 64 kbit/s, extends the timeout of a large frame. */
 const MIN_BYTES_PER_MS = 8;
 /** Also keeps a frame below the server's 512 envelopes, because each has over 300 characters. */
@@ -15,9 +13,16 @@ const MAX_FRAME_LENGTH = 128 * 1024;
 
 /**
  * One WebSocket to the relay. It lives as long as `scope`, and closes `scope`
- * when the socket closes or the server stops answering.
+ * when the socket closes. It calls `onTimeout` when the server stops answering.
  */
-export const openRelaySocket = ({platform, scope, token, onEvent}) => {
+export const openRelaySocket = ({
+  platform,
+  scope,
+  token,
+  getResponseTimeoutMs,
+  onEvent,
+  onTimeout,
+}) => {
   const socket = platform.network.createWebSocket(
     `${platform.config.serverUrl.replace(/^http/, 'ws')}/ws`,
   );
@@ -33,8 +38,8 @@ export const openRelaySocket = ({platform, scope, token, onEvent}) => {
 
   const expectResponse = () => {
     cancelWatchdog ??= scope.setTimeout(
-      scope.close,
-      RESPONSE_TIMEOUT_MS + unacknowledgedLength / MIN_BYTES_PER_MS,
+      onTimeout,
+      getResponseTimeoutMs() + unacknowledgedLength / MIN_BYTES_PER_MS,
     );
   };
 
