@@ -1,5 +1,6 @@
+import {splitIntoBatches} from '../arrays';
 import {createEmitter} from '../async/emitter';
-import {CryptoError} from '../crypto/CryptoError';
+import {ignoreCryptoError} from '../crypto/CryptoError';
 import {
   archiveCurrentSession,
   decryptMessage,
@@ -11,6 +12,8 @@ import {
   readSessionRecords,
   writeSessionRecord,
 } from '../storage/sessionRepository';
+
+const MAX_DEVICES_PER_CLAIM = 256;
 
 /** Connects the pure session functions to the stored records and prekeys. */
 export const createSessions = ({platform: {sodium}, storage, localDevice}) => {
@@ -34,11 +37,27 @@ export const createSessions = ({platform: {sodium}, storage, localDevice}) => {
       });
       return true;
     } catch (error) {
-      if (error instanceof CryptoError) {
-        return false;
-      }
-      throw error;
+      ignoreCryptoError(error);
+      return false;
     }
+  };
+
+  const establishBatch = async (transport, certificates) => {
+    const {bundles, refusals} = await transport.claimBundles(
+      certificates.map(({deviceId}) => deviceId),
+    );
+    const failures = [];
+    for (const certificate of certificates) {
+      const isForDevice = ({deviceId}) => deviceId === certificate.deviceId;
+      const bundle = bundles.find(isForDevice);
+      if (!bundle || !(await startFromBundle(certificate, bundle))) {
+        failures.push({
+          certificate,
+          code: refusals.find(isForDevice)?.code ?? 'unavailable',
+        });
+      }
+    }
+    return failures;
   };
 
   return {
@@ -49,24 +68,16 @@ export const createSessions = ({platform: {sodium}, storage, localDevice}) => {
     },
 
     /**
-     * Claims bundles in one request and starts the sessions, each in its own
-     * transaction so that the thread stays responsive. Returns `[{certificate,
-     * code}]` for those that failed.
+     * Claims bundles and starts the sessions, each in its own transaction so that
+     * the thread stays responsive. Returns `[{certificate, code}]` for those that failed.
      */
     establish: async (transport, certificates) => {
-      const {bundles, refusals} = await transport.claimBundles(
-        certificates.map(({deviceId}) => deviceId),
-      );
       const failures = [];
-      for (const certificate of certificates) {
-        const isForDevice = ({deviceId}) => deviceId === certificate.deviceId;
-        const bundle = bundles.find(isForDevice);
-        if (!bundle || !(await startFromBundle(certificate, bundle))) {
-          failures.push({
-            certificate,
-            code: refusals.find(isForDevice)?.code ?? 'unavailable',
-          });
-        }
+      for (const batch of splitIntoBatches(
+        certificates,
+        MAX_DEVICES_PER_CLAIM,
+      )) {
+        failures.push(...(await establishBatch(transport, batch)));
       }
       return failures;
     },
