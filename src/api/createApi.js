@@ -55,7 +55,7 @@ export const createApi = ({platform, getToken, onAuthenticationError}) => {
       } catch (cause) {
         const error = toAppError(cause);
         if (AUTHENTICATION_ERROR_CODES.includes(error.code)) {
-          onAuthenticationError(error.code);
+          onAuthenticationError?.(error.code);
         }
         throw error;
       }
@@ -67,6 +67,7 @@ const TRANSIENT_ERROR_CODES = [
   'offline',
   'timeout',
   'unavailable',
+  'internal',
   'rate_limited',
   ...AUTHENTICATION_ERROR_CODES,
 ];
