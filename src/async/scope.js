@@ -9,8 +9,13 @@ export const createScope = ({clock, reportError}) => {
   /** Runs `cleanup` on close. Returns a function that runs it earlier. */
   const addCleanup = cleanup => {
     const runCleanup = () => {
-      if (cleanups.delete(runCleanup)) {
-        cleanup();
+      try {
+        if (cleanups.delete(runCleanup)) {
+          cleanup();
+        }
+      } catch (error) {
+        // The remaining cleanups, and a wipe that follows them, must still run.
+        reportError(error);
       }
     };
     cleanups.add(runCleanup);
