@@ -8,7 +8,11 @@ import {ONE_TIME_PREKEY_COUNT, createPrekeyUpload} from './keyMaintenance';
 import {openTokenStore} from './tokenStore';
 
 /** Discards what belonged to the previous certificate. History stays, and the outbox is encrypted again. */
-const resetDeviceState = (transaction, storage, {identityId, deviceId}) => {
+const resetDeviceState = (
+  transaction,
+  {clock, storage},
+  {identityId, deviceId},
+) => {
   storage.prekeys.clear(transaction);
   for (const contact of storage.contacts.list()) {
     removeSessionRecords(transaction, [
@@ -25,6 +29,7 @@ const resetDeviceState = (transaction, storage, {identityId, deviceId}) => {
     storage.outboxEntries.update(transaction, id, {
       envelope: null,
       state: state === 'sent' ? 'waiting' : state,
+      stateChangedAt: clock.now(),
     });
   }
   storage.account.update(transaction, {identityId, deviceId});
@@ -38,7 +43,7 @@ export const activateDevice = async ({
   verification,
   displayName: typedName,
 }) => {
-  const {keychain, sodium} = platform;
+  const {clock, keychain, sodium} = platform;
   const {identityId, registrationToken} = verification;
   const displayName = displayNameSchema.parse(typedName);
   if ((storage.account.get().identityId ?? identityId) !== identityId) {
@@ -58,7 +63,7 @@ export const activateDevice = async ({
     const {certificate} = localDevice;
     const prekeys = await storage.transact(transaction => {
       if (storage.account.get().deviceId !== certificate.deviceId) {
-        resetDeviceState(transaction, storage, certificate);
+        resetDeviceState(transaction, {clock, storage}, certificate);
       }
       return createPrekeyUpload(
         transaction,
