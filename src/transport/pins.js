@@ -21,6 +21,10 @@ const selectPreviousCertificate = (contact, newCertificate) => {
     : null;
 };
 
+/** A peer that is not a contact sends no profile, so only the directory reports its new name. */
+const hasStaleName = ({relation, blocked, displayName}, directoryName) =>
+  relation === 'none' && !blocked && displayName !== directoryName;
+
 /** Each peer's pinned certificate. A pin changes only by the directory or by a confirmed link. */
 export const createPins = ({
   platform,
@@ -86,6 +90,11 @@ export const createPins = ({
       });
     } else if (pinSource === 'directory' && previous.pinSource !== pinSource) {
       contacts.update(transaction, id, {pinSource});
+    } else if (
+      pinSource === 'directory' &&
+      hasStaleName(previous, displayName)
+    ) {
+      contacts.update(transaction, id, {displayName});
     }
   };
 
