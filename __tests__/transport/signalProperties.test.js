@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import fc from 'fast-check';
 
 import {PAYLOAD_VERSION} from '../../src/transport/payloads';
@@ -64,6 +66,18 @@ test('a valid signal reaches its handler', async () => {
   await receivePlaintext(encodeSignal('typing', {isTyping: true}));
 
   expect(phone.services.typing.list()).toHaveLength(1);
+});
+
+test('a signal from a replaced device does not reset the session', async () => {
+  const previousCertificate = {...sender.certificate, deviceId: randomUUID()};
+  const contactId = await phone.addContact('Jonas', {previousCertificate});
+
+  await phone.services.signals.receive('relay', {
+    fromDeviceId: previousCertificate.deviceId,
+    ciphertext: CIPHERTEXT,
+  });
+
+  expect(phone.services.outbox.listEntries(contactId)).toEqual([]);
 });
 
 test.each([

@@ -80,7 +80,10 @@ export const createSignals = ({platform, storage, sessions, router, inbox}) => {
 
     receive: async (route, {fromDeviceId, ciphertext}) => {
       const sender = storage.contacts.findDevice(fromDeviceId)?.contact;
-      if (!canExchangeSignals(sender)) {
+      if (
+        !canExchangeSignals(sender) ||
+        sender.certificate.deviceId !== fromDeviceId
+      ) {
         return;
       }
       const plaintext = await storage
