@@ -1,13 +1,13 @@
 import {createTransport, startTransport} from '../transport/createTransport';
-import {createAppLockService} from './account/appLockService';
 import {createDirect} from '../transport/direct/direct';
+import {createAppLockService} from './account/appLockService';
 import {startKeyMaintenance} from './account/keyMaintenance';
 import {createAssistantService} from './assistant/assistantService';
-import {createCallLog} from './calls/callLog';
-import {createCallService} from './calls/callService';
 import {createAttachmentService} from './attachments/attachmentService';
 import {createVoicePlayer} from './attachments/voicePlayer';
 import {createVoiceRecorder} from './attachments/voiceRecorder';
+import {createCallLog} from './calls/callLog';
+import {createCallService} from './calls/callService';
 import {createDiagnosticsService} from './connection/diagnosticsService';
 import {createUnsentMessageService} from './connection/unsentMessageService';
 import {createContactService} from './contacts/contactService';

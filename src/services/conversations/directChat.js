@@ -18,7 +18,7 @@ export const createDirectChatType = ({storage, selfId, timeline}) => {
       const contact = storage.contacts.get(id, transaction);
       if (!isActiveContact(contact)) {
         throw new AppError(
-          contact.blocked ? 'contact_blocked' : 'contact_not_accepted',
+          contact?.blocked ? 'contact_blocked' : 'contact_not_accepted',
           'recipient is not an active contact',
         );
       }
