@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {createByteReader} from '../../src/crypto/byteReader';
 import {
   encodeCertificate,
@@ -51,3 +53,23 @@ describe.each([
     );
   });
 });
+
+test.each(['identityPublicKey', 'devicePublicKey', 'signature'])(
+  'a certificate with an arbitrary %s is invalid',
+  field => {
+    const certificate = generateCertificate();
+    const values = fc.oneof(
+      fc.string({unit: 'binary'}),
+      fc.base64String({maxLength: 100, size: 'max'}),
+    );
+
+    fc.assert(
+      fc.property(values, value => {
+        expect(
+          isValidCertificate(sodium, {...certificate, [field]: value}),
+        ).toBe(false);
+      }),
+      {seed: 1},
+    );
+  },
+);

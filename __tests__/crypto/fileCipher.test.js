@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {loadSodium} from '../../dev/node/sodium';
 import {CryptoError} from '../../src/crypto/CryptoError';
 import {
@@ -41,4 +43,15 @@ test('the access key that the server sees does not decrypt the file', () => {
   expect(() =>
     decryptChunk(0, {key: deriveAccessKey(sodium, file.key)}),
   ).toThrow(CryptoError);
+});
+
+test('arbitrary bytes in a chunk give a CryptoError', () => {
+  const cipher = createFileCipher(sodium, file);
+
+  fc.assert(
+    fc.property(fc.uint8Array({maxLength: 100, size: 'max'}), bytes => {
+      expect(() => cipher.decryptChunk(0, bytes)).toThrow(CryptoError);
+    }),
+    {seed: 1},
+  );
 });

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {loadSodium} from '../../dev/node/sodium';
 import {createPostCipher, generatePostKey} from '../../src/crypto/postCipher';
 
@@ -33,5 +35,19 @@ test('content does not decrypt under another post id', () => {
 test("a ciphertext's length does not reveal the emoji", () => {
   expect(cipher.encryptText('reaction', '👍')).toHaveLength(
     cipher.encryptText('reaction', '👨‍👩‍👧‍👦').length,
+  );
+});
+
+test('arbitrary text decrypts to null', () => {
+  const ciphertexts = fc.oneof(
+    fc.string({unit: 'binary'}),
+    fc.base64String({maxLength: 400, size: 'max'}),
+  );
+
+  fc.assert(
+    fc.property(ciphertexts, ciphertext => {
+      expect(cipher.decryptText('content', ciphertext)).toBeNull();
+    }),
+    {seed: 1},
   );
 });

@@ -37,7 +37,7 @@ const createContactOutsideTags = async () => {
   return {alice, bob, wifi, record: await waitForRecord(wifi, alice)};
 };
 
-test('a record without a matching tag is never dialled', async () => {
+test('a record without a matching tag is never dialed', async () => {
   const {alice, bob} = await context.createContacts();
   const unknownPeer = await context.createPhone();
   await scanCode(unknownPeer, alice);

@@ -51,3 +51,18 @@ test.each([0, MAX_BYTES + 1, 2 ** 32 - 1])(
     );
   },
 );
+
+test('any length over the limit gives a typed error', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({min: MAX_BYTES + 1, max: 2 ** 32 - 1}),
+      fc.uint8Array(),
+      (length, bytes) => {
+        expect(() => decodePieces([encodeUint32(length), bytes])).toThrow(
+          expect.objectContaining({code: 'invalid_frame_length'}),
+        );
+      },
+    ),
+    {seed: 1},
+  );
+});

@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
+import fc from 'fast-check';
+
 import {waitUntil} from '../../../dev/waitUntil';
 import {generateLocalDevice} from '../../../src/crypto/certificate';
 import {
@@ -121,6 +123,23 @@ test('a replayed initiation gets no byte, even after a restart', async () => {
 
 test('another protocol gets no byte', async () => {
   expect(await checkIsAnswered(encodeUtf8('GET / HTTP/1.1\r\n'))).toBe(false);
+});
+
+test('an arbitrary first frame closes the connection, with no answer and no transaction', () => {
+  const transact = jest.spyOn(context.phone.services.storage, 'transact');
+
+  fc.assert(
+    fc.property(fc.uint8Array({maxLength: 300, size: 'max'}), bytes => {
+      const frame = concatBytes([1], bytes);
+      const socket = sendBytes(concatBytes(encodeUint32(frame.length), frame));
+
+      expect(isClosed(socket)).toBe(true);
+      expect(socket.write).not.toHaveBeenCalled();
+    }),
+    {seed: 1},
+  );
+
+  expect(transact).not.toHaveBeenCalled();
 });
 
 test.each([
