@@ -4,6 +4,7 @@ import {openCollection} from './collection';
  * @typedef {object} Contact Any peer that this phone knows.
  * @property {string} id The peer's identityId.
  * @property {string} displayName
+ * @property {?string} [pendingDisplayName] Received during a block, and shown only after it.
  * @property {?string} nickname
  * @property {'accepted'|'request'|'none'} relation `none` is a peer known only
  *   from a group or the feed, or a deleted contact.

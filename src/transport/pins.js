@@ -62,6 +62,7 @@ export const createPins = ({
       keyChangePending: true,
       lanAddress: null,
       profileOrder: 0,
+      pendingDisplayName: null,
     });
     await pinChanged.emitAndWait(transaction, contact);
     const undelivered = outbox

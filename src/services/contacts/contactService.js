@@ -62,8 +62,18 @@ export const createContactService = ({
     };
   };
 
+  const clearBlock = (transaction, id) => {
+    const {displayName, pendingDisplayName} = contacts.get(id, transaction);
+    return contacts.update(transaction, id, {
+      blocked: false,
+      displayName: pendingDisplayName ?? displayName,
+      pendingDisplayName: null,
+    });
+  };
+
   const acceptContact = async (transaction, id) => {
-    contacts.upsert(transaction, id, {relation: 'accepted', blocked: false});
+    contacts.upsert(transaction, id, {relation: 'accepted'});
+    clearBlock(transaction, id);
     conversations.ensureDirectChat(transaction, id);
     await profile.sendContactRequest(transaction, id);
   };
@@ -180,7 +190,7 @@ export const createContactService = ({
     /** A blocked contact gets no change of name or photo, so both are sent again. */
     unblock: id =>
       storage.transact(async transaction => {
-        const contact = contacts.update(transaction, id, {blocked: false});
+        const contact = clearBlock(transaction, id);
         if (isActiveContact(contact)) {
           await profile.resend(transaction, id);
         }

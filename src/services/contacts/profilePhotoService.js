@@ -71,6 +71,8 @@ export const createProfilePhotoService = ({
   payloadTypes.register({
     type: PROFILE_PHOTO_TYPE,
     schema: photoSchema,
+    // Stored for a later unblock. Screens show only active contacts' photos.
+    acceptsBlockedSender: true,
     handle: async (transaction, {sender, order, body}) => {
       const record = await readProfilePhoto(transaction, sender.id);
       if (order > (record?.order ?? 0)) {

@@ -38,14 +38,21 @@ export const createProfileService = ({
       displayName: displayNameSchema,
       isContactRequest: z.boolean(),
     }),
+    // Requesting the profile after unblocking would reveal the block.
+    acceptsBlockedSender: true,
     handle: (transaction, {sender, order, body}) => {
       if (order > (sender.profileOrder ?? 0)) {
+        const nameField = sender.blocked ? 'pendingDisplayName' : 'displayName';
         storage.contacts.update(transaction, sender.id, {
-          displayName: body.displayName,
+          [nameField]: body.displayName,
           profileOrder: order,
         });
       }
-      if (body.isContactRequest && sender.relation === 'none') {
+      if (
+        body.isContactRequest &&
+        sender.relation === 'none' &&
+        !sender.blocked
+      ) {
         storage.contacts.update(transaction, sender.id, {relation: 'request'});
         conversations.ensureDirectChat(transaction, sender.id);
       }
