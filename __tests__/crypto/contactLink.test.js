@@ -41,6 +41,13 @@ test.each([
   ['with a percent-encoded #', () => link.replace('#', '%23')],
   ['with a slash before the #', () => link.replace('#', '/#')],
   ['wrapped and quoted by email', () => link.replace(/.{72}/g, '$&\r\n> ')],
+  ['wrapped with a lone CR', () => link.replace(/.{72}/g, '$&\r')],
+  [
+    'indented with a no-break space',
+    () => link.replace(/.{72}/g, '$&\n\u00a0'),
+  ],
+  ['with zero-width spaces', () => link.replace(/.{12}/g, '$&\u200b')],
+  ['with soft hyphens', () => link.replace(/.{12}/g, '$&\u00ad')],
 ])('a link %s gives the same contact', (_, getText) => {
   expect(parseContactLink(sodium, getText())).toEqual(contact);
 });

@@ -17,8 +17,10 @@ const MAX_PASTED_LENGTH = 20_000;
 const PREFIXED_PAYLOAD = /contact\/?(?:#|%23)([\w-]*)/i;
 const BARE_PAYLOAD = /([\w-]{64,})/;
 // Email wraps a long link over lines, and quoting starts each with `>`.
-const WRAPPED_LINE = /[ \t]*\r?\n[> \t]*([\w-]+)/y;
+const WRAPPED_LINE = /[ \t]*(?:\r\n?|\n)[> \t]*([\w-]+)/y;
 const MAX_WRAPPED_LINES = 40;
+// Mail apps insert zero-width spaces and soft hyphens to wrap a long link.
+const FORMAT_CHARACTERS = /\p{Cf}/gu;
 
 const computeChecksum = (sodium, content) =>
   deriveBytes(sodium, {label: 'contact-link', parts: [content]}).subarray(
@@ -38,6 +40,12 @@ export const encodeContactLink = (sodium, {certificate, displayName}) => {
     sodium.to_base64(payload, sodium.base64_variants.URLSAFE_NO_PADDING)
   );
 };
+
+const normalizeText = text =>
+  text
+    .slice(0, MAX_PASTED_LENGTH)
+    .normalize('NFKC')
+    .replace(FORMAT_CHARACTERS, '');
 
 /** Returns the payload's first line, then that plus each following line. */
 const listCandidates = text => {
@@ -76,7 +84,7 @@ const decodeContent = (sodium, payload) => {
 
 /** Finds and checks the contact link in scanned or pasted `text`. */
 export const parseContactLink = (sodium, text) => {
-  const content = listCandidates(text.slice(0, MAX_PASTED_LENGTH))
+  const content = listCandidates(normalizeText(text))
     .map(candidate => decodeContent(sodium, candidate))
     .find(Boolean);
   if (!content) {
