@@ -20,7 +20,7 @@ const createHeaderSchema = (type, fields) =>
   z.object({type: z.literal(type), ...fields});
 const requestId = z.int();
 
-const headerSchema = z.discriminatedUnion('type', [
+export const headerSchema = z.discriminatedUnion('type', [
   createHeaderSchema('heartbeat', {isReplyRequested: z.boolean().optional()}),
   createHeaderSchema('signal', {ciphertext: z.string()}),
   createHeaderSchema('envelope', {
