@@ -73,7 +73,7 @@ const advanceChain = (sodium, chain) => {
   };
 };
 
-const skipToIndex = (sodium, chain, targetIndex) => {
+const skipToIndex = (sodium, chain, targetIndex, onSkip) => {
   const jump = targetIndex - chain.index;
   if (jump <= 0) {
     return chain;
@@ -84,6 +84,7 @@ const skipToIndex = (sodium, chain, targetIndex) => {
       `index is ${jump} ahead of its chain; the limit is ${MAX_FORWARD_JUMP}`,
     );
   }
+  onSkip?.(jump);
   const skippedKeys = [...chain.skippedKeys];
   let key = fromBase64(sodium, chain.key);
   for (let index = chain.index; index < targetIndex; index += 1) {
@@ -101,9 +102,9 @@ const skipToIndex = (sodium, chain, targetIndex) => {
   };
 };
 
-const takeChainKey = (sodium, chain, index) => {
+const takeChainKey = (sodium, chain, index, onSkip) => {
   if (chain.key && index >= chain.index) {
-    return advanceChain(sodium, skipToIndex(sodium, chain, index));
+    return advanceChain(sodium, skipToIndex(sodium, chain, index, onSkip));
   }
   const skipped = chain.skippedKeys.find(
     ([skippedIndex]) => skippedIndex === index,
@@ -134,7 +135,12 @@ const startSendingChain = (sodium, ratchet) => {
   return {...ratchet, rootKey, localKeys, sendingChain: {key, index: 0}};
 };
 
-const startReceivingChain = (sodium, ratchet, {ratchetKey, previousCount}) => {
+const startReceivingChain = (
+  sodium,
+  ratchet,
+  {ratchetKey, previousCount},
+  onSkip,
+) => {
   if (!ratchet.localKeys) {
     throw new CryptoError(
       'missing_message_key',
@@ -150,7 +156,7 @@ const startReceivingChain = (sodium, ratchet, {ratchetKey, previousCount}) => {
   const closedChains = ratchet.receivingChains
     .map(chain =>
       chain.key
-        ? {...skipToIndex(sodium, chain, previousCount), key: null}
+        ? {...skipToIndex(sodium, chain, previousCount, onSkip), key: null}
         : chain,
     )
     .filter(chain => chain.skippedKeys.length > 0);
@@ -196,16 +202,20 @@ export const takeSendingKey = (sodium, previous) => {
   };
 };
 
-/** The caller keeps the returned ratchet only if the message authenticates. */
-export const takeReceivingKey = (sodium, previous, position) => {
+/**
+ * The caller keeps the returned ratchet only if the message authenticates.
+ * `onSkip(keyCount)` precedes each derivation of skipped keys, and can throw to refuse it.
+ */
+export const takeReceivingKey = (sodium, previous, position, onSkip) => {
   const isTargetChain = chain => chain.ratchetKey === position.ratchetKey;
   const ratchet = hasReceivingChain(previous, position.ratchetKey)
     ? previous
-    : startReceivingChain(sodium, previous, position);
+    : startReceivingChain(sodium, previous, position, onSkip);
   const {chain, messageKey} = takeChainKey(
     sodium,
     ratchet.receivingChains.find(isTargetChain),
     position.index,
+    onSkip,
   );
   const receivingChains = ratchet.receivingChains.map(existing =>
     isTargetChain(existing) ? chain : existing,

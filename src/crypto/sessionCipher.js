@@ -29,11 +29,12 @@ export const encryptWithSession = (sodium, session, plaintext) => {
 };
 
 /** `message` is a result of `parseMessage`. */
-export const decryptWithSession = (sodium, session, message) => {
+export const decryptWithSession = (sodium, session, {message, onSkip}) => {
   const {ratchet, messageKey} = takeReceivingKey(
     sodium,
     session.ratchet,
     message,
+    onSkip,
   );
   const padded = decryptBytes(sodium, {
     key: messageKey,

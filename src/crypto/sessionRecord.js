@@ -66,15 +66,11 @@ const listCandidateSessions = (record, {ratchetKey}) => {
   return owner ? [owner] : sessions;
 };
 
-const decryptWithAnySession = (sodium, record, sessions, message) => {
+const decryptWithAnySession = (sodium, record, sessions, input) => {
   let firstError;
   for (const candidate of sessions) {
     try {
-      const {session, plaintext} = decryptWithSession(
-        sodium,
-        candidate,
-        message,
-      );
+      const {session, plaintext} = decryptWithSession(sodium, candidate, input);
       return {record: setCurrentSession(record, session), plaintext};
     } catch (error) {
       if (!(error instanceof CryptoError)) {
@@ -90,20 +86,18 @@ const decryptWithAnySession = (sodium, record, sessions, message) => {
 
 /**
  * Decrypts a result of `parseMessage`. `prekeys` holds the private prekeys that
- * the message's handshake names. Returns the new record and the plaintext.
+ * the message's handshake names. `input.onSkip` is passed to `takeReceivingKey`.
+ * Returns the new record and the plaintext.
  */
-export const decryptMessage = (
-  sodium,
-  record,
-  {message, localDevice, remoteCertificate, prekeys},
-) => {
+export const decryptMessage = (sodium, record, input) => {
+  const {message, localDevice, remoteCertificate, prekeys} = input;
   const {handshake} = message;
   if (!handshake) {
     return decryptWithAnySession(
       sodium,
       record,
       listCandidateSessions(record, message),
-      message,
+      input,
     );
   }
   if (!isSameCertificate(handshake.certificate, remoteCertificate)) {
@@ -116,7 +110,7 @@ export const decryptMessage = (
     session => session.baseKey === handshake.baseKey,
   );
   if (existing) {
-    return decryptWithAnySession(sodium, record, [existing], message);
+    return decryptWithAnySession(sodium, record, [existing], input);
   }
   if (record.acceptedBaseKeys.includes(handshake.baseKey)) {
     throw new CryptoError('replayed_handshake', 'baseKey was accepted before');
@@ -130,6 +124,6 @@ export const decryptMessage = (
     sodium,
     {...record, acceptedBaseKeys},
     [session],
-    message,
+    input,
   );
 };

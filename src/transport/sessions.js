@@ -12,12 +12,18 @@ import {
   readSessionRecords,
   writeSessionRecord,
 } from '../storage/sessionRepository';
+import {createSkipLimiter} from './skipLimiter';
 
 const MAX_DEVICES_PER_CLAIM = 256;
 
 /** Connects the pure session functions to the stored records and prekeys. */
-export const createSessions = ({platform: {sodium}, storage, localDevice}) => {
+export const createSessions = ({
+  platform: {clock, sodium},
+  storage,
+  localDevice,
+}) => {
   const accepted = createEmitter();
+  const skipLimiter = createSkipLimiter(clock);
 
   const startFromBundle = async (remoteCertificate, bundle) => {
     try {
@@ -118,6 +124,8 @@ export const createSessions = ({platform: {sodium}, storage, localDevice}) => {
         localDevice,
         remoteCertificate,
         prekeys,
+        onSkip: keyCount =>
+          skipLimiter.consume(remoteCertificate.identityId, keyCount),
       });
       writeSessionRecord(transaction, remoteCertificate, record);
       const isNewSession =
