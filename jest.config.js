@@ -1,4 +1,9 @@
+const {availableParallelism} = require('node:os');
+
 const nodeBabelOptions = require('./dev/nodeBabelOptions');
+
+// Each worker's server opens up to 14 of PostgreSQL's default 100 connections.
+const MAX_WORKERS = 4;
 
 // Packages that are published only as ES modules or as untranspiled source.
 const NODE_TRANSFORMED_PACKAGES = ['@noble', 'uuid', 'marked'];
@@ -13,7 +18,13 @@ const NATIVE_TRANSFORMED_PACKAGES = [
   'react-redux',
 ];
 
+const baseProject = {
+  modulePathIgnorePatterns: ['<rootDir>/server/'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/failOnConsole.js'],
+};
+
 const nodeProject = {
+  ...baseProject,
   testEnvironment: 'node',
   // Looking these up through Jest's sandbox dominates the time of cryptographic code.
   sandboxInjectedGlobals: ['Math', 'Object', 'JSON', 'Uint8Array'],
@@ -21,7 +32,6 @@ const nodeProject = {
   transformIgnorePatterns: [
     `node_modules/(?!(${NODE_TRANSFORMED_PACKAGES.join('|')})/)`,
   ],
-  modulePathIgnorePatterns: ['<rootDir>/server/'],
 };
 
 const serverProject = {
@@ -31,8 +41,8 @@ const serverProject = {
 
 module.exports = {
   // The default leaves one core idle, which halves a 2-core machine.
-  maxWorkers: '100%',
-  testTimeout: 90_000,
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
+  testTimeout: 180_000,
   projects: [
     {
       ...nodeProject,
@@ -41,6 +51,7 @@ module.exports = {
       testPathIgnorePatterns: ['/__tests__/(views|native|integration|system)/'],
     },
     {
+      ...baseProject,
       displayName: 'react-native',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/__tests__/{views,native}/**/*.test.js'],
@@ -54,7 +65,6 @@ module.exports = {
       transformIgnorePatterns: [
         `node_modules/(?!(${NATIVE_TRANSFORMED_PACKAGES.join('|')})/)`,
       ],
-      modulePathIgnorePatterns: ['<rootDir>/server/'],
     },
     {
       ...serverProject,

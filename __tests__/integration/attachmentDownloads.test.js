@@ -15,7 +15,7 @@ import {
   sendChunks,
   waitForAttachment,
 } from '../support/attachments';
-import {waitForMessage} from '../support/phones';
+import {scanCode, waitForMessage} from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 
 const context = setUpPhones();
@@ -91,9 +91,7 @@ describe('receiving', () => {
     const alice = await context.createPhone('Alice');
     const bob = await context.createPhone('Bob');
     const listDownloads = recordApiCalls(bob, downloadBlob);
-    await alice.services.contacts.addFromLink(
-      bob.services.contacts.getOwnLink(),
-    );
+    await scanCode(alice, bob);
     const {message, digest} = await sendChunks(alice, bob.id, 1);
     await waitForMessage(alice, bob.id, {status: 'delivered'});
     expect(listDownloads()).toEqual([]);

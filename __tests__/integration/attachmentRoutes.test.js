@@ -22,6 +22,7 @@ import {connectDirectly} from '../support/direct';
 import {createGroupOfThree} from '../support/groups';
 import {
   connectPhones,
+  scanCode,
   waitForEmptyOutboxes,
   waitForMessage,
 } from '../support/phones';
@@ -42,6 +43,8 @@ const startStalledTransfer = async () => {
   const stall = stallChunks(alice, 6);
   const {message, digest} = await sendChunks(alice, bob.id, 10);
   await waitForPercentage(bob, 60);
+  // The last of the three pending requests is for chunk 8.
+  await waitForPercentage(alice, 80);
   await waitForMessage(alice, bob.id, {status: 'delivered'});
   return {alice, bob, message, digest, stall};
 };
@@ -129,8 +132,6 @@ test('a cancelled download resumes with the missing chunks', async () => {
 
 test("the sender's progress ends after the recipient cancels", async () => {
   const {alice, bob, message} = await startStalledTransfer();
-  // The last of the three pending requests is for chunk 8.
-  await waitForPercentage(alice, 80);
   await bob.services.attachments.pauseDownload(
     await waitForAttachment(bob, message, 'pending'),
   );
@@ -176,9 +177,7 @@ test('a file arrives over LAN after a cold start with no server and no session',
     [bob, alice],
   ]) {
     phone.setOnline(false);
-    await phone.services.contacts.addFromLink(
-      peer.services.contacts.getOwnLink(),
-    );
+    await scanCode(phone, peer);
     await phone.restart();
   }
   await joinWifi(alice, bob);

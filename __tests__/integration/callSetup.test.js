@@ -1,6 +1,6 @@
 import {createFakeClock} from '../../dev/fakes/clock';
 import {waitUntil} from '../../dev/waitUntil';
-import {DAY_MS} from '../../src/durations';
+import {DAY_MS, SECOND_MS} from '../../src/durations';
 import {RING_TIMEOUT_MS} from '../../src/services/calls/callState';
 import {
   connectCall,
@@ -20,6 +20,7 @@ import {
 import {
   connectPhones,
   listMessages,
+  scanCode,
   waitForEmptyOutboxes,
   waitForMessage,
 } from '../support/phones';
@@ -134,6 +135,9 @@ test('a callee who comes online during the call rings', async () => {
   await initiateCall(alice, bob);
 
   await bob.restart();
+  await waitUntil(bob.services.relay.isConnected);
+  // The caller repeats the invitation at this interval.
+  alice.platform.clock.advance(2 * SECOND_MS);
 
   expect((await waitForCall(bob, {state: 'ringing'})).contactId).toBe(alice.id);
 });
@@ -181,7 +185,7 @@ test('a blocked contact does not ring', async () => {
 test('a contact request neither rings nor leaves a missed call', async () => {
   const alice = await createCallingPhone(context, 'Alice');
   const bob = await createCallingPhone(context, 'Bob');
-  await alice.services.contacts.addFromLink(bob.services.contacts.getOwnLink());
+  await scanCode(alice, bob);
   await waitForEmptyOutboxes(alice);
 
   await Promise.all([waitForNextSignal(bob), initiateCall(alice, bob)]);

@@ -2,6 +2,7 @@ import {waitUntil} from '../../dev/waitUntil';
 import {
   getContact,
   listTexts,
+  scanCode,
   waitForEmptyOutboxes,
   waitForMessage,
 } from '../support/phones';
@@ -12,7 +13,7 @@ const context = setUpPhones();
 const sendContactRequest = async () => {
   const alice = await context.createPhone('Alice');
   const bob = await context.createPhone('Bob');
-  await alice.services.contacts.addFromLink(bob.services.contacts.getOwnLink());
+  await scanCode(alice, bob);
   await waitUntil(() => getContact(bob, alice)?.relation === 'request');
   return {alice, bob};
 };
@@ -66,7 +67,7 @@ test("one's own link is refused", async () => {
 test("an existing contact's link adds no duplicate", async () => {
   const {alice, bob} = await context.createContacts();
 
-  await alice.services.contacts.addFromLink(bob.services.contacts.getOwnLink());
+  await scanCode(alice, bob);
 
   expect(alice.services.storage.contacts.list()).toHaveLength(1);
 });

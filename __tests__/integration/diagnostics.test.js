@@ -1,11 +1,8 @@
 import {waitUntil} from '../../dev/waitUntil';
 import {MAX_ROUTE_LOG_ENTRIES} from '../../src/services/connection/diagnosticsService';
 import {DIRECT_TIMEOUT_MS} from '../../src/transport/direct/directAttempt';
-import {
-  deliverText,
-  enableDirect,
-  ignoreRemoteCandidates,
-} from '../support/direct';
+import {enableDirect, ignoreRemoteCandidates} from '../support/direct';
+import {deliverText} from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 
 const {createContacts} = setUpPhones();

@@ -8,7 +8,6 @@ import {ACK_TIMEOUT_MS} from '../../src/transport/link/peerLink';
 import {
   connectDirectly,
   countRelayedEnvelopes,
-  deliverText,
   enableDirect,
   ignoreRemoteCandidates,
   recordSignals,
@@ -16,8 +15,10 @@ import {
   waitForRoute,
 } from '../support/direct';
 import {
+  deliverText,
   getContact,
   listTexts,
+  scanCode,
   waitForEmptyOutboxes,
   waitForMessage,
 } from '../support/phones';
@@ -256,9 +257,7 @@ describe('IP addresses', () => {
   test('a person whose request is not accepted gets no answer', async () => {
     const carol = await context.createPhone('Carol');
     await enableDirect(carol);
-    await carol.services.contacts.addFromLink(
-      bob.services.contacts.getOwnLink(),
-    );
+    await scanCode(carol, bob);
     await waitUntil(() => getContact(bob, carol)?.relation === 'request');
     const listSignals = recordSignals(bob);
 

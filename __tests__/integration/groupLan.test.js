@@ -1,12 +1,9 @@
 import {createGroupOfThree, getGroup} from '../support/groups';
-import {waitForMessage} from '../support/phones';
+import {scanCode, waitForMessage} from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 import {joinWifi, waitForLanLink} from '../support/wifi';
 
 const context = setUpPhones();
-
-const addByLink = (phone, peer) =>
-  phone.services.contacts.addFromLink(peer.services.contacts.getOwnLink());
 
 test('members on the Wi-Fi get a message now, the others when the internet returns', async () => {
   const {alice, bob, carol, groupId} = await createGroupOfThree(context);
@@ -33,8 +30,8 @@ test.each(['alice', 'bob'])(
     const [offlinePhone, onlinePhone] =
       offlineName === 'alice' ? [alice, bob] : [bob, alice];
     offlinePhone.setOnline(false);
-    await addByLink(alice, bob);
-    await addByLink(bob, alice);
+    await scanCode(alice, bob);
+    await scanCode(bob, alice);
     await onlinePhone.services.pins.refresh([offlinePhone.id]);
     await joinWifi(alice, bob);
     await waitForLanLink(alice, bob);

@@ -14,6 +14,7 @@ import {
   connectPhones,
   getContact,
   listTexts,
+  scanCode,
   waitForEmptyOutboxes,
   waitForMessage,
 } from '../support/phones';
@@ -181,9 +182,7 @@ describe('an invitation from a non-contact', () => {
   const inviteNonContact = async () => {
     const alice = await context.createPhone('Alice');
     const bob = await context.createPhone('Bob');
-    await alice.services.contacts.addFromLink(
-      bob.services.contacts.getOwnLink(),
-    );
+    await scanCode(alice, bob);
     const groupId = await alice.services.groups.create('Trip', [bob.id]);
     await alice.services.messaging.sendText(groupId, 'welcome');
     await waitForMessage(bob, groupId, {body: 'welcome'});

@@ -1,13 +1,14 @@
 import {waitUntil} from '../../dev/waitUntil';
 import {DAY_MS} from '../../src/durations';
 import {
+  deliverText,
   getContact,
   listMessages,
   listTexts,
+  scanCode,
   waitForMessage,
 } from '../support/phones';
 import {
-  deliverText,
   getCertificate,
   storeTextOnRelay,
   waitForKeyChange,
@@ -42,11 +43,7 @@ describe('a key change is noticed', () => {
       'when the relay refuses the revoked device',
       () => alice.services.messaging.sendText(bob.id, 'hello'),
     ],
-    [
-      "at the new device's handshake",
-      () =>
-        bob.services.contacts.addFromLink(alice.services.contacts.getOwnLink()),
-    ],
+    ["at the new device's handshake", () => scanCode(bob, alice)],
   ])('%s', async (_, triggerCheck) => {
     await reinstallBob();
 
@@ -99,9 +96,7 @@ describe('with warnings on', () => {
     await storeTextOnRelay(alice, bob, 'undelivered');
     await changeBobPin();
 
-    await bob.services.contacts.addFromLink(
-      alice.services.contacts.getOwnLink(),
-    );
+    await scanCode(bob, alice);
     await bob.services.messaging.sendText(alice.id, 'new phone');
     await waitForMessage(alice, bob.id, {body: 'new phone'});
 
@@ -186,9 +181,7 @@ describe("a replaced device's late envelope", () => {
   beforeEach(async () => {
     envelope = await storeTextOnRelay(bob, alice, 'late');
     await reinstallBob();
-    await alice.services.contacts.addFromLink(
-      bob.services.contacts.getOwnLink(),
-    );
+    await scanCode(alice, bob);
   });
 
   const receiveLateTexts = async () => {

@@ -12,16 +12,14 @@ import {
   waitForNoNotifications,
   waitForNotification,
 } from '../support/calls';
-import {waitForEmptyOutboxes, waitForMessage} from '../support/phones';
+import {
+  deliverText,
+  waitForEmptyOutboxes,
+  waitForMessage,
+} from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 
 const context = setUpPhones();
-
-/** Resolves after the recipient's receipt, which follows any alert. */
-const deliverText = async (sender, recipient, text) => {
-  await sender.services.messaging.sendText(recipient.id, text);
-  await waitForEmptyOutboxes(sender);
-};
 
 test("a chat's unread messages share one notification", async () => {
   const {alice, bob} = await createCallingContacts(context);

@@ -5,9 +5,13 @@ import {encodeCertificate} from '../../src/crypto/certificate';
 import {encodeContactLink} from '../../src/crypto/contactLink';
 import {SIGNATURE_BYTES, signParts} from '../../src/crypto/primitives';
 import {createDevice} from '../support/cryptoDevices';
-import {getContact, listTexts, waitForMessage} from '../support/phones';
 import {
   deliverText,
+  getContact,
+  listTexts,
+  waitForMessage,
+} from '../support/phones';
+import {
   getCertificate,
   readSessions,
   waitForKeyChange,

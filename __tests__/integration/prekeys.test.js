@@ -7,15 +7,13 @@ import {
   REPLENISH_THRESHOLD,
 } from '../../src/services/account/keyMaintenance';
 import {
+  deliverText,
   listTexts,
+  scanCode,
   waitForEmptyOutboxes,
   waitForMessage,
 } from '../support/phones';
-import {
-  deliverText,
-  getCertificate,
-  storeTextOnRelay,
-} from '../support/security';
+import {getCertificate, storeTextOnRelay} from '../support/security';
 import {setUpPhones} from '../support/setUpPhones';
 
 const context = setUpPhones();
@@ -27,9 +25,6 @@ beforeEach(async () => {
   alice = await context.createPhone('Alice');
 });
 
-const addByLink = (phone, peer) =>
-  phone.services.contacts.addFromLink(peer.services.contacts.getOwnLink());
-
 const fetchBobStatus = () => bob.services.api.call(getPrekeyStatus);
 
 const exhaustBobPrekeys = () =>
@@ -40,7 +35,7 @@ const exhaustBobPrekeys = () =>
 /** Resolves with the handshake of a first message that waits on the relay. */
 const storeHandshakeOnRelay = async () => {
   bob.setOnline(false);
-  await addByLink(alice, bob);
+  await scanCode(alice, bob);
   const {ciphertext} = await storeTextOnRelay(alice, bob, 'hello');
   return parseMessage(bob.platform.sodium, ciphertext).handshake;
 };
@@ -78,7 +73,7 @@ test('a first message arrives when the one-time prekeys are exhausted', async ()
 
 test('one-time prekeys are replenished after a handshake', async () => {
   await exhaustBobPrekeys();
-  await addByLink(alice, bob);
+  await scanCode(alice, bob);
   await deliverText(alice, bob, 'hello');
 
   bob.platform.clock.advance(HANDSHAKE_CHECK_DELAY_MS);
@@ -112,7 +107,7 @@ test('two phones that start sessions at once each get the first message', async 
       .spyOn(phone.services.inbox, 'receive')
       .mockImplementation(() => new Promise(() => {}));
     phone.setOnline(true);
-    await addByLink(phone, peer);
+    await scanCode(phone, peer);
     await storeTextOnRelay(phone, peer, text);
   }
 

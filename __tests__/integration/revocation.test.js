@@ -1,6 +1,7 @@
+import {waitUntil} from '../../dev/waitUntil';
 import {SECRET_NAMES} from '../../src/storage/secrets';
-import {listTexts, waitForMessage} from '../support/phones';
-import {deliverText, getCertificate, waitForStatus} from '../support/security';
+import {deliverText, listTexts, waitForMessage} from '../support/phones';
+import {getCertificate, waitForStatus} from '../support/security';
 import {setUpPhones} from '../support/setUpPhones';
 
 const context = setUpPhones();
@@ -89,7 +90,7 @@ describe('with wipeOnReactivation on', () => {
 
     await alice.restart();
 
-    await new Promise(resolve => alice.client.subscribe(resolve));
+    await waitUntil(() => alice.client.getState().signOutReason === 'wiped');
     expect(await waitForSignOut()).toEqual({
       signOutReason: 'wiped',
       chatCount: 0,

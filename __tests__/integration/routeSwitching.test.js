@@ -2,8 +2,12 @@ import fc from 'fast-check';
 
 import {waitUntil} from '../../dev/waitUntil';
 import {ACK_TIMEOUT_MS} from '../../src/transport/link/peerLink';
-import {connectDirectly, deliverText} from '../support/direct';
-import {listMessages, waitForEmptyOutboxes} from '../support/phones';
+import {connectDirectly} from '../support/direct';
+import {
+  deliverText,
+  listMessages,
+  waitForEmptyOutboxes,
+} from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 import {joinWifi, waitForLanLink} from '../support/wifi';
 

@@ -1,8 +1,12 @@
 import {waitUntil} from '../../dev/waitUntil';
 import {DAY_MS} from '../../src/durations';
-import {deliverText} from '../support/direct';
 import {createGroup} from '../support/groups';
-import {connectPhones, listTexts, waitForMessage} from '../support/phones';
+import {
+  connectPhones,
+  deliverText,
+  listTexts,
+  waitForMessage,
+} from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 import {joinWifi, waitForLanLink} from '../support/wifi';
 

@@ -1,5 +1,4 @@
 import {waitUntil} from '../../dev/waitUntil';
-import {waitForMessage} from './phones';
 
 export const enableDirect = (...phones) =>
   Promise.all(
@@ -43,12 +42,6 @@ export const ignoreRemoteCandidates = ({platform: {webrtc}}) => {
     Object.assign(createPeerConnection(configuration), {
       addIceCandidate: async () => {},
     });
-};
-
-/** Sends `text` from one Node phone to another, and resolves with the sender's message once it is delivered. */
-export const deliverText = async (sender, recipient, text) => {
-  const {id} = await sender.services.messaging.sendText(recipient.id, text);
-  return waitForMessage(sender, recipient.id, {id, status: 'delivered'});
 };
 
 /** Counts every envelope that the server has stored, including those since acknowledged. */

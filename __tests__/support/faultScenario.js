@@ -1,5 +1,3 @@
-import {setTimeout as sleep} from 'node:timers/promises';
-
 import fc from 'fast-check';
 
 import {waitUntil} from '../../dev/waitUntil';
@@ -103,7 +101,8 @@ export const runFaultScenario = async ({phones, serverFaults, seed}) => {
   const schedule = fc.sample(
     fc.record({
       injectFault: fc.constantFrom(...faults),
-      delayMs: fc.nat(40),
+      // Leaves enough writes for a crash to occur before the next fault.
+      faultStep: fc.nat(Math.floor(MESSAGES_PER_FAULT / 2)),
       writeIndex: fc.nat(MAX_WRITES_BEFORE_CRASH),
       isAfterWrite: fc.boolean(),
     }),
@@ -111,9 +110,12 @@ export const runFaultScenario = async ({phones, serverFaults, seed}) => {
   );
 
   const sent = [];
-  for (const {injectFault, delayMs, ...crashOptions} of schedule) {
-    const fault = sleep(delayMs).then(() => injectFault(crashOptions));
+  for (const {injectFault, faultStep, ...crashOptions} of schedule) {
+    let fault;
     for (let step = 0; step < MESSAGES_PER_FAULT; step += 1) {
+      if (step === faultStep) {
+        fault = injectFault(crashOptions);
+      }
       const index = sent.length % phones.length;
       const text = `${index}: message ${sent.length}`;
       await sendThroughCrashes(phones[index], getRecipient(index), text);

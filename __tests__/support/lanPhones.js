@@ -1,17 +1,14 @@
 import {waitUntil} from '../../dev/waitUntil';
 import {createOfflinePhone} from './offlinePhone';
-import {waitForEmptyOutboxes, waitForMessage} from './phones';
+import {
+  TIMEOUT_GRACE_PERIOD_MS,
+  disposePhones,
+  scanCode,
+  waitForEmptyOutboxes,
+} from './phones';
 import {joinWifi, waitForLanLink} from './wifi';
 
-/** `phone` scans the code of `peer`, which needs no server. */
-export const scanCode = (phone, peer) =>
-  phone.services.contacts.addFromLink(peer.services.contacts.getOwnLink());
-
-/** Resolves with the recipient's copy of the message. */
-export const deliverText = async (sender, recipient, body = 'hi') => {
-  await sender.services.messaging.sendText(recipient.id, body);
-  return waitForMessage(recipient, sender.id, {body});
-};
+export {deliverText, scanCode} from './phones';
 
 /** Resolves with the record that `phone` advertises, once it is not `previousRecord`. */
 export const waitForRecord = (wifi, phone, previousRecord) =>
@@ -31,6 +28,7 @@ export const setUpLanPhones = () => {
 
   const createPhone = async () => {
     const phone = await createOfflinePhone();
+    phone.platform.clock.setGracePeriod(TIMEOUT_GRACE_PERIOD_MS);
     phones.push(phone);
     return phone;
   };
@@ -51,10 +49,6 @@ export const setUpLanPhones = () => {
     return {alice, bob, wifi};
   };
 
-  afterEach(async () => {
-    const stopped = phones.splice(0);
-    await Promise.all(stopped.map(phone => phone.dispose()));
-    expect(stopped.flatMap(phone => phone.reportedErrors)).toEqual([]);
-  });
+  afterEach(() => disposePhones(phones.splice(0)));
   return {createPhone, createContacts, createLinkedContacts};
 };

@@ -4,8 +4,7 @@ import {once} from 'node:events';
 import {createFakeNetwork} from '../../dev/fakes/network';
 import {createNodeWebrtc} from '../../dev/node/webrtc';
 import {waitUntil} from '../../dev/waitUntil';
-import {deliverText} from './direct';
-import {createPhone, waitForEmptyOutboxes} from './phones';
+import {createPhone, deliverText, waitForEmptyOutboxes} from './phones';
 
 const [bindAddress, url] = process.argv.slice(2);
 

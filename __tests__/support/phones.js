@@ -5,6 +5,9 @@ import {signInWithEmailedCode} from '../../dev/signIn';
 import {waitUntil} from '../../dev/waitUntil';
 import {createClient} from '../../src/services/createClient';
 
+/** Keeps a stalled machine from tripping a timeout of the app. A test that needs one advances the clock. */
+export const TIMEOUT_GRACE_PERIOD_MS = 20_000;
+
 /** Starts a whole client on a new Node platform, and signs it in at `backend`. */
 export const createPhone = async (
   backend,
@@ -55,6 +58,15 @@ export const createPhone = async (
   return phone;
 };
 
+/** Stops `phones`, and throws the first error that one of them reported. */
+export const disposePhones = async phones => {
+  await Promise.all(phones.map(phone => phone.dispose()));
+  const [error] = phones.flatMap(phone => phone.reportedErrors);
+  if (error) {
+    throw error;
+  }
+};
+
 export const waitForEmptyOutboxes = (...phones) =>
   waitUntil(() =>
     phones.every(
@@ -62,11 +74,13 @@ export const waitForEmptyOutboxes = (...phones) =>
     ),
   );
 
+/** `phone` scans the code of `peer`, which needs no server. */
+export const scanCode = (phone, peer) =>
+  phone.services.contacts.addFromLink(peer.services.contacts.getOwnLink());
+
 /** `first` adds `second` by link, and `second` accepts the request. */
 export const connectPhones = async (first, second) => {
-  await first.services.contacts.addFromLink(
-    second.services.contacts.getOwnLink(),
-  );
+  await scanCode(first, second);
   await waitUntil(() => getContact(second, first)?.relation === 'request');
   await second.services.contacts.acceptRequest(first.id);
   await waitForEmptyOutboxes(first, second);
@@ -92,3 +106,9 @@ export const waitForMessage = (phone, conversationId, expectedFields) =>
       ),
     ),
   );
+
+/** Sends a text, and resolves with the sender's message once it has the delivery receipt. */
+export const deliverText = async (sender, recipient, text = 'hi') => {
+  const {id} = await sender.services.messaging.sendText(recipient.id, text);
+  return waitForMessage(sender, recipient.id, {id, status: 'delivered'});
+};

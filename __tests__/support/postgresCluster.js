@@ -1,6 +1,6 @@
 import {execFile} from 'node:child_process';
 import {chown, mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir, userInfo} from 'node:os';
+import {userInfo} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
 
@@ -10,7 +10,8 @@ const NOBODY = {uid: 65534, gid: 65534};
 
 /** A PostgreSQL server that a test may stop. It listens only on a Unix socket. */
 export const startPostgresCluster = async () => {
-  const directory = await mkdtemp(path.join(tmpdir(), 'lanyard-postgres-'));
+  // TMPDIR can be private to its user, or too long for a socket path.
+  const directory = await mkdtemp('/tmp/lanyard-postgres-');
   const {uid, gid} = process.getuid() === 0 ? NOBODY : userInfo();
   await chown(directory, uid, gid);
   const {stdout: binaryDirectory} = await runProgram('pg_config', ['--bindir']);

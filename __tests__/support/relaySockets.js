@@ -6,9 +6,15 @@ import WebSocket from 'ws';
 import {waitUntil} from '../../dev/waitUntil';
 import {createPhone} from './phones';
 
+// A socket of the phone's own could authenticate late, and replace that of the test.
+const createUnopenedSocket = () => ({send: () => {}, close: () => {}});
+
 /** Signs a phone in, and keeps only what a raw relay socket needs. */
 export const registerDevice = async (backend, options) => {
-  const phone = await createPhone(backend, 'Alice', options);
+  const phone = await createPhone(backend, 'Alice', {
+    ...options,
+    connection: {createWebSocket: createUnopenedSocket},
+  });
   const {api, localDevice} = phone.services;
   const device = {
     id: localDevice.certificate.deviceId,

@@ -9,11 +9,7 @@ export const readSessions = (phone, certificate) =>
     readSessionRecord(transaction, certificate),
   );
 
-/** Resolves once `sender` has the delivery receipt. */
-export const deliverText = async (sender, recipient, body) => {
-  await sender.services.messaging.sendText(recipient.id, body);
-  await waitForMessage(sender, recipient.id, {body, status: 'delivered'});
-};
+export {deliverText} from './phones';
 
 /** Takes `recipient` offline, sends a text to it, and resolves with the envelope that the relay stored. */
 export const storeTextOnRelay = async (sender, recipient, body) => {

@@ -1,5 +1,10 @@
 import {startTemporaryBackend} from '../../dev/services/temporaryBackend';
-import {connectPhones, createPhone} from './phones';
+import {
+  TIMEOUT_GRACE_PERIOD_MS,
+  connectPhones,
+  createPhone,
+  disposePhones,
+} from './phones';
 
 /**
  * Gives a test file one backend. After each test it stops the phones, and fails
@@ -11,6 +16,7 @@ export const setUpPhones = (startBackend = startTemporaryBackend) => {
     backend: null,
     createPhone: async (displayName, options) => {
       const phone = await createPhone(context.backend, displayName, options);
+      phone.platform.clock.setGracePeriod(TIMEOUT_GRACE_PERIOD_MS);
       phones.push(phone);
       return phone;
     },
@@ -26,14 +32,7 @@ export const setUpPhones = (startBackend = startTemporaryBackend) => {
   beforeAll(async () => {
     context.backend = await startBackend();
   });
-  afterEach(async () => {
-    const stopped = phones.splice(0);
-    await Promise.all(stopped.map(phone => phone.dispose()));
-    const [error] = stopped.flatMap(phone => phone.reportedErrors);
-    if (error) {
-      throw error;
-    }
-  });
+  afterEach(() => disposePhones(phones.splice(0)));
   afterAll(() => context.backend.stop());
   return context;
 };

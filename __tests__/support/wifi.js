@@ -3,19 +3,12 @@ import {createFakeWifi} from '../../dev/node/wifi';
 import {startWifiBridge} from '../../dev/services/wifiBridge';
 import {waitUntil} from '../../dev/waitUntil';
 
-const runOnPhone = async (phone, task, argument) =>
-  phone.page ? phone.run(task, argument) : task(phone, argument);
-
 /** Gives `phone` a new address on `wifi`. */
 export const addToWifi = async (wifi, phone) => {
   const station = phone.page
     ? (await startWifiBridge(wifi)).addStation()
     : wifi.createStation();
-  await runOnPhone(
-    phone,
-    ({platform}, value) => platform.wifi.join(value),
-    station,
-  );
+  await phone.run(({platform}, value) => platform.wifi.join(value), station);
 };
 
 /** Puts `phones` on one new fake Wi-Fi, and resolves with it. */
@@ -29,11 +22,10 @@ export const joinWifi = async (...phones) => {
 
 /** Closes the phone's LAN sockets and moves it to a network without peers. */
 export const leaveWifi = phone =>
-  runOnPhone(phone, ({platform}) => platform.wifi.leave());
+  phone.run(({platform}) => platform.wifi.leave());
 
 export const hasLanLink = (phone, peer) =>
-  runOnPhone(
-    phone,
+  phone.run(
     ({services}, peerId) => services.router.getRoute(peerId) === 'lan',
     peer.id,
   );
@@ -46,8 +38,7 @@ export const waitForLanLink = (first, second) =>
 
 export const waitForLanStatus = (phone, expectedStatus) =>
   waitUntil(() =>
-    runOnPhone(
-      phone,
+    phone.run(
       ({services}, status) => services.lan.getState().status === status,
       expectedStatus,
     ),

@@ -1,5 +1,5 @@
 import {startNats} from '../../dev/services/nats';
-import {startServerProcess} from '../../dev/services/serverProcess';
+import {startRestartableServer} from '../../dev/services/serverProcess';
 import {startTemporaryBackend} from '../../dev/services/temporaryBackend';
 import {
   FAULT_TEST_TIMEOUT_MS,
@@ -12,21 +12,15 @@ import {setUpPhones} from '../support/setUpPhones';
 const startTwoNodes = async () => {
   const nats = await startNats();
   const backend = await startTemporaryBackend({NATS_URL: nats.url});
-  let secondNode = await startServerProcess(backend.environment);
+  const secondNode = await startRestartableServer(backend.environment);
   return {
     ...backend,
     secondUrl: secondNode.url,
     serverFaults: [
       () => killAndRestart(backend),
       () => cutDatabaseConnections(backend),
-      () => nats.stop().then(nats.start),
-      async () => {
-        await secondNode.stop('SIGKILL');
-        secondNode = await startServerProcess({
-          ...backend.environment,
-          BIND_ADDRESS: secondNode.address,
-        });
-      },
+      () => killAndRestart(nats),
+      () => killAndRestart(secondNode),
     ],
     stop: async () => {
       await secondNode.stop();

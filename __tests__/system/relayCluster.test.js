@@ -26,12 +26,12 @@ const waitForNatsState = expectedState =>
   );
 
 const runDuringNatsOutage = async task => {
-  await nats.stop();
+  await nats.stopServer();
   try {
     await waitForNatsState('disconnected');
     await task();
   } finally {
-    await nats.start();
+    await nats.startServer();
     await waitForNatsState('connected');
   }
 };

@@ -10,7 +10,6 @@ const NATIVE_SUBSET = [
   'crypto_sign_keypair',
   'crypto_sign_verify_detached',
   'from_base64',
-  'randombytes_uniform',
   'to_base64',
   'to_hex',
   'to_string',

@@ -106,7 +106,6 @@ export const loadSodium = async () => ({
     return toUint8Array(buffer);
   },
   randombytes_buf: length => callWithOutput(length, native.randombytes_buf),
-  randombytes_uniform: native.randombytes_uniform,
   to_base64: (bytes, encoding) => toBuffer(bytes).toString(encoding),
   to_hex: bytes => toBuffer(bytes).toString('hex'),
   to_string: bytes => textDecoder.decode(bytes),

@@ -1,51 +1,42 @@
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
-
-import {waitUntil} from '../waitUntil';
+import {reservePort} from './reservePort';
 import {buildServerBinary} from './serverBinary';
+import {startProcess} from './startProcess';
 
-export const DEVELOPMENT_SECRETS = {
+const DEFAULT_ENVIRONMENT = {
   TOKEN_SECRET: 'development-token-secret-not-for-production',
   EMAIL_HASH_SECRET: 'development-email-secret-not-for-production',
+  MAIL_FROM: 'Lanyard <hello@lanyard.example>',
+  BIND_ADDRESS: '127.0.0.1:0',
 };
 
 /** Starts the real server with the variables in `environment`, and waits until it listens. */
 export const startServerProcess = async environment => {
-  const child = spawn(buildServerBinary(), ['serve'], {
-    env: {
-      ...DEVELOPMENT_SECRETS,
-      MAIL_FROM: 'Lanyard <hello@lanyard.example>',
-      BIND_ADDRESS: '127.0.0.1:0',
-      ...environment,
-    },
-    stdio: ['ignore', 'pipe', 'pipe'],
+  const server = await startProcess({
+    command: [buildServerBinary(), 'serve'],
+    environment: {...DEFAULT_ENVIRONMENT, ...environment},
+    readyPattern: /listening on (\S+)\n/,
   });
-  const killChild = () => child.kill('SIGKILL');
-  process.once('exit', killChild);
-  const closed = once(child, 'close').then(() =>
-    process.off('exit', killChild),
-  );
-  let log = '';
-  for (const stream of [child.stdout, child.stderr]) {
-    stream.on('data', chunk => {
-      log += chunk;
-    });
-  }
-  const [, address] = await waitUntil(async () => {
-    if (child.exitCode !== null) {
-      await closed;
-      throw new Error(`server exited with status ${child.exitCode}: ${log}`);
-    }
-    return /listening on (\S+)\n/.exec(log);
-  });
+  return {...server, url: `http://${server.readyMatch[1]}`};
+};
+
+/** Starts a server that keeps its address and its log through `stopServer` and `startServer`. */
+export const startRestartableServer = async environment => {
+  const {port, release} = await reservePort();
+  const startOnPort = () =>
+    startServerProcess({BIND_ADDRESS: `127.0.0.1:${port}`, ...environment});
+  let server = await startOnPort();
+  let earlierLogs = '';
   return {
-    child,
-    address,
-    url: `http://${address}`,
-    getLog: () => log,
-    stop: async (signal = 'SIGKILL') => {
-      child.kill(signal);
-      await closed;
+    url: server.url,
+    getLog: () => earlierLogs + server.getLog(),
+    stopServer: signal => server.stop(signal),
+    startServer: async () => {
+      earlierLogs += server.getLog();
+      server = await startOnPort();
+    },
+    stop: async () => {
+      await server.stop();
+      release();
     },
   };
 };

@@ -5,7 +5,7 @@ import path from 'node:path';
 import {createTemporaryDatabase, queryDatabase} from './database';
 import {startFakeModel} from './fakeModel';
 import {startMailSink} from './mailSink';
-import {startServerProcess} from './serverProcess';
+import {startRestartableServer} from './serverProcess';
 
 /** The real server with its own database, blob directory, mail sink and fake model, for tests and benchmarks. */
 export const startTemporaryBackend = async (overrides = {}) => {
@@ -20,19 +20,17 @@ export const startTemporaryBackend = async (overrides = {}) => {
     ...model.environment,
     ...overrides,
   };
-  let server = await startServerProcess(environment);
-  let earlierLogs = '';
+  const server = await startRestartableServer(environment);
 
   const runQuery = (text, values) => queryDatabase(database.url, text, values);
 
   return {
-    url: server.url,
+    ...server,
     environment,
     mailSink,
     model,
     blobDirectory,
     query: runQuery,
-    getLog: () => earlierLogs + server.getLog(),
 
     /** Returns every row of every table as text, with `bytea` values decoded. */
     dumpDatabase: async () => {
@@ -48,16 +46,6 @@ export const startTemporaryBackend = async (overrides = {}) => {
         );
       }
       return values.join('\n');
-    },
-
-    stopServer: signal => server.stop(signal),
-    /** Starts the stopped server again at the same address. */
-    startServer: async () => {
-      earlierLogs += server.getLog();
-      server = await startServerProcess({
-        ...environment,
-        BIND_ADDRESS: server.address,
-      });
     },
 
     stop: async () => {

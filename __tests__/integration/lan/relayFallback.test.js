@@ -1,6 +1,10 @@
 import {waitUntil} from '../../../dev/waitUntil';
-import {deliverText} from '../../support/lanPhones';
-import {listMessages, waitForEmptyOutboxes} from '../../support/phones';
+import {ACK_TIMEOUT_MS} from '../../../src/transport/link/peerLink';
+import {
+  deliverText,
+  listMessages,
+  waitForEmptyOutboxes,
+} from '../../support/phones';
 import {setUpPhones} from '../../support/setUpPhones';
 import {
   addToWifi,
@@ -66,9 +70,13 @@ test('messages take the relay while the contact is away, and LAN after it return
 test('messages take the relay while the link is silent, and LAN after the network recovers', async () => {
   const wifi = await joinWifi(alice, bob);
   await waitForLanLink(alice, bob);
+  const link = alice.services.links.find(bob.id, 'lan');
+  const sendEnvelopes = jest.spyOn(link, 'sendEnvelopes');
 
   wifi.setIsolating(true);
-  await deliverText(alice, bob, 'silent');
+  await alice.services.messaging.sendText(bob.id, 'silent');
+  await waitUntil(() => sendEnvelopes.mock.calls.length > 0);
+  [bob, alice].forEach(({platform}) => platform.clock.advance(ACK_TIMEOUT_MS));
   await waitForEmptyOutboxes(alice, bob);
   wifi.setIsolating(false);
   await waitForLanLink(alice, bob);

@@ -3,9 +3,10 @@ import {parse as parseUuid} from 'uuid';
 import {waitUntil} from '../../../dev/waitUntil';
 import {RETRY_DELAYS_MS} from '../../../src/transport/backoff';
 import {readAttachmentDigest, sendChunks} from '../../support/attachments';
-import {deliverText, scanCode} from '../../support/lanPhones';
 import {
+  deliverText,
   listTexts,
+  scanCode,
   waitForEmptyOutboxes,
   waitForMessage,
 } from '../../support/phones';
