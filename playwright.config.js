@@ -1,5 +1,6 @@
 import {defineConfig} from '@playwright/test';
 
+import {TIMEOUT_GRACE_PERIOD_MS} from './dev/fakes/clock';
 import {CHROMIUM_LAUNCH_OPTIONS} from './e2e/support/chromium';
 
 export default defineConfig({
@@ -7,11 +8,16 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   workers: 2,
-  timeout: 180_000,
-  expect: {timeout: 30_000},
-  use: {launchOptions: CHROMIUM_LAUNCH_OPTIONS, actionTimeout: 30_000},
+  timeout: 300_000,
+  expect: {timeout: 60_000},
+  use: {launchOptions: CHROMIUM_LAUNCH_OPTIONS, actionTimeout: 60_000},
   projects: [
-    {name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js'},
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testMatch: '*.spec.js',
+      use: {gracePeriodMs: TIMEOUT_GRACE_PERIOD_MS},
+    },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -36,9 +36,7 @@ test('acceptance 5: a photo for an offline contact is sent, then delivered', asy
   await expect(bubble.getByRole('img', {name: /Relay, Sent/})).toBeVisible();
   await maya.setOnline(true);
 
-  await expect(bubble.getByRole('img', {name: /Delivered/})).toBeVisible({
-    timeout: 30_000,
-  });
+  await expect(bubble.getByRole('img', {name: /Delivered/})).toBeVisible();
   await maya.openChat('Sam Rivera');
   await expect(maya.page.getByTestId('photo').locator('img')).toHaveJSProperty(
     'naturalWidth',
@@ -97,8 +95,10 @@ test('the viewer zooms a photo and plays the next video', async ({
 
   await sam.press('View photo');
   const photo = sam.page.getByRole('img', {name: 'Photo', exact: true});
+  // Waits for the end of the viewer's transition.
+  await photo.hover();
   const {width} = await photo.boundingBox();
-  await sam.page.mouse.dblclick(200, 400);
+  await photo.dblclick();
   await expect
     .poll(async () => (await photo.boundingBox()).width)
     .toBe(2.5 * width);

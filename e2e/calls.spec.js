@@ -11,7 +11,6 @@ import {RING_TIMEOUT_MS} from '../src/services/calls/callState';
 import {
   exposePeerConnection,
   getCallScreen,
-  toggleSwitch,
   waitForMediaFlow,
 } from './support/callMedia';
 import {expect, test} from './support/fixtures';
@@ -88,7 +87,7 @@ test('a video call that the server signals carries audio and video both ways', a
   await bob.press('Accept');
 
   await waitForMediaFlow(alice, bob);
-  await toggleSwitch(alice, 'Mute');
+  await alice.toggleSwitch('Mute');
   await expect(bob.getText('Muted')).toBeVisible();
   await bob.press('End call');
   await expect(alice.getText(/^Outgoing video call · \d+ sec/)).toBeVisible();

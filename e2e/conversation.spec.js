@@ -25,10 +25,15 @@ test('a swipe replies to a message', async ({phones: {sam, maya}}) => {
   const {x, y, width, height} = await sam
     .getMessage('Which deck?')
     .boundingBox();
+  const {mouse} = sam.page;
 
-  await sam.page.mouse.down();
-  await sam.page.mouse.move(x + width / 2 + 140, y + height / 2, {steps: 5});
-  await sam.page.mouse.up();
+  // Sent together, because a pause after the button goes down is a long press.
+  await Promise.all([
+    mouse.down(),
+    mouse.move(x + width / 2 + 28, y + height / 2),
+  ]);
+  await mouse.move(x + width / 2 + 140, y + height / 2, {steps: 4});
+  await mouse.up();
   await sam.getButton('Cancel reply').waitFor();
   await sam.sendText('The top one');
 
@@ -94,7 +99,7 @@ test('typing shows in the chat list and in the header', async ({
     expect(async () => {
       maya.services.typing.reportKeystroke(sam.id);
       await expect(locator).toBeVisible({timeout: 1000});
-    }).toPass({timeout: 30_000});
+    }).toPass();
 
   await expectWhileTyping(sam.getButton(/^Maya Okafor,.*typing…/));
   await sam.openChat('Maya Okafor');

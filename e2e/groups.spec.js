@@ -5,13 +5,9 @@ import {openNewGroup, selectContacts} from './support/groups';
 import {exchangeLinks} from './support/phoneDriver';
 
 const chooseFromMenu = async (phone, text, action) => {
-  await phone
-    .getMessage(text)
-    .filter({hasNot: phone.page.getByTestId('quote')})
-    .hover();
-  await phone.page.mouse.down();
-  await phone.getButton(action).waitFor();
-  await phone.page.mouse.up();
+  await phone.longPress(
+    phone.getMessage(text).filter({hasNot: phone.page.getByTestId('quote')}),
+  );
   await phone.press(action);
 };
 

@@ -105,6 +105,7 @@ test('a dismissed "No contacts found" line returns when the internet goes', asyn
   createNodePhone,
 }) => {
   const alice = await openPhone('Alice');
+  await alice.setPermission('notifications', 'granted');
   await exchangeLinks(alice, await createNodePhone('Bob'));
   await alice.advanceClock(SEARCH_DURATION_MS);
   await alice.press('Hide on this network');

@@ -1,11 +1,7 @@
 import {waitForMessage} from '../__tests__/support/phones';
 import {expect, test} from './support/fixtures';
 import {exchangeLinks} from './support/phoneDriver';
-import {
-  openContactDetail,
-  openSafetyNumber,
-  toggleSwitch,
-} from './support/securitySteps';
+import {openContactDetail, openSafetyNumber} from './support/securitySteps';
 
 test('acceptance 6: after B reinstalls, the key-change banner blocks sending until Accept', async ({
   openPhone,
@@ -37,7 +33,7 @@ for (const isOnline of [true, false]) {
     await expect(sam.getText('An old message')).toBeVisible();
     await maya.stop();
     await sam.openTab('Settings');
-    await toggleSwitch(sam, 'Erase when I sign in elsewhere');
+    await sam.toggleSwitch('Erase when I sign in elsewhere');
     await expect(
       sam.page.getByRole('switch', {name: 'Erase when'}),
     ).toBeChecked();

@@ -1,11 +1,7 @@
+import {TIMEOUT_GRACE_PERIOD_MS} from '../../dev/fakes/clock';
 import {waitUntil} from '../../dev/waitUntil';
 import {createOfflinePhone} from './offlinePhone';
-import {
-  TIMEOUT_GRACE_PERIOD_MS,
-  disposePhones,
-  scanCode,
-  waitForEmptyOutboxes,
-} from './phones';
+import {disposePhones, scanCode, waitForEmptyOutboxes} from './phones';
 import {joinWifi, waitForLanLink} from './wifi';
 
 export {deliverText, scanCode} from './phones';

@@ -5,9 +5,6 @@ import {signInWithEmailedCode} from '../../dev/signIn';
 import {waitUntil} from '../../dev/waitUntil';
 import {createClient} from '../../src/services/createClient';
 
-/** Keeps a stalled machine from tripping a timeout of the app. A test that needs one advances the clock. */
-export const TIMEOUT_GRACE_PERIOD_MS = 20_000;
-
 /** Starts a whole client on a new Node platform, and signs it in at `backend`. */
 export const createPhone = async (
   backend,

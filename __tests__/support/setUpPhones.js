@@ -1,10 +1,6 @@
+import {TIMEOUT_GRACE_PERIOD_MS} from '../../dev/fakes/clock';
 import {startTemporaryBackend} from '../../dev/services/temporaryBackend';
-import {
-  TIMEOUT_GRACE_PERIOD_MS,
-  connectPhones,
-  createPhone,
-  disposePhones,
-} from './phones';
+import {connectPhones, createPhone, disposePhones} from './phones';
 
 /**
  * Gives a test file one backend. After each test it stops the phones, and fails

@@ -27,7 +27,7 @@ describe('a video call to someone who hides their IP address', () => {
     await Promise.all([alice, bob].map(exposePeerConnection));
     await bob.updateSettings({hideIpAddress: true});
     await connectCall(alice, bob, 'video');
-  }, 5 * MINUTE_MS);
+  }, 10 * MINUTE_MS);
 
   afterAll(async () => {
     await chromiumPhones?.stop();

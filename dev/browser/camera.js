@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useLayoutEffect} from 'react';
 import {View} from 'react-native';
 
 import {createEmitter} from '../../src/async/emitter';
@@ -7,7 +7,8 @@ import {createEmitter} from '../../src/async/emitter';
 export const createFakeCamera = () => {
   const scanned = createEmitter();
   const QrScanner = ({style, onScan}) => {
-    useEffect(() => scanned.subscribe(onScan), [onScan]);
+    // Subscribes before a test can see the view.
+    useLayoutEffect(() => scanned.subscribe(onScan), [onScan]);
     return <View testID="camera" style={style} />;
   };
   return {QrScanner, showCode: scanned.emit};

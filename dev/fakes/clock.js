@@ -2,6 +2,9 @@
 const MIN_TIMEOUT_MS = 2000;
 const MAX_SYSTEM_DELAY_MS = 2 ** 31 - 1;
 
+/** Keeps a stalled machine from tripping a timeout of the app. A test that needs one advances the clock. */
+export const TIMEOUT_GRACE_PERIOD_MS = 20_000;
+
 /** A clock that runs in real time, and that `advance` moves forward. */
 export const createFakeClock = (initialOffsetMs = 0) => {
   const timers = new Set();

@@ -7,10 +7,9 @@ export const openAssistant = async openPhone => {
 };
 
 export const attachPhoto = async (phone, buttonName = 'Add a photo') => {
-  const {name, mime, bytes} = await drawLandscape();
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.press(buttonName);
-  await (await chooser).setFiles({name, mimeType: mime, buffer: bytes});
+  await phone.chooseFiles([await drawLandscape()], () =>
+    phone.press(buttonName),
+  );
   await phone.getButton('Remove photo').waitFor();
 };
 

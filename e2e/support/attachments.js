@@ -11,18 +11,8 @@ export const openChatWithPeer = async (openPhone, createPeer) => {
 
 /** Chooses `samples`, each `{name, mime, bytes}`, from a row of the Attach menu. */
 export const pickSamples = async (phone, source, samples) => {
-  const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.press('Attach');
-  await phone.pressInDialog(source);
-  await (
-    await fileChooser
-  ).setFiles(
-    samples.map(({name, mime, bytes}) => ({
-      name,
-      mimeType: mime,
-      buffer: bytes,
-    })),
-  );
+  await phone.chooseFiles(samples, () => phone.pressInDialog(source));
 };
 
 /** Holds the microphone button for a second. Returns a function that moves the pointer away from it. */

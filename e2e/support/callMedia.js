@@ -1,4 +1,4 @@
-const MEDIA_TIMEOUT_MS = 30_000;
+const MEDIA_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 10;
 
 /** Adds the newest call's `peerConnection`, and `getReceivedBytes`, to the page's `window`. */

@@ -9,12 +9,18 @@ const PROGRAM_NAMES = [
   'google-chrome',
 ];
 
+const MACOS_PATHS = [
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+];
+
 const findChromium = () => {
   const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
     PROGRAM_NAMES.map(name => path.join(directory, name)),
   );
   const executablePath =
-    process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+    process.env.CHROMIUM_PATH ??
+    [...candidates, ...MACOS_PATHS].find(existsSync);
   if (!executablePath) {
     throw new Error(
       'Chromium is missing: put it on PATH, or set CHROMIUM_PATH.',

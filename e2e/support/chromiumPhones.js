@@ -41,6 +41,7 @@ export const startChromiumPhones = async (displayNames, serverEnvironment) => {
   }
   return {
     phones,
+    backend,
     stop: async () => {
       await browser.close();
       preview.stop();

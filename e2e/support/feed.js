@@ -7,20 +7,8 @@ export const pressInPost = (phone, text, name) =>
 export const selectVisibility = (phone, name) =>
   phone.page.getByRole('radio', {name}).click();
 
-/** Answers the file chooser that `openPicker` opens with `photos` of `{name, mime, bytes}`. */
-export const choosePhotos = async (phone, photos, openPicker) => {
-  const [fileChooser] = await Promise.all([
-    phone.page.waitForEvent('filechooser'),
-    openPicker(),
-  ]);
-  await fileChooser.setFiles(
-    photos.map(photo => ({
-      name: photo.name,
-      mimeType: photo.mime,
-      buffer: photo.bytes,
-    })),
-  );
-};
+export const choosePhotos = (phone, photos, openPicker) =>
+  phone.chooseFiles(photos, openPicker);
 
 /** Opens the composer from the Feed tab and fills it in. */
 export const composePost = async (phone, {text, visibility, photos}) => {
@@ -30,7 +18,7 @@ export const composePost = async (phone, {text, visibility, photos}) => {
     await selectVisibility(phone, visibility);
   }
   if (photos) {
-    await choosePhotos(phone, photos, () => phone.press('Add photos'));
+    await phone.chooseFiles(photos, () => phone.press('Add photos'));
     await phone.getButton('Remove photo 1').waitFor();
   }
 };

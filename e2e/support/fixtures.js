@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {test as baseTest, expect} from '@playwright/test';
 
-import {createPhone} from '../../__tests__/support/phones';
+import {createPhone, disposePhones} from '../../__tests__/support/phones';
 import {serveBuiltBundle} from '../../dev/services/previewBundle';
 import {startPreviewServer} from '../../dev/services/previewServer';
 import {startTemporaryBackend} from '../../dev/services/temporaryBackend';
@@ -10,11 +10,15 @@ import {createPhoneDriver} from './phoneDriver';
 
 export const PHONE_VIEWPORT = {width: 390, height: 844};
 
-// Chromium itself logs each 4xx response, also one that the app handles.
-const HTTP_STATUS_LOG =
-  /^Failed to load resource: the server responded with a status of/;
+// Chromium itself logs each error response of the API, also one that the app handles.
+const isApiStatusLog = (message, backend) =>
+  message.location().url.startsWith(`${backend.url}/`) &&
+  message.text().includes('the server responded with a status of');
 
 export const test = baseTest.extend({
+  /** The argument of `setGracePeriod` for the clock of each phone. */
+  gracePeriodMs: [0, {option: true}],
+
   backend: [
     async ({}, use) => {
       const preview = await startPreviewServer({
@@ -29,10 +33,28 @@ export const test = baseTest.extend({
     {scope: 'worker'},
   ],
 
-  /** Opens a phone in Chromium, signed in if `displayName` is given. A console error or warning fails the test. */
-  openPhone: async ({browser, backend}, use) => {
-    const contexts = [];
+  /** Makes an uncaught error, a console error or a warning in `page` fail the test. */
+  failOnConsole: async ({backend}, use) => {
     const problems = [];
+    await use(page => {
+      page.on('pageerror', error =>
+        problems.push(error.stack || error.message),
+      );
+      page.on('console', message => {
+        if (
+          ['error', 'warning'].includes(message.type()) &&
+          !isApiStatusLog(message, backend)
+        ) {
+          problems.push(message.text());
+        }
+      });
+    });
+    expect(problems).toEqual([]);
+  },
+
+  /** Opens a phone in Chromium, signed in if `displayName` is given. */
+  openPhone: async ({browser, backend, failOnConsole, gracePeriodMs}, use) => {
+    const contexts = [];
     await use(
       async (
         displayName,
@@ -45,20 +67,14 @@ export const test = baseTest.extend({
         });
         contexts.push(context);
         const page = await context.newPage();
-        page.on('pageerror', error =>
-          problems.push(error.stack || error.message),
-        );
-        page.on('console', message => {
-          if (
-            ['error', 'warning'].includes(message.type()) &&
-            !HTTP_STATUS_LOG.test(message.text())
-          ) {
-            problems.push(message.text());
-          }
-        });
+        failOnConsole(page);
         const phone = createPhoneDriver(page, email);
         await phone.launch(
           `${backend.previewUrl}/phone.html?phone=${randomUUID()}`,
+        );
+        await phone.run(
+          ({platform}, durationMs) => platform.clock.setGracePeriod(durationMs),
+          gracePeriodMs,
         );
         if (displayName) {
           await phone.signIn(displayName);
@@ -67,18 +83,18 @@ export const test = baseTest.extend({
       },
     );
     await Promise.all(contexts.map(context => context.close()));
-    expect(problems).toEqual([]);
   },
 
   /** Starts a client in Node: a contact whose screen the test does not look at. */
-  createNodePhone: async ({backend}, use) => {
+  createNodePhone: async ({backend, gracePeriodMs}, use) => {
     const phones = [];
     await use(async (displayName, options) => {
       const phone = await createPhone(backend, displayName, options);
+      phone.platform.clock.setGracePeriod(gracePeriodMs);
       phones.push(phone);
       return phone;
     });
-    await Promise.all(phones.map(phone => phone.dispose()));
+    await disposePhones(phones);
   },
 });
 

@@ -50,6 +50,7 @@ export const createPhoneDriver = (page, email) => {
     press: name => phone.getButton(name).click(),
     pressInDialog: name =>
       page.getByRole('dialog').getByRole('button', {name, exact: true}).click(),
+    toggleSwitch: name => page.getByRole('switch', {name}).click(),
     openTab: name => page.getByRole('tab', {name}).click(),
     openChat: title => phone.press(new RegExp(`^${title},`)),
     sendText: async text => {
@@ -57,13 +58,36 @@ export const createPhoneDriver = (page, email) => {
       await phone.press('Send');
     },
 
-    /** Decodes a screenshot of the QR code that has the accessibility label `name`. */
-    readQrCode: async name => {
-      const {data, width, height} = PNG.sync.read(
-        await page.getByRole('img', {name}).screenshot(),
-      );
-      return jsQR(new Uint8ClampedArray(data), width, height)?.data;
+    /** Holds `locator` until its menu opens. */
+    longPress: async locator => {
+      await locator.hover();
+      await page.mouse.down();
+      await page.getByRole('dialog').waitFor();
+      await page.mouse.up();
     },
+    /** Answers the file chooser that `openPicker` opens with `samples`, each `{name, mime, bytes}`. */
+    chooseFiles: async (samples, openPicker) => {
+      const [fileChooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        openPicker(),
+      ]);
+      await fileChooser.setFiles(
+        samples.map(({name, mime, bytes}) => ({
+          name,
+          mimeType: mime,
+          buffer: bytes,
+        })),
+      );
+    },
+
+    /** Decodes a screenshot of the QR code that has the accessibility label `name`, once its screen has faded in. */
+    readQrCode: name =>
+      waitUntil(async () => {
+        const {data, width, height} = PNG.sync.read(
+          await page.getByRole('img', {name}).screenshot(),
+        );
+        return jsQR(new Uint8ClampedArray(data), width, height)?.data;
+      }),
     showCodeToCamera: async text => {
       await page.getByTestId('camera').waitFor();
       await runTask(({platform}, code) => platform.camera.showCode(code), text);
@@ -71,6 +95,14 @@ export const createPhoneDriver = (page, email) => {
   };
   return phone;
 };
+
+const waitForDelivery = (phone, peer) =>
+  waitUntil(() =>
+    phone.run(
+      ({services}, id) => !services.outbox.listRecipientIds().includes(id),
+      peer.id,
+    ),
+  );
 
 /** Makes two phones, in Chromium or in Node, each other's contacts without using their screens. */
 export const exchangeLinks = async (first, second) => {
@@ -83,11 +115,7 @@ export const exchangeLinks = async (first, second) => {
       ({services}, text) => services.contacts.addFromLink(text),
       link,
     );
-    await waitUntil(() =>
-      phone.run(
-        ({services}, id) => !services.outbox.listRecipientIds().includes(id),
-        peer.id,
-      ),
-    );
+    await waitForDelivery(phone, peer);
   }
+  await waitForDelivery(first, second);
 };

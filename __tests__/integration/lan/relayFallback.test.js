@@ -1,5 +1,8 @@
 import {waitUntil} from '../../../dev/waitUntil';
-import {ACK_TIMEOUT_MS} from '../../../src/transport/link/peerLink';
+import {
+  ACK_TIMEOUT_MS,
+  HEARTBEAT_INTERVAL_MS,
+} from '../../../src/transport/link/peerLink';
 import {
   deliverText,
   listMessages,
@@ -79,6 +82,7 @@ test('messages take the relay while the link is silent, and LAN after the networ
   [bob, alice].forEach(({platform}) => platform.clock.advance(ACK_TIMEOUT_MS));
   await waitForEmptyOutboxes(alice, bob);
   wifi.setIsolating(false);
+  alice.platform.clock.advance(HEARTBEAT_INTERVAL_MS);
   await waitForLanLink(alice, bob);
   await deliverText(alice, bob, 'recovered');
 
