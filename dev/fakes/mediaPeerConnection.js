@@ -1,6 +1,20 @@
 const HOST_ADDRESSES = ['192.168.1.20', '2001:db8::20'];
 const RELAY_ADDRESS = '203.0.113.7';
 
+const SELECTED_CANDIDATES = {
+  lan: {candidateType: 'host', address: HOST_ADDRESSES[0]},
+  direct: {candidateType: 'srflx', address: '198.51.100.20'},
+  relay: {candidateType: 'relay', address: RELAY_ADDRESS},
+};
+
+const createStatsReport = route =>
+  new Map([
+    ['transport', {selectedCandidatePairId: route && 'pair'}],
+    ['pair', {localCandidateId: 'local', remoteCandidateId: 'remote'}],
+    ['local', SELECTED_CANDIDATES.lan],
+    ['remote', SELECTED_CANDIDATES[route]],
+  ]);
+
 const createTransceiver = kind => {
   const sender = {
     track: null,
@@ -13,7 +27,7 @@ const createTransceiver = kind => {
 };
 
 /** Carries no media. It connects once it has both descriptions and a remote candidate. */
-const createMediaPeerConnection = configuration => {
+const createMediaPeerConnection = (configuration, route) => {
   const connection = new EventTarget();
   const transceivers = [];
 
@@ -74,7 +88,7 @@ const createMediaPeerConnection = configuration => {
     setConfiguration: nextConfiguration => {
       connection.configuration = nextConfiguration;
     },
-    getStats: async () => new Map(),
+    getStats: async () => createStatsReport(route),
     close: () => {
       connection.connectionState = 'closed';
     },
@@ -88,16 +102,21 @@ const createMediaPeerConnection = configuration => {
 /** A `webrtc` capability for calls between phones in Node, whose own peer connections have no media. */
 export const createFakeMediaWebrtc = () => {
   const connections = [];
+  let route = null;
   return {
     createPeerConnection: configuration => {
       // The Direct route sets no policy. Refusing its connections keeps it off, as in other tests.
       if (!configuration.iceTransportPolicy) {
         throw new Error('a fake media connection has no data channels');
       }
-      connections.push(createMediaPeerConnection(configuration));
+      connections.push(createMediaPeerConnection(configuration, route));
       return connections.at(-1);
     },
 
     connections,
+    /** Later connections report a selected candidate pair on `lan`, `direct` or `relay`. */
+    setRoute: nextRoute => {
+      route = nextRoute;
+    },
   };
 };

@@ -43,7 +43,8 @@ const createActions = (phones, clock) => {
       return message;
     },
     /** Without `durationMs`, the call is missed. */
-    holdCall: async (caller, callee, media, durationMs) => {
+    holdCall: async (caller, callee, {media, route, durationMs}) => {
+      [caller, callee].forEach(phone => phone.platform.webrtc.setRoute(route));
       await caller.calls.initiate(callee.selfId, media);
       await waitForCallState(caller, 'ringing');
       if (durationMs) {
@@ -89,10 +90,19 @@ export const playSampleHistory = async (phonesByName, clock) => {
   await sendSample(priya, maya.selfId, readSampleClip(), {
     caption: 'The lake this morning',
   });
-  await skipTime(22 * HOUR_MS);
+  await holdCall(priya, sam, {
+    media: 'voice',
+    route: 'relay',
+    durationMs: 12 * MINUTE_MS,
+  });
+  await skipTime(21 * HOUR_MS + 47 * MINUTE_MS);
 
-  await holdCall(sam, jonas, 'video', 41 * MINUTE_MS);
-  await holdCall(lena, sam, 'voice');
+  await holdCall(sam, jonas, {
+    media: 'video',
+    route: 'direct',
+    durationMs: 41 * MINUTE_MS,
+  });
+  await holdCall(lena, sam, {media: 'voice'});
   await sendText(lena, maya.selfId, 'Take lots of photos!');
   await publishSamplePost(lena, {
     visibility: 'public',
@@ -127,7 +137,11 @@ export const playSampleHistory = async (phonesByName, clock) => {
   await sendText(sam, maya.selfId, 'Nearly there. Save me a bunk!', {
     replyToId: photo.id,
   });
-  await holdCall(maya, sam, 'voice', 3 * MINUTE_MS);
+  await holdCall(maya, sam, {
+    media: 'voice',
+    route: 'lan',
+    durationMs: 3 * MINUTE_MS,
+  });
 
   await publishSamplePost(sam, {
     visibility: 'private',

@@ -1,15 +1,15 @@
-// Shows a phone's notifications below its frame. A click is a tap on the notification.
-
 const POLL_INTERVAL_MS = 500;
 
-export const createNotificationTray = frame => {
-  const tray = document.createElement('p');
-  tray.style.cssText = 'display: grid; gap: 4px; width: 390px';
+/** Returns an element that lists a phone's notifications. A click is a tap on the notification. */
+export const createNotificationTray = notifications => {
+  const tray = Object.assign(document.createElement('div'), {
+    className: 'tray',
+  });
   setInterval(() => {
-    const notifications = frame.contentWindow.phone?.platform.notifications;
-    const buttons = [...(notifications?.displayed.values() ?? [])].map(
+    const buttons = [...notifications.displayed.values()].map(
       ({id, title, body}) =>
         Object.assign(document.createElement('button'), {
+          type: 'button',
           textContent: `${title}: ${body}`,
           onclick: () => notifications.press(id),
         }),
