@@ -27,7 +27,7 @@ const startClient = async (backend, clock, login) => {
 };
 
 /** Stops `client`, and returns all that its phone stores as JSON. */
-const takeSnapshot = async client => {
+export const takeSnapshot = async client => {
   const {keychain, keyValueStore, fileSystem} = client.services.platform;
   await client.stop();
   const secrets = {};
