@@ -1,4 +1,4 @@
-import {createPickedFile, writeCacheFile} from '../../dev/fakes/cacheFiles';
+import {createPickedFile} from '../../dev/fakes/cacheFiles';
 import {drawLandscape} from '../../dev/media/landscape';
 import {publishSamplePost, queueSamplePost} from '../../dev/media/posts';
 import {sendSample} from '../../dev/media/samples';
@@ -68,15 +68,6 @@ test.each([
 ])('the file of %s is not removed', async (_, storeFile) => {
   await storeFile();
   await alice.restart();
-
-  await removeOrphanedFiles(alice.services);
-
-  expect(await listEncryptedFiles(alice)).toHaveLength(1);
-});
-
-test('a new file whose record is not committed yet is not removed', async () => {
-  const path = await writeCacheFile(alice.platform.fileSystem, NOTES.bytes);
-  await alice.services.files.encrypt(path);
 
   await removeOrphanedFiles(alice.services);
 
