@@ -1,9 +1,7 @@
-import {randomUUID} from 'node:crypto';
-
 import fc from 'fast-check';
 
-import {loadSodium} from '../../dev/node/sodium';
 import {generateLocalDevice} from '../../src/crypto/certificate';
+import {generateId} from '../../src/crypto/encoding';
 import {
   TAG_COUNT,
   createTxtRecord,
@@ -11,14 +9,17 @@ import {
   hasMatchingTag,
   parseTxtRecord,
 } from '../../src/crypto/lanRecord';
+import {setUpSeededSodium} from '../support/seededSodium';
 
-let sodium, alice, bob, carol;
+const sodium = setUpSeededSodium();
+let alice, bob, carol;
 
 const createDevices = count =>
-  Array.from({length: count}, () => generateLocalDevice(sodium, randomUUID()));
+  Array.from({length: count}, () =>
+    generateLocalDevice(sodium, generateId(sodium)),
+  );
 
-beforeAll(async () => {
-  sodium = await loadSodium();
+beforeEach(() => {
   [alice, bob, carol] = createDevices(3);
 });
 

@@ -1,8 +1,8 @@
 import {createFakeBackend} from '../../dev/fakes/backend';
 import {waitUntil} from '../../dev/waitUntil';
 import {createClient} from '../../src/services/createClient';
-import {listTexts, waitForEmptyOutboxes} from '../support/phones';
-import {deliverText, getCertificate, readSessions} from '../support/security';
+import {deliverText, listTexts, waitForEmptyOutboxes} from '../support/phones';
+import {getCertificate, readSessions} from '../support/security';
 import {setUpPhones} from '../support/setUpPhones';
 
 const context = setUpPhones(createFakeBackend);

@@ -8,11 +8,11 @@ import {DAY_MS} from '../../src/durations';
 import {flipBit} from '../support/cryptoAssertions';
 import {
   connectPhones,
+  deliverText,
   listTexts,
   waitForEmptyOutboxes,
 } from '../support/phones';
 import {
-  deliverText,
   getCertificate,
   readSessions,
   storeTextOnRelay,
@@ -194,15 +194,13 @@ const injectFaults = ({services: {inbox}}, faults) => {
     receive(route, envelopes.flatMap(applyFault).reverse());
 };
 
-const skipRecoveryBackoff = ({platform: {clock}, services: {storage}}) =>
-  clock.advance(
-    Math.max(
-      0,
-      ...storage.outboxEntries
-        .list()
-        .map(({notBefore}) => notBefore - clock.now()),
-    ),
-  );
+const skipRecoveryBackoff = ({platform: {clock}, services}) => {
+  const delaysMs = services.storage.outboxEntries
+    .list()
+    .map(({notBefore}) => notBefore - clock.now());
+  clock.advance(Math.max(0, ...delaysMs));
+  services.dispatcher.flush();
+};
 
 test('every message is delivered once while envelopes are corrupted, replayed and reordered', async () => {
   const fault = fc.record({

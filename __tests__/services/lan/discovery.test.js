@@ -3,12 +3,8 @@ import {waitUntil} from '../../../dev/waitUntil';
 import {TAG_COUNT, createTxtRecord} from '../../../src/crypto/lanRecord';
 import {ROTATION_INTERVAL_MS} from '../../../src/transport/lan/advertiser';
 import {MAX_RECORDS} from '../../../src/transport/lan/browser';
-import {
-  deliverText,
-  scanCode,
-  setUpLanPhones,
-  waitForRecord,
-} from '../../support/lanPhones';
+import {setUpLanPhones, waitForRecord} from '../../support/lanPhones';
+import {deliverText, scanCode} from '../../support/phones';
 import {
   addToWifi,
   hasLanLink,

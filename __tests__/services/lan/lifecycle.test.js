@@ -5,12 +5,9 @@ import {
   ACK_TIMEOUT_MS,
   HEARTBEAT_INTERVAL_MS,
 } from '../../../src/transport/link/peerLink';
+import {setUpLanPhones, waitForRecord} from '../../support/lanPhones';
 import {
   deliverText,
-  setUpLanPhones,
-  waitForRecord,
-} from '../../support/lanPhones';
-import {
   getContact,
   listTexts,
   waitForEmptyOutboxes,

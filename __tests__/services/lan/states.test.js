@@ -1,6 +1,7 @@
 import {waitUntil} from '../../../dev/waitUntil';
 import {SEARCH_DURATION_MS} from '../../../src/services/lan/lanService';
-import {deliverText, scanCode, setUpLanPhones} from '../../support/lanPhones';
+import {setUpLanPhones} from '../../support/lanPhones';
+import {deliverText, scanCode} from '../../support/phones';
 import {
   hasLanLink,
   joinWifi,

@@ -1,7 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {setImmediate as flushPromises} from 'node:timers/promises';
 
-import {createFakeClock} from '../../../dev/fakes/clock';
+import {
+  TIMEOUT_GRACE_PERIOD_MS,
+  createFakeClock,
+} from '../../../dev/fakes/clock';
 import {createObservableValue} from '../../../dev/fakes/observableValue';
 import {loadSodium} from '../../../dev/node/sodium';
 import {createEmitter} from '../../../src/async/emitter';
@@ -30,6 +33,7 @@ let clock, sodium, scope, links, storedContact, reportError;
 
 beforeEach(async () => {
   clock = createFakeClock();
+  clock.setGracePeriod(TIMEOUT_GRACE_PERIOD_MS);
   sodium = await loadSodium();
   reportError = jest.fn();
   scope = createScope({clock, reportError});
