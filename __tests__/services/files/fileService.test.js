@@ -10,18 +10,24 @@ import {
 } from '../../../src/crypto/fileCipher';
 import {createFileService} from '../../../src/services/files/fileService';
 
+let platform;
 let fileSystem;
 let files;
 
 beforeEach(async () => {
-  const platform = await createNodePlatform({});
+  platform = await createNodePlatform({});
   fileSystem = platform.fileSystem;
   files = await createFileService({platform});
 });
 afterEach(() => fileSystem.dispose());
 
+const storeContent = async (bytes, commitRecords) =>
+  files
+    .registerOwner({listFileIds: () => []})
+    .storeCopies([await writeCacheFile(fileSystem, bytes)], commitRecords);
+
 const encryptContent = async bytes => {
-  const file = await files.encrypt(await writeCacheFile(fileSystem, bytes));
+  const file = await storeContent(bytes, ([storedFile]) => storedFile);
   await fileSystem.clearCache();
   return file;
 };
@@ -75,4 +81,30 @@ test('a removal during decryption leaves no plaintext', async () => {
   await Promise.all([files.decrypt(file, 'a'), files.remove(file)]);
 
   expect(await fileSystem.listFiles(fileSystem.cacheDirectory)).toEqual([]);
+});
+
+test('a failed commit removes the encrypted copy', async () => {
+  const result = storeContent(randomBytes(10), () => {
+    throw new Error('disk is full');
+  });
+
+  await expect(result).rejects.toThrow('disk is full');
+  expect(await fileSystem.listFiles(fileSystem.dataDirectory)).toEqual([]);
+});
+
+test('after a restart, only a file that no owner lists is orphaned', async () => {
+  const listedFile = await encryptContent(randomBytes(10));
+  const unlistedFile = await encryptContent(randomBytes(10));
+
+  files = await createFileService({platform});
+  files.registerOwner({listFileIds: () => []});
+  files.registerOwner({listFileIds: () => [listedFile.id]});
+
+  expect(await files.listOrphanedIds()).toEqual([unlistedFile.id]);
+});
+
+test('a new file whose record is not committed yet is not orphaned', async () => {
+  expect(await storeContent(randomBytes(10), files.listOrphanedIds)).toEqual(
+    [],
+  );
 });

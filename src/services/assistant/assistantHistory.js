@@ -13,6 +13,9 @@ const INTERRUPTED_ANSWER = {
 /** The stored turns, and the encrypted image files that they own. */
 export const openAssistantHistory = async ({platform, storage, files}) => {
   const turns = await openAssistantRepository(storage);
+  const ownFiles = files.registerOwner({
+    listFileIds: () => turns.list().flatMap(({image}) => image?.file.id ?? []),
+  });
 
   const addTurn = (transaction, fields) =>
     turns.put(transaction, {
@@ -21,8 +24,6 @@ export const openAssistantHistory = async ({platform, storage, files}) => {
       image: null,
       ...fields,
     });
-
-  const removeImage = async image => image && files.remove(image.file);
 
   const removeOldTurns = async retainedCount => {
     const removedTurns = await storage.transact(transaction => {
@@ -34,31 +35,28 @@ export const openAssistantHistory = async ({platform, storage, files}) => {
       oldTurns.forEach(({id}) => turns.remove(transaction, id));
       return oldTurns;
     });
-    await Promise.all(removedTurns.map(({image}) => removeImage(image)));
+    await Promise.all(
+      removedTurns.map(({image}) => image && files.remove(image.file)),
+    );
   };
 
   return {
     turns,
 
-    listFileIds: () => turns.list().flatMap(({image}) => image?.file.id ?? []),
-
     /** Stores a question with an empty answer. `media` is PreparedMedia or null. */
     addQuestion: async ({text, media, answerId}) => {
       await removeOldTurns(2 * (MAX_ASSISTANT_QUESTIONS - 1));
-      const image = media && {
-        file: await files.encrypt(media.path),
-        width: media.width,
-        height: media.height,
-      };
-      try {
-        await storage.transact(transaction => {
+      await ownFiles.storeCopies(media ? [media.path] : [], ([file]) =>
+        storage.transact(transaction => {
+          const image = media && {
+            file,
+            width: media.width,
+            height: media.height,
+          };
           addTurn(transaction, {role: 'user', text, image});
           addTurn(transaction, {...INTERRUPTED_ANSWER, id: answerId});
-        });
-      } catch (error) {
-        await removeImage(image);
-        throw error;
-      }
+        }),
+      );
     },
 
     /** Does nothing if the answer has been removed. */

@@ -92,7 +92,6 @@ export const createAssistantService = async services => {
 
   return {
     turns: history.turns,
-    listFileIds: history.listFileIds,
     getPendingAnswer: () => pending && {id: pending.id, text: pending.text},
     /** Calls the listener when the pending answer changes. */
     subscribe: changed.subscribe,

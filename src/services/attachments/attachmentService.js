@@ -29,6 +29,21 @@ export const createAttachmentService = async services => {
   const offers = await createOffers({...services, progress});
   const downloads = await createDownloads({...services, progress});
 
+  const listAttachments = conversationId =>
+    storage.transact(transaction =>
+      readAttachmentIndex(transaction, conversationId),
+    );
+
+  const ownFiles = files.registerOwner({
+    listFileIds: async () => {
+      const indexes = [];
+      for (const {id} of storage.conversations.list()) {
+        indexes.push(await listAttachments(id));
+      }
+      return indexes.flat().map(({attachmentId}) => attachmentId);
+    },
+  });
+
   /** Stores the attachment's record, and returns the fields of its message. */
   const storeAttachment = (
     transaction,
@@ -76,7 +91,7 @@ export const createAttachmentService = async services => {
       return storeAttachment(
         transaction,
         body,
-        files.createFromPointer(body.pointer),
+        ownFiles.createFromPointer(body.pointer),
         needsTap ? 'paused' : 'pending',
       );
     },
@@ -142,32 +157,25 @@ export const createAttachmentService = async services => {
      * messages. The first carries the caption and the quote.
      */
     send: async (conversationId, items, {caption = '', replyToId} = {}) => {
-      const storedFiles = [];
       const messages = [];
-      try {
-        for (const item of items) {
-          storedFiles.push(await files.encrypt(item.path));
+      const addMessages = async (transaction, storedFiles) => {
+        for (const [index, item] of items.entries()) {
+          const textOptions = index === 0 && {text: caption.trim(), replyToId};
+          messages.push(
+            await addOutgoingAttachment(transaction, item, storedFiles[index], {
+              conversationId,
+              ...textOptions,
+            }),
+          );
         }
-        await storage.transact(async transaction => {
-          for (const [index, item] of items.entries()) {
-            const textOptions = index === 0 && {
-              text: caption.trim(),
-              replyToId,
-            };
-            messages.push(
-              await addOutgoingAttachment(
-                transaction,
-                item,
-                storedFiles[index],
-                {conversationId, ...textOptions},
-              ),
-            );
-          }
-        });
-      } catch (error) {
-        await Promise.all(storedFiles.map(files.remove));
-        throw error;
-      }
+      };
+      await ownFiles.storeCopies(
+        items.map(({path}) => path),
+        storedFiles =>
+          storage.transact(transaction =>
+            addMessages(transaction, storedFiles),
+          ),
+      );
       await Promise.all(items.map(media.discard));
       return messages;
     },
@@ -191,10 +199,7 @@ export const createAttachmentService = async services => {
       }),
 
     /** Resolves with `[{messageId, attachmentId, kind}]` for a conversation's attachments, oldest first. */
-    list: conversationId =>
-      storage.transact(transaction =>
-        readAttachmentIndex(transaction, conversationId),
-      ),
+    list: listAttachments,
 
     start: () => {
       offers.start();

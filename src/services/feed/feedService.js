@@ -26,7 +26,14 @@ export const createFeedService = async services => {
   };
 
   const postKeys = createPostKeys(services);
-  const postImages = await createPostImages(services);
+  const ownFiles = files.registerOwner({
+    listFileIds: () =>
+      [
+        ...queue.posts.list().flatMap(({images}) => images),
+        ...postImages.listFiles(),
+      ].map(({id}) => id),
+  });
+  const postImages = await createPostImages({...services, ownFiles});
   const fetchPage = createPageFetcher({...services, postKeys, postImages});
   const queue = await createPostQueue({
     ...services,
@@ -105,12 +112,6 @@ export const createFeedService = async services => {
     loadPage,
     listCached: async filter => (await cache.list(filter)).filter(isVisible),
     loadImageUri: postImages.loadUri,
-    /** The StoredFiles of unpublished posts and of cached images. */
-    listFileIds: () =>
-      [
-        ...queue.posts.list().flatMap(({images}) => images),
-        ...postImages.listFiles(),
-      ].map(({id}) => id),
 
     /**
      * Queues `{visibility, text, images}` and resolves with the queued Post. Works offline.
@@ -118,12 +119,9 @@ export const createFeedService = async services => {
      */
     publish: async draft => {
       const {visibility, text, images} = draftSchema.parse(draft);
-      const storedFiles = [];
-      try {
-        for (const {path} of images) {
-          storedFiles.push(await files.encrypt(path));
-        }
-        return await queue.add({
+      const paths = images.map(({path}) => path);
+      return ownFiles.storeCopies(paths, storedFiles =>
+        queue.add({
           id: generateId(sodium),
           authorId: selfId,
           authorName: storage.account.get().displayName,
@@ -135,11 +133,8 @@ export const createFeedService = async services => {
           ownReaction: null,
           status: 'queued',
           ...(visibility === 'private' && createAudience()),
-        });
-      } catch (error) {
-        await Promise.all(storedFiles.map(files.remove));
-        throw error;
-      }
+        }),
+      );
     },
 
     retry: post => queue.retry(post.id),

@@ -16,6 +16,7 @@ export const createPostImages = async ({
   storage,
   api,
   files,
+  ownFiles,
   blobs,
 }) => {
   const entries = await openPostImageRepository(storage);
@@ -40,7 +41,14 @@ export const createPostImages = async ({
     );
   };
 
-  const downloadPublicImage = image =>
+  const saveEntry = async (post, image, file) => {
+    await storage.transact(transaction =>
+      addEntry(transaction, post, image, file),
+    );
+    return file;
+  };
+
+  const downloadPublicImage = (post, image) =>
     files.withTemporaryFile(async path => {
       await api.call(downloadPostImage, {
         path: {id: image.blobId},
@@ -48,31 +56,27 @@ export const createPostImages = async ({
         responseType: 'json',
         timeout: DOWNLOAD_TIMEOUT_MS,
       });
-      return files.encrypt(path);
+      return ownFiles.storeCopies([path], ([file]) =>
+        saveEntry(post, image, file),
+      );
     });
 
-  const downloadPrivateImage = async image => {
-    const file = files.createFromPointer(image);
+  const downloadPrivateImage = async (post, image) => {
+    const file = ownFiles.createFromPointer(image);
     try {
       await blobs.download(file);
       await files.decrypt(file, COPY_NAME);
-      return file;
+      return await saveEntry(post, image, file);
     } catch (error) {
       await files.remove(file);
       throw error;
     }
   };
 
-  const downloadImage = async (post, image) => {
-    const file =
-      post.visibility === 'public'
-        ? await downloadPublicImage(image)
-        : await downloadPrivateImage(image);
-    await storage.transact(transaction =>
-      addEntry(transaction, post, image, file),
-    );
-    return file;
-  };
+  const downloadImage = (post, image) =>
+    post.visibility === 'public'
+      ? downloadPublicImage(post, image)
+      : downloadPrivateImage(post, image);
 
   const loadFile = (post, image) => {
     const id = getEntryId(post, image);

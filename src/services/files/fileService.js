@@ -8,11 +8,11 @@ import {
   ENCRYPTED_CHUNK_BYTES,
   countChunks,
   createFileCipher,
-  generateFileKey,
   getEncryptedSize,
 } from '../../crypto/fileCipher';
 import {MAX_ATTACHMENT_BYTES} from '../../limits';
 import {toSafeFileName} from '../../text/fileNames';
+import {createFileOwners} from './fileOwners';
 
 /**
  * @typedef {object} FilePointer All that a peer needs to fetch and decrypt a file.
@@ -23,7 +23,6 @@ import {toSafeFileName} from '../../text/fileNames';
  *
  * @typedef {FilePointer & {id: string}} StoredFile `id` names this phone's
  *   copy. It is never a peer's choice, so a peer cannot overwrite another file.
- *   A feature that stores one must be listed in orphanCleanup.js.
  */
 
 /** Parsing a StoredFile gives its pointer. */
@@ -35,11 +34,11 @@ export const filePointerSchema = z.object({
 });
 
 /** Encrypted files on this phone, and their decrypted copies in the cache. Works one chunk at a time. */
-export const createFileService = async ({platform: {fileSystem, sodium}}) => {
+export const createFileService = async ({platform}) => {
+  const {fileSystem, sodium} = platform;
   const directory = `${fileSystem.dataDirectory}/files`;
   const copiesDirectory = `${fileSystem.cacheDirectory}/decrypted`;
   const decryptions = new Map();
-  const idsCreatedSinceStart = new Set();
   await fileSystem.makeDirectory(directory);
 
   const getEncryptedPath = file => `${directory}/${file.id}`;
@@ -57,12 +56,6 @@ export const createFileService = async ({platform: {fileSystem, sodium}}) => {
     }
   };
 
-  const createFromPointer = pointer => {
-    const id = generateId(sodium);
-    idsCreatedSinceStart.add(id);
-    return {...pointer, id};
-  };
-
   const getStoredSize = async file =>
     (await fileSystem.getSize(getEncryptedPath(file))) ?? 0;
 
@@ -72,6 +65,24 @@ export const createFileService = async ({platform: {fileSystem, sodium}}) => {
       index * ENCRYPTED_CHUNK_BYTES,
       ENCRYPTED_CHUNK_BYTES,
     );
+
+  const encryptFromPath = (file, sourcePath) =>
+    withTemporaryFile(async path => {
+      const cipher = createFileCipher(sodium, file);
+      for (let index = 0; index < countChunks(file.sizeBytes); index += 1) {
+        const plaintext = await fileSystem.read(
+          sourcePath,
+          index * CHUNK_BYTES,
+          CHUNK_BYTES,
+        );
+        await fileSystem.write(
+          path,
+          index * ENCRYPTED_CHUNK_BYTES,
+          cipher.encryptChunk(index, plaintext),
+        );
+      }
+      await fileSystem.move(path, getEncryptedPath(file));
+    });
 
   const decryptToPath = async (file, path) => {
     const cipher = createFileCipher(sodium, file);
@@ -106,39 +117,17 @@ export const createFileService = async ({platform: {fileSystem, sodium}}) => {
     return path;
   };
 
+  const removeFile = async file => {
+    await Promise.allSettled([decryptions.get(file.id)]);
+    await fileSystem.remove(getCopyDirectory(file));
+    await fileSystem.remove(getEncryptedPath(file));
+  };
+
   return {
+    ...createFileOwners({platform, directory, encryptFromPath, removeFile}),
     createTemporaryPath,
     withTemporaryFile,
     getEncryptedPath,
-    /** Returns a StoredFile that has no content until it is downloaded. */
-    createFromPointer,
-
-    /** @returns {Promise<StoredFile>} An encrypted copy of the file at `sourcePath`, under a new key. */
-    encrypt: async sourcePath => {
-      const file = createFromPointer({
-        blobId: generateId(sodium),
-        key: generateFileKey(sodium),
-        sha256: await fileSystem.computeSha256(sourcePath),
-        sizeBytes: await fileSystem.getSize(sourcePath),
-      });
-      const cipher = createFileCipher(sodium, file);
-      await withTemporaryFile(async path => {
-        for (let index = 0; index < countChunks(file.sizeBytes); index += 1) {
-          const plaintext = await fileSystem.read(
-            sourcePath,
-            index * CHUNK_BYTES,
-            CHUNK_BYTES,
-          );
-          await fileSystem.write(
-            path,
-            index * ENCRYPTED_CHUNK_BYTES,
-            cipher.encryptChunk(index, plaintext),
-          );
-        }
-        await fileSystem.move(path, getEncryptedPath(file));
-      });
-      return file;
-    },
 
     /**
      * Resolves with the path of a verified plaintext copy in the cache, named
@@ -158,17 +147,7 @@ export const createFileService = async ({platform: {fileSystem, sodium}}) => {
     },
 
     /** Removes the ciphertext and any decrypted copy. */
-    remove: async file => {
-      await Promise.allSettled([decryptions.get(file.id)]);
-      await fileSystem.remove(getCopyDirectory(file));
-      await fileSystem.remove(getEncryptedPath(file));
-    },
-
-    /** Resolves with the ids of the files on disk that were created before this service started. */
-    listPreexistingIds: async () =>
-      (await fileSystem.listFiles(directory))
-        .map(path => path.split('/').at(-1))
-        .filter(id => !idsCreatedSinceStart.has(id)),
+    remove: removeFile,
 
     getStoredSize,
     measureDecryptedCopies: () => fileSystem.getDirectorySize(copiesDirectory),
