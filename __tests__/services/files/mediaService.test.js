@@ -94,6 +94,25 @@ test("a video's duration is read from the file", async () => {
   expect((await prepareSample(readSampleClip())).durationSeconds).toBe(3);
 });
 
+test("a video's poster is extracted from its file", async () => {
+  const extractVideoFrame = jest.spyOn(
+    platform.mediaProcessor,
+    'extractVideoFrame',
+  );
+
+  const {path} = await prepareSample(readSampleClip());
+
+  expect(extractVideoFrame).toHaveBeenCalledWith(path);
+});
+
+test('a raw photo from the library is encoded as a JPEG', async () => {
+  const {bytes} = await createCameraPhoto(1);
+
+  expect(
+    await prepareSample({name: 'Photo.nef', mime: 'image/x-nikon-nef', bytes}),
+  ).toMatchObject({kind: 'image', name: 'Photo.jpg'});
+});
+
 test.each(['image/jpeg', 'video/mp4'])(
   'a damaged %s file is refused and removed',
   async mime => {

@@ -2,9 +2,15 @@ import {AppError} from '../../AppError';
 import {toBase64} from '../../crypto/encoding';
 import {MAX_ATTACHMENT_BYTES} from '../../limits';
 import {replaceExtension} from '../../text/fileNames';
-import {openBinaryFile} from './metadata/binaryFile';
-import {removePhotoMetadata} from './metadata/photo';
-import {removeVideoMetadata} from './metadata/video';
+import {
+  isPhotoOrVideo,
+  isPlayableVideo,
+  isProprietaryRaw,
+  isStillPhoto,
+} from './mediaTypes';
+import {assertSupported, openBinaryFile} from './metadata/binaryFile';
+import {removeMetadata} from './metadata/removeMetadata';
+import {readDurationSeconds, removeVideoMetadata} from './metadata/video';
 
 /**
  * @typedef {object} PreparedMedia A plaintext file in the cache that is ready to leave the phone.
@@ -22,12 +28,6 @@ import {removeVideoMetadata} from './metadata/video';
 
 export const MAX_THUMBNAIL_BYTES = 24 * 1024;
 
-const PHOTO_MIME = /^image\/(jpe?g|png|webp|hei[cf]|avif|x-adobe-dng)$/;
-const VIDEO_MIME = /^video\/(mp4|quicktime|3gpp2?|x-m4v)$/;
-// A document provider may report no type for these.
-const PHOTO_EXTENSION = /\.(jpe?g|png|webp|hei[cf]|avif|dng|tiff?)$/i;
-const VIDEO_EXTENSION = /\.(mp4|mov|3gp|m4v)$/i;
-
 const PHOTO_OPTIONS = {maxSide: 2560, quality: 85};
 // A photo's thumbnail is shown blurred until the download ends. A video's is its poster.
 const PHOTO_THUMBNAIL_SIDE = 48;
@@ -36,7 +36,7 @@ const THUMBNAIL_QUALITY = 45;
 
 /**
  * Turns what a picker returned into PreparedMedia, with no location metadata.
- * Preparation rejects with `file_too_large` or `media_unreadable`.
+ * Preparation rejects with `file_too_large`, `media_unreadable` or `media_unsupported`.
  */
 export const createMediaService = ({platform}) => {
   const {fileSystem, mediaProcessor, sodium} = platform;
@@ -90,21 +90,21 @@ export const createMediaService = ({platform}) => {
   };
 
   const prepareOriginal = async picked => {
-    const {path, name, mime} = picked;
+    const {path} = picked;
     const file = await openWithinLimit(path);
-    if (mime.startsWith('image/') || PHOTO_EXTENSION.test(name)) {
-      await removePhotoMetadata(file);
-    } else if (VIDEO_MIME.test(mime) || VIDEO_EXTENSION.test(name)) {
-      await removeVideoMetadata(file);
+    assertSupported(!isProprietaryRaw(picked), 'raw format is not DNG');
+    if (isPhotoOrVideo(picked) && file.sizeBytes > 0) {
+      await removeMetadata(file);
     }
     return {...picked, kind: 'file', sizeBytes: await fileSystem.getSize(path)};
   };
 
   const prepareVideo = async picked => {
     const file = await openWithinLimit(picked.path);
-    const {durationSeconds} = await removeVideoMetadata(file);
+    await removeVideoMetadata(file);
+    const durationSeconds = await readDurationSeconds(file);
     const {path, width, height} = await mediaProcessor
-      .extractVideoFrame(file.path)
+      .extractVideoFrame(picked.path)
       .catch(throwUnreadable);
     const thumbnail = await createThumbnail(path, VIDEO_THUMBNAIL_SIDE);
     await fileSystem.remove(path);
@@ -134,10 +134,10 @@ export const createMediaService = ({platform}) => {
 
     /** Consumes a PickedFile, to be shown in the chat if it is a photo or a video. */
     prepare: picked =>
-      PHOTO_MIME.test(picked.mime)
+      isStillPhoto(picked)
         ? prepareImage(picked)
         : prepareOrRemove(
-            VIDEO_MIME.test(picked.mime) ? prepareVideo : prepareOriginal,
+            isPlayableVideo(picked) ? prepareVideo : prepareOriginal,
             picked,
           ),
 

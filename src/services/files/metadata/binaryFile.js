@@ -10,6 +10,13 @@ export const assertFormat = (condition, message) => {
   }
 };
 
+/** For a valid file whose location cannot be removed. */
+export const assertSupported = (condition, message) => {
+  if (!condition) {
+    throw new AppError('media_unsupported', message);
+  }
+};
+
 const appendByte = (value, byte) => value * 256 + byte;
 
 export const readBigEndian = (bytes, offset, length) =>
@@ -27,7 +34,7 @@ export const openBinaryFile = async (fileSystem, path) => {
 
   const assertRange = ({start, end}) =>
     assertFormat(
-      start <= end && end <= sizeBytes,
+      start >= 0 && start <= end && end <= sizeBytes,
       `range ${start} to ${end} is outside the file's ${sizeBytes} bytes`,
     );
 
@@ -47,18 +54,47 @@ export const openBinaryFile = async (fileSystem, path) => {
     }
   };
 
+  const eraseRange = async ({start, end}) => {
+    assertRange({start, end});
+    for (let offset = start; offset < end; offset += CHUNK_BYTES) {
+      const zeros = new Uint8Array(Math.min(CHUNK_BYTES, end - offset));
+      await fileSystem.write(path, offset, zeros);
+    }
+  };
+
+  const readRange = async ({start, end}) => {
+    assertRange({start, end});
+    // On iOS a length of 0 reads to the end of the file.
+    return start < end
+      ? fileSystem.read(path, start, end - start)
+      : new Uint8Array();
+  };
+
   return {
     sizeBytes,
-    read: (offset, length) => fileSystem.read(path, offset, length),
+    readRange,
+    /** Resolves with fewer bytes at the end of the file. */
+    read: (start, length) =>
+      readRange({start, end: Math.min(start + length, sizeBytes)}),
     write: (offset, bytes) => fileSystem.write(path, offset, bytes),
 
     /** Fills a Range with zeros. */
-    erase: async ({start, end}) => {
-      assertRange({start, end});
-      for (let offset = start; offset < end; offset += CHUNK_BYTES) {
-        const zeros = new Uint8Array(Math.min(CHUNK_BYTES, end - offset));
-        await fileSystem.write(path, offset, zeros);
+    erase: eraseRange,
+
+    /** Fills every byte outside `ranges`, which may overlap, with zeros. */
+    eraseAllExcept: async ranges => {
+      ranges.forEach(assertRange);
+      const sortedRanges = [...ranges].sort(
+        (first, second) => first.start - second.start,
+      );
+      let offset = 0;
+      for (const {start, end} of sortedRanges) {
+        if (offset < start) {
+          await eraseRange({start: offset, end: start});
+        }
+        offset = Math.max(offset, end);
       }
+      await eraseRange({start: offset, end: sizeBytes});
     },
 
     /** Replaces the file with `parts`, each a Range of it or a Uint8Array. */

@@ -38,6 +38,14 @@ export const listBoxes = async (file, start = 0, end = file.sizeBytes) => {
   return boxes;
 };
 
+export const listChildren = (file, {contentStart, end}) =>
+  listBoxes(file, contentStart, end);
+
+export const findBox = (boxes, type) => boxes.find(box => box.type === type);
+
+export const readContent = (file, {contentStart, end}) =>
+  file.readRange({start: contentStart, end});
+
 /** Turns a box into a zeroed `free` box of the same size, so every offset in the file stays valid. */
 export const eraseBox = async (file, {start, contentStart, end}) => {
   await file.write(start + TYPE_OFFSET, encodeUtf8('free'));

@@ -1,11 +1,17 @@
 // HEIC and AVIF keep pixels and metadata as items. In the `meta` box, `iinf`
 // gives each item's type, and `iloc` its position (ISO/IEC 14496-12, 8.11).
-import {assertFormat, readBigEndian, readLatin1} from './binaryFile';
-import {eraseBox, listBoxes} from './boxes';
+import {
+  assertFormat,
+  assertSupported,
+  readBigEndian,
+  readLatin1,
+} from './binaryFile';
+import {eraseBox, findBox, listBoxes, readContent} from './boxes';
 import {reduceExif} from './exif';
+import {eraseMetadataBoxes, listTracks} from './video';
 
 /** A motion photo's video is in another box. */
-const DISPLAY_BOXES = ['ftyp', 'mdat', 'moov'];
+const DISPLAY_BOXES = ['ftyp', 'mdat'];
 /** XMP has the type `mime`. */
 const METADATA_ITEM_TYPES = ['mime', 'uri '];
 const VERSION_AND_FLAGS_BYTES = 4;
@@ -63,8 +69,6 @@ const parseExtents = (content, idatStart) => {
   return extents;
 };
 
-const findBox = (boxes, type) => boxes.find(box => box.type === type);
-
 const removeMetadataItems = async (file, meta) => {
   const start = meta.contentStart + VERSION_AND_FLAGS_BYTES;
   const boxes = await listBoxes(file, start, meta.end);
@@ -73,7 +77,7 @@ const removeMetadataItems = async (file, meta) => {
   assertFormat(iinf && iloc, 'meta box lacks iinf or iloc');
   const types = await readItemTypes(file, iinf);
   const extents = parseExtents(
-    await file.read(iloc.contentStart, iloc.end - iloc.contentStart),
+    await readContent(file, iloc),
     findBox(boxes, 'idat')?.contentStart,
   );
   for (const extent of extents) {
@@ -86,10 +90,21 @@ const removeMetadataItems = async (file, meta) => {
   }
 };
 
+const removeSequenceMetadata = async (file, movie) => {
+  const tracks = await listTracks(file, movie);
+  assertSupported(
+    !tracks.some(({isMetadata}) => isMetadata),
+    'image sequence has a metadata track',
+  );
+  await eraseMetadataBoxes(file, movie);
+};
+
 export const removeHeifMetadata = async file => {
   for (const box of await listBoxes(file)) {
     if (box.type === 'meta') {
       await removeMetadataItems(file, box);
+    } else if (box.type === 'moov') {
+      await removeSequenceMetadata(file, box);
     } else if (!DISPLAY_BOXES.includes(box.type)) {
       await eraseBox(file, box);
     }
