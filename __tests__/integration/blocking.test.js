@@ -1,3 +1,4 @@
+import {waitUntil} from '../../dev/waitUntil';
 import {
   getContact,
   listTexts,
@@ -61,6 +62,16 @@ test('unblocking sends a name that changed during the block', async () => {
   await waitForEmptyOutboxes(alice);
 
   expect(getContact(bob, alice).displayName).toBe('Alicia');
+});
+
+test("a blocked contact's new name gets no receipt or other reply", async () => {
+  await alice.services.contacts.block(bob.id);
+  const enqueue = jest.spyOn(alice.services.outbox, 'enqueue');
+
+  await bob.services.profile.rename('Robert');
+  await waitUntil(() => getContact(alice, bob).pendingDisplayName === 'Robert');
+
+  expect(enqueue).not.toHaveBeenCalled();
 });
 
 test('unblocking sends no contact request', async () => {
