@@ -1,9 +1,9 @@
 import {z} from 'zod';
 
-import {displayNameSchema} from './schemas';
+import {displayNameSchema, normalizeName} from './schemas';
 
 /** Blank text becomes null, which removes the nickname. */
 export const nicknameSchema = z
   .string()
-  .transform(text => text.trim() || null)
+  .transform(text => normalizeName(text) || null)
   .pipe(displayNameSchema.nullable());

@@ -3,10 +3,10 @@ import {z} from 'zod';
 
 import {MAX_BYTES_PER_GRAPHEME, MAX_DISPLAY_NAME_LENGTH} from '../limits';
 import {exceedsGraphemes} from './graphemes';
+import {removeInvisibleCharacters} from './invisibleCharacters';
 
-// Control characters, and bidirectional overrides that would reorder nearby text.
 const WHITESPACE_OR_CONTROL = /[\s\p{Cc}]+/gu;
-const BIDIRECTIONAL_OVERRIDE = /[\u202a-\u202e\u2066-\u2069]/g;
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 export const isWithinLength = (text, maxLength) => {
   const maxBytes = maxLength * MAX_BYTES_PER_GRAPHEME;
@@ -25,27 +25,33 @@ export const createTextSchema = maxLength =>
       `Use ${maxLength} characters or fewer.`,
     );
 
-/** A non-empty single line, with pasted whitespace collapsed. */
+/** Returns a single line with pasted whitespace collapsed, or '' if nothing is visible. */
+export const normalizeName = text => {
+  const name = removeInvisibleCharacters(text)
+    .replace(WHITESPACE_OR_CONTROL, ' ')
+    .trim();
+  return VISIBLE_CHARACTER.test(name) ? name : '';
+};
+
 export const createNameSchema = maxLength =>
   z
     .string()
-    .transform(text =>
-      text
-        .replace(BIDIRECTIONAL_OVERRIDE, '')
-        .replace(WHITESPACE_OR_CONTROL, ' ')
-        .trim(),
-    )
+    .transform(normalizeName)
     .pipe(createTextSchema(maxLength).min(1, 'Enter a name.'));
 
 export const displayNameSchema = createNameSchema(MAX_DISPLAY_NAME_LENGTH);
 
-/** Accepts an address as mail apps copy it: `Name <address>` or `mailto:address`. */
-const extractAddress = text =>
-  (/<([^<>]*)>/.exec(text)?.[1] ?? text)
-    .replace(/\p{Cf}/gu, '')
+/** Accepts an address as it is copied: `Name <address>`, `mailto:address?subject=` or `Email: "address".` */
+const extractAddress = pastedText => {
+  const text = removeInvisibleCharacters(pastedText)
+    .normalize('NFKC')
+    .toLowerCase();
+  return (/<([^<>]*)>/.exec(text)?.[1] ?? text)
+    .replace(/^[^:@]*:/, '')
+    .replace(/(@[^?@]*)\?.*/, '$1')
     .trim()
-    .toLowerCase()
-    .replace(/^mailto:/, '');
+    .replace(/^["'“‘([]+|["'”’)\].,;]{1,4}$/g, '');
+};
 
 export const emailSchema = z
   .string()

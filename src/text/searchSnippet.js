@@ -1,3 +1,4 @@
+import {removeInvisibleCharacters} from './invisibleCharacters';
 import {getSearchWords, matchesTerm, splitWords} from './searchWords';
 
 const CONTEXT_WORD_COUNT = 3;
@@ -17,7 +18,7 @@ const locateWords = (text, terms) => {
 
 /** Returns `{text, isMatch}` segments on one line, starting shortly before the first match. */
 export const createSearchSnippet = (fullText, query) => {
-  const text = fullText.replace(/\s+/g, ' ');
+  const text = removeInvisibleCharacters(fullText).replace(/\s+/g, ' ');
   const words = locateWords(text, getSearchWords(query));
   const firstIndex = words.findIndex(word => word.isMatch) - CONTEXT_WORD_COUNT;
   const segments = firstIndex > 0 ? [{text: '…', isMatch: false}] : [];

@@ -18,6 +18,8 @@ test.each([
   ['ferr', 'Boarding the ferry'],
   ['  FERRY   board ', 'Boarding the ferry'],
   ['jose', 'Ask José'],
+  ['tromso', 'Fly to Tromsø'],
+  ['fer\u200bry', 'Boarding the fe\u00adrry'],
   ["don't", 'I don’t know'],
   ['example.com', 'See https://example.com/map'],
   ['прив', 'Привет'],
