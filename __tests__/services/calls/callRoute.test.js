@@ -17,6 +17,8 @@ test.each([
   ['fd00::2', 'fd00::3', 'lan'],
   ['2001:db8:1:1::2', '2001:db8:1:1::3', 'lan'],
   ['2001:db8:1:1::2', '2001:db8:1:2::3', 'direct'],
+  ['2001:db8::2', '2001:db8::1:2:3:4', 'lan'],
+  ['2001::1:2:3:4:5', '2001::2:2:3:4:5', 'direct'],
   ['', '', 'direct'],
 ])('the pair of %j and %j is %s', (localAddress, remoteAddress, route) => {
   const report = createReport(

@@ -2,14 +2,30 @@
 const PRIVATE_ADDRESS =
   /^(10\.|172\.(1[6-9]|2\d|3[01])\.|192\.168\.|169\.254\.)[\d.]+$|^(f[cd][\da-f]{2}|fe80):/i;
 const CANDIDATE_ADDRESS_INDEX = 4;
+const IPV6_GROUP_COUNT = 8;
 
 /** `candidateLine` is an ICE candidate attribute, as in RFC 8839. */
 export const isPrivateCandidate = candidateLine =>
   PRIVATE_ADDRESS.test(candidateLine.split(' ')[CANDIDATE_ADDRESS_INDEX]);
 
-/** The /24 of an IPv4 address, or the /64 of an IPv6 address. */
+const splitIpv6Groups = address => {
+  const [head, tail = []] = address
+    .split('::')
+    .map(part => part.split(':').filter(Boolean));
+  const zeros = Array.from(
+    {length: IPV6_GROUP_COUNT - head.length - tail.length},
+    () => '0',
+  );
+  return [...head, ...zeros, ...tail];
+};
+
+/** The /64 of an IPv6 address, or the /24 of an IPv4 address. */
 const getSubnetPrefix = address =>
-  address?.match(/^(\d+\.){3}|^([\da-f]+:){4}/i)?.[0];
+  address?.includes(':')
+    ? splitIpv6Groups(address)
+        .slice(0, IPV6_GROUP_COUNT / 2)
+        .join(':')
+    : address?.match(/^(\d+\.){3}/)?.[0];
 
 const isOnLocalNetwork = (local, remote) => {
   const prefix = getSubnetPrefix(remote.address);
