@@ -1,7 +1,8 @@
 import {z} from 'zod';
 
-import {truncateGraphemes} from '../../text/graphemes';
+import {DAY_MS, SECOND_MS} from '../../durations';
 import {getExtension, replaceExtension} from '../../text/fileNames';
+import {truncateGraphemes} from '../../text/graphemes';
 import {createNameSchema} from '../../text/schemas';
 import {filePointerSchema} from '../files/fileService';
 import {MAX_THUMBNAIL_BYTES} from '../files/mediaService';
@@ -27,6 +28,8 @@ export const createFileNotice = (conversation, blobId) => ({
 const MAX_NAME_STEM_LENGTH = 240;
 const MAX_NAME_LENGTH = 255;
 const MAX_DIMENSION = 16384;
+/** An MP4 of unknown duration states the largest integer. */
+const MAX_DURATION_SECONDS = DAY_MS / SECOND_MS - 1;
 
 const shortenName = name =>
   truncateGraphemes(replaceExtension(name, ''), MAX_NAME_STEM_LENGTH) +
@@ -47,7 +50,12 @@ export const descriptionSchema = z.object({
     .catch('application/octet-stream'),
   width: dimensionSchema,
   height: dimensionSchema,
-  durationSeconds: z.number().nonnegative().optional(),
+  durationSeconds: z
+    .number()
+    .nonnegative()
+    .max(MAX_DURATION_SECONDS)
+    .catch(0)
+    .optional(),
   waveform: z
     .array(z.int().min(0).max(MAX_LEVEL))
     .max(WAVEFORM_LENGTH)
