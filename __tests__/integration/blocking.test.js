@@ -1,11 +1,12 @@
 import {waitUntil} from '../../dev/waitUntil';
 import {
+  deliverText,
   getContact,
   listTexts,
   waitForEmptyOutboxes,
   waitForMessage,
 } from '../support/phones';
-import {deliverText, storeTextOnRelay} from '../support/security';
+import {storeTextOnRelay} from '../support/security';
 import {setUpPhones} from '../support/setUpPhones';
 
 const context = setUpPhones();

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
+import {TIMEOUT_GRACE_PERIOD_MS} from '../../dev/fakes/clock';
 import {createNodePlatform} from '../../dev/node/createNodePlatform';
 import {generateLocalDevice} from '../../src/crypto/certificate';
 import {activateDevice} from '../../src/services/account/activateDevice';
@@ -7,6 +8,7 @@ import {createClient} from '../../src/services/createClient';
 import {deriveMessageId} from '../../src/services/messaging/messageId';
 import {createPayloadDispatch} from '../../src/transport/inbox/payloadDispatch';
 import {PAYLOAD_VERSION} from '../../src/transport/payloads';
+import {disposePhones} from './phones';
 
 /** Starts a whole signed-in client that has no server. Its peers are simulated at the payload level. */
 export const createOfflinePhone = async (overrides = {}) => {
@@ -105,10 +107,8 @@ export const setUpOfflinePhone = (getOverrides = () => ({})) => {
   const context = {phone: null};
   beforeEach(async () => {
     context.phone = await createOfflinePhone(getOverrides());
+    context.phone.platform.clock.setGracePeriod(TIMEOUT_GRACE_PERIOD_MS);
   });
-  afterEach(async () => {
-    await context.phone.dispose();
-    expect(context.phone.reportedErrors).toEqual([]);
-  });
+  afterEach(() => disposePhones([context.phone]));
   return context;
 };
