@@ -1,4 +1,5 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../durations';
+import {formatCount} from './counts';
 import {getFirstName} from './names';
 
 const UNITS = [
@@ -15,8 +16,7 @@ export const formatLifetime = seconds => {
   const {name, durationMs} = UNITS.find(
     unit => lifetimeMs % unit.durationMs === 0,
   );
-  const count = lifetimeMs / durationMs;
-  return `${count} ${name}${count === 1 ? '' : 's'}`;
+  return formatCount(lifetimeMs / durationMs, name);
 };
 
 export const describeTimerChange = ({actorId, expiresInSeconds}, {getName}) => {

@@ -84,7 +84,7 @@ export const createAttachmentService = async services => {
       route !== 'relay' ||
       offers.ensureUploaded(payload.body.content.pointer.blobId),
     getFields: (transaction, {body, route}) => {
-      const needsTap =
+      const isManualDownload =
         body.pointer.sizeBytes > MAX_CELLULAR_DOWNLOAD_BYTES &&
         route !== 'lan' &&
         !platform.network.getState().hasWifi;
@@ -92,7 +92,7 @@ export const createAttachmentService = async services => {
         transaction,
         body,
         ownFiles.createFromPointer(body.pointer),
-        needsTap ? 'paused' : 'pending',
+        isManualDownload ? 'paused' : 'pending',
       );
     },
   });

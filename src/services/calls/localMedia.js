@@ -2,7 +2,7 @@ import {createSerialQueue} from '../../async/serialQueue';
 import {isCapturing} from './callState';
 
 /**
- * Keeps the microphone and camera in step with the call, and releases them when
+ * Synchronizes the microphone and camera with the call, and releases them when
  * `scope` closes. Returns `{audio, video}`, which always holds the current tracks.
  */
 export const startLocalMedia = (

@@ -3,7 +3,7 @@ import {deriveRosterHash} from './operations';
 import {isMember} from './roster';
 import {listRosterEvents} from './rosterEvents';
 
-/** Stores histories, and keeps the conversation and the outbox in step with each roster. */
+/** Stores histories, and synchronizes the conversation and the outbox with each roster. */
 export const createGroupState = ({
   platform: {sodium},
   storage,

@@ -28,7 +28,7 @@ export const createOperationReceiver = ({
     isActiveContact(sender) &&
     findInviterId(history.nodes, selfId) === sender.id;
 
-  /** A joining member takes the history on the sender's word, once it has all of it. */
+  /** A joining member trusts the sender's history without checking signatures, once it is complete. */
   const joinGroup = async (
     transaction,
     previous,

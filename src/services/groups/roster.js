@@ -38,7 +38,7 @@ export const canPromote = (roster, authorId, memberId) =>
   isMember(roster, memberId) &&
   !isAdmin(roster, memberId);
 
-/** An admin's word stands for the operations of anyone who has no more rights than that admin. */
+/** An admin can forward, without a verifiable signature, the operations of an author who has no more rights. */
 export const canVouchFor = (roster, senderId, authorId) =>
   isAdmin(roster, senderId) &&
   (canRemove(roster, senderId, authorId) ||

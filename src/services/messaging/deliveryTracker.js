@@ -6,7 +6,7 @@ import {
 import {createChatTimers} from './chatTimer';
 import {applyDeliveryUpdate, summarizeDeliveries} from './deliveryStatus';
 
-/** Keeps each outgoing message's status in step with its recipients' copies. */
+/** Derives each outgoing message's status from its recipients' copies. */
 export const createDeliveryTracker = services => {
   const {platform, outbox, timeline} = services;
   const {startCountdown} = createChatTimers(services);

@@ -19,11 +19,12 @@ export const createReadReceiptService = services => {
       messageIds: z.array(z.uuid()).max(BATCH_LENGTH),
     }),
     handle: async (transaction, {sender, body}) => {
+      // The setting disables both sending and receiving.
+      if (!storage.settings.get().readReceipts) {
+        return;
+      }
       const conversationId = body.groupId ?? sender.id;
-      // The setting works both ways: who sends no read receipts sees none.
-      for (const messageId of storage.settings.get().readReceipts
-        ? body.messageIds
-        : []) {
+      for (const messageId of body.messageIds) {
         await messaging.applyDeliveryUpdates(
           transaction,
           {conversationId, messageId},
@@ -78,9 +79,7 @@ export const createReadReceiptService = services => {
         transaction,
         conversationId,
         id,
-        {
-          status: 'read',
-        },
+        {status: 'read'},
       );
       await startCountdown(transaction, message);
     }
