@@ -147,6 +147,8 @@ export const createDownloads = async services => {
     payloadTypes.register({
       type,
       schema: fileNoticeSchema,
+      // A download continues after unblocking, and a notice is sent only once.
+      acceptsBlockedSender: true,
       handle: (transaction, {sender, body}) => {
         const download = downloads
           .list(transaction)
