@@ -76,7 +76,7 @@ describe('answers', () => {
   test('an idle connection times out', async () => {
     const {ended} = await startAnswer();
 
-    await phone.platform.clock.advance(IDLE_TIMEOUT_MS);
+    phone.platform.clock.advance(IDLE_TIMEOUT_MS);
     await ended;
 
     expect(getLastAnswer()).toMatchObject({

@@ -1,5 +1,5 @@
 // A whole client on real mDNS and TCP at the address in argv. It answers each
-// IPC message `{command, parameters}` with `{result}`, and exits at any error.
+// IPC message `{command, parameters}` with its result, and exits at any error.
 import {createMdnsDiscovery} from '../../dev/node/mdns';
 import {createNodeTcp} from '../../dev/node/tcp';
 import {runScript} from '../../dev/runScript';
@@ -23,13 +23,11 @@ runScript(async () => {
     },
   });
   process.on('message', async ({command, parameters}) =>
-    process.send({result: await COMMANDS[command](phone, parameters)}),
+    process.send(await COMMANDS[command](phone, parameters)),
   );
   process.once('disconnect', async () => {
     await phone.dispose();
     process.exit();
   });
-  process.send({
-    result: {id: phone.id, link: phone.services.contacts.getOwnLink()},
-  });
+  process.send({id: phone.id, link: phone.services.contacts.getOwnLink()});
 });

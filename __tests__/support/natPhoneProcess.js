@@ -1,10 +1,17 @@
 // Arguments: host, server URL. A whole client that the parent controls over IPC.
 import {once} from 'node:events';
 
+import {TIMEOUT_GRACE_PERIOD_MS} from '../../dev/fakes/clock';
 import {createFakeNetwork} from '../../dev/fakes/network';
 import {createNodeWebrtc} from '../../dev/node/webrtc';
 import {waitUntil} from '../../dev/waitUntil';
-import {createPhone, deliverText, waitForEmptyOutboxes} from './phones';
+import {DIRECT_TIMEOUT_MS} from '../../src/transport/direct/directAttempt';
+import {
+  createPhone,
+  deliverText,
+  waitForEmptyOutboxes,
+  waitForMessage,
+} from './phones';
 
 const [bindAddress, url] = process.argv.slice(2);
 
@@ -21,6 +28,7 @@ const COMMANDS = {
     await phone.services.contacts.addFromLink(peer.link);
     return waitForEmptyOutboxes(phone);
   },
+  waitForEmptyOutbox: phone => waitForEmptyOutboxes(phone),
   /** Resolves once the peer has answered the probe. */
   openChat: ({services: {conversations, router}}, peer) => {
     conversations.setActiveId(peer.id);
@@ -28,7 +36,13 @@ const COMMANDS = {
       () => router.getRoute(peer.id, {canWaitForDirect: true}) === 'direct',
     );
   },
-  deliverText: (phone, peer) => deliverText(phone, peer, 'hi'),
+  deliverText,
+  /** The message is already waiting for the Direct attempt when that times out. */
+  deliverTextAfterTimeout: async (phone, peer) => {
+    const {id} = await phone.services.messaging.sendText(peer.id, 'hi');
+    phone.platform.clock.advance(DIRECT_TIMEOUT_MS);
+    return waitForMessage(phone, peer.id, {id, status: 'delivered'});
+  },
 };
 
 const startPhone = async () => {
@@ -39,6 +53,7 @@ const startPhone = async () => {
       isDirectEnabled: true,
     }),
   });
+  phone.platform.clock.setGracePeriod(TIMEOUT_GRACE_PERIOD_MS);
   process.once('disconnect', () => phone.dispose().then(process.exit));
   process.on('message', async ({command, peer}) =>
     process.send(await COMMANDS[command](phone, peer)),

@@ -44,15 +44,6 @@ export const createNamespace = async parent => {
       execFileSync('nsenter', [...enterArguments, ...command.split(' ')], {
         encoding: 'utf8',
       }),
-    /** Starts Node in the namespace, with an IPC channel. */
-    spawnNode: nodeArguments =>
-      spawn(
-        'nsenter',
-        [...enterArguments, process.execPath, ...nodeArguments],
-        {
-          stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
-        },
-      ),
     close: () => holder.stdin.end(),
   };
 };

@@ -1,34 +1,16 @@
-import {once} from 'node:events';
-
+import {startScript} from '../support/namespaceScript';
 import {createLinkedNamespaces} from '../support/networkNamespaces';
 
-const children = [];
+const scripts = [];
 let namespaces = [];
 
 const startPhone = async namespace => {
-  const child = namespace.spawnNode([
-    '--require',
-    require.resolve('../../dev/register'),
-    require.resolve('../support/mdnsPhoneProcess'),
-    namespace.host,
-  ]);
-  const exited = once(child, 'exit');
-  children.push({child, exited});
-  const readResult = async () => {
-    const [reply] = await Promise.race([once(child, 'message'), exited]);
-    if (!reply?.result) {
-      throw new Error(
-        `phone at ${namespace.host} exited with ${child.exitCode}`,
-      );
-    }
-    return reply.result;
-  };
+  const script = startScript(namespace, 'mdnsPhoneProcess', [namespace.host]);
+  scripts.push(script);
   return {
-    ...(await readResult()),
-    runCommand: (command, parameters) => {
-      child.send({command, parameters});
-      return readResult();
-    },
+    ...(await script.receiveMessage()),
+    runCommand: (command, parameters) =>
+      script.sendRequest({command, parameters}),
   };
 };
 
@@ -37,12 +19,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  for (const {child, exited} of children) {
-    if (child.connected) {
-      child.disconnect();
-    }
-    await exited;
-  }
+  await Promise.all(scripts.map(script => script.stop()));
   namespaces.forEach(namespace => namespace.close());
 });
 

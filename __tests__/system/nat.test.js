@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -7,50 +6,25 @@ import {startCoturn} from '../../dev/services/coturn';
 import {startTemporaryBackend} from '../../dev/services/temporaryBackend';
 import {countRelayedEnvelopes} from '../support/direct';
 import {forwardConnections} from '../support/forwardConnections';
+import {startScript} from '../support/namespaceScript';
 import {SERVER_HOST, createNatNetwork} from '../support/natNetwork';
 
 const cleanups = [];
 let network, backend, serverUrl;
 
-/** Returns a function that sends the script a message, if one is given, and resolves with its next one. */
-const startScript = (namespace, name, scriptArguments) => {
-  const child = namespace.spawnNode([
-    '--require',
-    require.resolve('../../dev/register'),
-    require.resolve(`../support/${name}`),
-    ...scriptArguments,
-  ]);
-  const exited = once(child, 'exit');
-  cleanups.push(() => {
-    if (child.connected) {
-      child.disconnect();
-    }
-    return exited;
-  });
-  return async message => {
-    if (message) {
-      child.send(message);
-    }
-    const [reply] = await Promise.race([once(child, 'message'), exited]);
-    if (child.exitCode !== null) {
-      throw new Error(`${name} exited with status ${child.exitCode}`);
-    }
-    return reply;
-  };
-};
-
 const startPhone = async () => {
   const home = await network.addHome();
-  const callPhone = startScript(home, 'natPhoneProcess', [
-    home.host,
-    serverUrl,
-  ]);
-  const email = await callPhone();
-  const identity = await callPhone(await backend.mailSink.getLatestCode(email));
+  const script = startScript(home, 'natPhoneProcess', [home.host, serverUrl]);
+  cleanups.push(script.stop);
+  const email = await script.receiveMessage();
+  const identity = await script.sendRequest(
+    backend.mailSink.getLatestCode(email),
+  );
   return {
     home,
     identity,
-    runCommand: (command, peer) => callPhone({command, peer: peer.identity}),
+    runCommand: (command, peer) =>
+      script.sendRequest({command, peer: peer.identity}),
   };
 };
 
@@ -58,6 +32,7 @@ const startContacts = async () => {
   const [alice, bob] = await Promise.all([startPhone(), startPhone()]);
   await alice.runCommand('addContact', bob);
   await bob.runCommand('addContact', alice);
+  await alice.runCommand('waitForEmptyOutbox', bob);
   return {alice, bob};
 };
 
@@ -79,11 +54,12 @@ beforeAll(async () => {
   const {hostname: host, port} = new URL(backend.url);
   const listener = await forwardConnections({path: socketPath}, {host, port});
   cleanups.push(() => listener.close());
-  const readServerUrl = startScript(network.internet, 'forwarderProcess', [
+  const forwarder = startScript(network.internet, 'forwarderProcess', [
     SERVER_HOST,
     socketPath,
   ]);
-  serverUrl = await readServerUrl();
+  cleanups.push(forwarder.stop);
+  serverUrl = await forwarder.receiveMessage();
 });
 
 afterAll(async () => {
@@ -108,7 +84,7 @@ test('with UDP blocked, the message arrives by relay', async () => {
   alice.home.blockUdp();
 
   await alice.runCommand('openChat', bob);
-  const message = await alice.runCommand('deliverText', bob);
+  const message = await alice.runCommand('deliverTextAfterTimeout', bob);
 
   expect(message.route).toBe('relay');
 });

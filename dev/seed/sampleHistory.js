@@ -43,7 +43,7 @@ const createActions = (phones, clock) => {
       return message;
     },
     /** Without `durationMs`, the call is missed. */
-    holdCall: async (caller, callee, {media, route, durationMs}) => {
+    makeCall: async (caller, callee, {media, route, durationMs}) => {
       [caller, callee].forEach(phone => phone.platform.webrtc.setRoute(route));
       await caller.calls.initiate(callee.selfId, media);
       await waitForCallState(caller, 'ringing');
@@ -69,7 +69,7 @@ const createActions = (phones, clock) => {
 export const playSampleHistory = async (phonesByName, clock) => {
   const {sam, maya, jonas, priya, lena} = phonesByName;
   const phones = Object.values(phonesByName);
-  const {skipTime, sendText, holdCall} = createActions(phones, clock);
+  const {skipTime, sendText, makeCall} = createActions(phones, clock);
 
   for (const phone of phones) {
     await removeOwnPosts(phone);
@@ -90,19 +90,19 @@ export const playSampleHistory = async (phonesByName, clock) => {
   await sendSample(priya, maya.selfId, readSampleClip(), {
     caption: 'The lake this morning',
   });
-  await holdCall(priya, sam, {
+  await makeCall(priya, sam, {
     media: 'voice',
     route: 'relay',
     durationMs: 12 * MINUTE_MS,
   });
   await skipTime(21 * HOUR_MS + 47 * MINUTE_MS);
 
-  await holdCall(sam, jonas, {
+  await makeCall(sam, jonas, {
     media: 'video',
     route: 'direct',
     durationMs: 41 * MINUTE_MS,
   });
-  await holdCall(lena, sam, {media: 'voice'});
+  await makeCall(lena, sam, {media: 'voice'});
   await sendText(lena, maya.selfId, 'Take lots of photos!');
   await publishSamplePost(lena, {
     visibility: 'public',
@@ -137,7 +137,7 @@ export const playSampleHistory = async (phonesByName, clock) => {
   await sendText(sam, maya.selfId, 'Nearly there. Save me a bunk!', {
     replyToId: photo.id,
   });
-  await holdCall(maya, sam, {
+  await makeCall(maya, sam, {
     media: 'voice',
     route: 'lan',
     durationMs: 3 * MINUTE_MS,

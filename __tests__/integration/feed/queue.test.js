@@ -64,7 +64,7 @@ describe.each([PRIVATE, PUBLIC])('a $visibility post', filter => {
   test('whose response was lost is published once', async () => {
     await queueFailingPost(await createDraft(), LOST_RESPONSE);
 
-    await alice.platform.clock.advance(RETRY_DELAYS_MS[0]);
+    alice.platform.clock.advance(RETRY_DELAYS_MS[0]);
     await waitForEmptyQueue();
 
     expect(await loadOwnTexts()).toEqual(['once']);
@@ -106,7 +106,7 @@ test('a deleted queued post leaves the cache that a page load added it to', asyn
   await waitUntil(() => spy.mock.calls.length > 0);
   expect(await loadOwnTexts()).toHaveLength(1);
 
-  await alice.platform.clock.advance(RETRY_DELAYS_MS[1]);
+  alice.platform.clock.advance(RETRY_DELAYS_MS[1]);
   await waitForEmptyQueue();
 
   expect(await feed.listCached({authorId: alice.id})).toEqual([]);
