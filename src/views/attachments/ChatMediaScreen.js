@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 
 import {SCREEN_MARGIN} from '../../assets/spacing';
+import {openConversation} from '../../navigation/actions';
 import {listAttachments} from '../../redux/attachmentsSlice';
 import EmptyState from '../components/EmptyState';
 import ListSkeleton from '../components/ListSkeleton';
@@ -51,7 +52,7 @@ const ChatMediaScreen = ({navigation, route}) => {
     .reverse();
 
   return (
-    <Screen title="Media and files">
+    <Screen title="Media and Files">
       <SegmentedControl
         label="Kind"
         options={TABS.map(({label}, index) => ({label, value: index}))}
@@ -69,7 +70,8 @@ const ChatMediaScreen = ({navigation, route}) => {
           action={{
             label: 'Go to chat',
             variant: 'tonal',
-            onPress: () => navigation.popTo('Conversation', {conversationId}),
+            onPress: () =>
+              navigation.dispatch(openConversation(conversationId)),
           }}
         />
       )}

@@ -1,11 +1,12 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {SCREEN_MARGIN} from '../../assets/spacing';
+import {MINUTE_MS} from '../../durations';
 import {selectContact} from '../../redux/contactsSlice';
 import {
   selectConversationTitle,
+  selectIsRequest,
   selectUsedRoute,
 } from '../../redux/conversationsSlice';
 import {selectDraft} from '../../redux/draftsSlice';
@@ -13,25 +14,30 @@ import AppText from '../components/AppText';
 import Badge from '../components/Badge';
 import CountBadge from '../components/CountBadge';
 import Icon from '../components/Icon';
-import IdentityAvatar from '../components/IdentityAvatar';
 import RouteBadge from '../components/RouteBadge';
 import StatusIcon from '../components/StatusIcon';
-import Touchable from '../components/Touchable';
 import {useTypingText} from '../conversation/useTypingText';
 import {ROUTE_STYLES} from '../format/routes';
 import {formatListTime} from '../format/time';
+import {useNow} from '../hooks/useNow';
 import {usePeople} from '../hooks/usePeople';
+import {createThemedStyles} from '../theme/themeContext';
 import {getChatPreview} from './chatPreview';
+import ChatRowFrame from './ChatRowFrame';
 
-const ChatRow = ({conversation, now, onPress, onLongPress}) => {
+const ChatRow = ({conversation, onPress, onLongPress}) => {
   const {id, lastMessageAt, unread, muted} = conversation;
+  const styles = useStyles();
   const title = useSelector(state => selectConversationTitle(state, id));
-  const contact = useSelector(state => selectContact(state, id));
   const route = useSelector(state => selectUsedRoute(state, id));
-  const isRequest = contact?.relation === 'request' || conversation.isRequest;
+  const isRequest = useSelector(state => selectIsRequest(state, id));
+  const hasNewKey = useSelector(
+    state => selectContact(state, id)?.keyChangePending,
+  );
   const draft = useSelector(state => selectDraft(state, id));
   const typingText = useTypingText(id);
   const people = usePeople();
+  const time = formatListTime(lastMessageAt, useNow(MINUTE_MS));
   const preview = getChatPreview(conversation, {
     typingText,
     draft,
@@ -39,84 +45,73 @@ const ChatRow = ({conversation, now, onPress, onLongPress}) => {
     people,
   });
   const previewColor = preview.color ?? 'textSecondary';
-  const time = formatListTime(lastMessageAt, now);
   const labelParts = [
     title,
     isRequest ? 'Request' : ROUTE_STYLES[route]?.label,
     [preview.prefix, preview.text].filter(Boolean).join(' '),
     time,
     unread > 0 && `${unread} unread`,
-    contact?.keyChangePending && 'Key changed',
+    hasNewKey && 'Key changed',
     muted && 'Muted',
   ];
 
   return (
-    <Touchable
-      feedback="highlight"
+    <ChatRowFrame
+      conversationId={id}
+      title={title}
+      badge={
+        isRequest ? (
+          <Badge label="Request" />
+        ) : (
+          route && <RouteBadge route={route} />
+        )
+      }
+      time={time}
       label={labelParts.filter(Boolean).join(', ')}
-      style={styles.row}
+      accessibilityActions={[{name: 'longpress', label: 'Chat options'}]}
+      onAccessibilityAction={() => onLongPress(id)}
       onPress={() => onPress(id)}
-      onLongPress={() => onLongPress?.(id)}>
-      <IdentityAvatar id={id} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <View style={styles.title}>
-            <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
-              {title}
-            </AppText>
-            {isRequest ? (
-              <Badge label="Request" />
-            ) : (
-              route && <RouteBadge route={route} />
-            )}
-          </View>
-          <AppText variant="caption" color="textSecondary">
-            {time}
+      onLongPress={() => onLongPress(id)}>
+      <View style={styles.line}>
+        {preview.prefix && (
+          <AppText variant="secondaryStrong" color="accent">
+            {preview.prefix}
           </AppText>
-        </View>
-        <View style={styles.line}>
-          {preview.prefix && (
-            <AppText variant="secondaryStrong" color="accent">
-              {preview.prefix}
-            </AppText>
-          )}
-          {preview.status && <StatusIcon status={preview.status} size={16} />}
-          {preview.icon && (
-            <Icon name={preview.icon} size={16} color={previewColor} />
-          )}
-          <AppText
-            variant="secondary"
-            color={previewColor}
-            numberOfLines={1}
-            style={styles.preview}>
-            {preview.text}
-          </AppText>
-          {contact?.keyChangePending && (
-            <Icon name="key-alert" size={20} color="error" />
-          )}
-          {muted && (
-            <Icon name="bell-off-outline" size={18} color="textSecondary" />
-          )}
-          {unread > 0 && <CountBadge count={unread} />}
-        </View>
+        )}
+        {preview.status && <StatusIcon status={preview.status} size={16} />}
+        {preview.icon && (
+          <Icon isInline name={preview.icon} size={16} color={previewColor} />
+        )}
+        <AppText
+          variant="secondary"
+          color={previewColor}
+          numberOfLines={1}
+          style={styles.preview}>
+          {preview.text}
+        </AppText>
+        {hasNewKey && (
+          <Icon isInline name="key-alert" size={20} color="error" />
+        )}
+        {muted && (
+          <Icon
+            isInline
+            name="bell-off-outline"
+            size={18}
+            color="textSecondary"
+          />
+        )}
+        {unread > 0 && (
+          <CountBadge count={unread} style={muted && styles.mutedCount} />
+        )}
       </View>
-    </Touchable>
+    </ChatRowFrame>
   );
 };
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 11,
-  },
-  lines: {flex: 1, gap: 2},
+const useStyles = createThemedStyles(({colors}) => ({
   line: {flexDirection: 'row', alignItems: 'center', gap: 4},
-  title: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6},
-  name: {flexShrink: 1},
-  preview: {flex: 1},
-});
+  preview: {flex: 1, marginEnd: 4},
+  mutedCount: {backgroundColor: colors.textSecondary},
+}));
 
 export default memo(ChatRow);

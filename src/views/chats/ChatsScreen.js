@@ -2,7 +2,6 @@ import {useCallback, useDeferredValue, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {MINUTE_MS} from '../../durations';
 import {selectChats} from '../../redux/conversationsSlice';
 import EmptyState from '../components/EmptyState';
 import FloatingButton, {
@@ -10,16 +9,13 @@ import FloatingButton, {
 } from '../components/FloatingButton';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
-import {useNow} from '../hooks/useNow';
-import LanBanner from '../lan/LanBanner';
-import NotificationPrompt from '../notifications/NotificationPrompt';
 import ChatActionSheet from './ChatActionSheet';
 import ChatRow from './ChatRow';
+import ChatsBanner from './ChatsBanner';
 import SearchResults from './SearchResults';
 
 const ChatsScreen = ({navigation}) => {
   const chats = useSelector(selectChats);
-  const now = useNow(MINUTE_MS);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   const [menu, setMenu] = useState({conversationId: null, isVisible: false});
@@ -52,7 +48,7 @@ const ChatsScreen = ({navigation}) => {
           onPress: openAddContact,
         },
       ]}>
-      {!deferredQuery && <LanBanner hasQuietNotice />}
+      <ChatsBanner hasChats={chats.length > 0} />
       {chats.length === 0 ? (
         <EmptyState
           title="No chats yet"
@@ -65,7 +61,6 @@ const ChatsScreen = ({navigation}) => {
         />
       ) : (
         <>
-          {!deferredQuery && <NotificationPrompt />}
           <SearchField
             label="Search chats"
             value={query}
@@ -75,18 +70,18 @@ const ChatsScreen = ({navigation}) => {
             <SearchResults
               query={deferredQuery}
               chats={chats}
-              now={now}
               onOpen={openChat}
+              onOpenMenu={openMenu}
             />
           ) : (
             <FlatList
               data={chats}
               keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
               contentContainerStyle={styles.list}
               renderItem={({item}) => (
                 <ChatRow
                   conversation={item}
-                  now={now}
                   onPress={openChat}
                   onLongPress={openMenu}
                 />

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {SectionList, StyleSheet} from 'react-native';
 
+import {SCREEN_MARGIN} from '../../assets/spacing';
 import {matchesQuery} from '../../text/search';
 import EmptyState from '../components/EmptyState';
 import ListSkeleton from '../components/ListSkeleton';
@@ -11,7 +12,7 @@ import ChatRow from './ChatRow';
 import MessageResultRow from './MessageResultRow';
 
 /** The `chats` whose name matches `query`, then their matching messages. */
-const SearchResults = ({query, chats, now, onOpen}) => {
+const SearchResults = ({query, chats, onOpen, onOpenMenu}) => {
   const {getName} = usePeople();
   const {status, results, loadMore, retrySearch} = useMessageSearch(query);
   const chatIds = new Set(chats.map(({id}) => id));
@@ -22,19 +23,18 @@ const SearchResults = ({query, chats, now, onOpen}) => {
         matchesQuery(chat.title ?? getName(chat.id), query),
       ),
       renderItem: ({item}) => (
-        <ChatRow conversation={item} now={now} onPress={onOpen} />
+        <ChatRow
+          conversation={item}
+          onPress={onOpen}
+          onLongPress={onOpenMenu}
+        />
       ),
     },
     {
       key: 'Messages',
       data: results.filter(({conversationId}) => chatIds.has(conversationId)),
       renderItem: ({item}) => (
-        <MessageResultRow
-          message={item}
-          query={query}
-          now={now}
-          onPress={onOpen}
-        />
+        <MessageResultRow message={item} query={query} onPress={onOpen} />
       ),
     },
   ].filter(({data}) => data.length > 0);
@@ -76,7 +76,7 @@ const SearchResults = ({query, chats, now, onOpen}) => {
 };
 
 const styles = StyleSheet.create({
-  title: {paddingHorizontal: 16, paddingTop: 12, paddingBottom: 4},
+  title: {paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 4},
 });
 
 export default memo(SearchResults);

@@ -12,7 +12,7 @@ import {useRunAction} from '../hooks/useRunAction';
 import PrivacyNote from './PrivacyNote';
 import RouteAttemptRow from './RouteAttemptRow';
 
-const TITLE = 'Route attempts';
+const TITLE = 'Route Attempts';
 
 const DiagnosticsScreen = () => {
   const runAction = useRunAction();

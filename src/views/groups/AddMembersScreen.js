@@ -29,7 +29,7 @@ const AddMembersScreen = ({navigation, route}) => {
 
   return (
     <MemberPicker
-      title="Add members"
+      title="Add Members"
       memberIds={group?.memberIds ?? []}
       emptyMessage="All of your contacts are already in this group."
       submitLabel="Add to group"

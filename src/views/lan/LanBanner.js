@@ -2,26 +2,23 @@ import {useSelector} from 'react-redux';
 
 import {selectLan} from '../../redux/lanSlice';
 import Banner from '../components/Banner';
-import LanQuietNotice from './LanQuietNotice';
 import {LAN_STATUS_TEXT} from './lanText';
 import {useLanActions} from './useLanActions';
 
 /**
  * Says why LAN reaches nobody. A denied permission always shows; the other
  * states show while the relay is unreachable, when LAN is the only route.
+ * Otherwise it renders `fallback`.
  */
-const LanBanner = ({hasQuietNotice}) => {
-  const {status, hasContacts, isRelayUnreachable, isNoticeDismissed} =
-    useSelector(selectLan);
+const LanBanner = ({fallback}) => {
+  const {status, hasContacts, isRelayUnreachable} = useSelector(selectLan);
   const actions = useLanActions();
 
-  if (!hasContacts || status === 'connected') {
-    return null;
-  }
-  if (status !== 'permissionDenied' && !isRelayUnreachable) {
-    const isNoticeVisible =
-      hasQuietNotice && status === 'noContactsFound' && !isNoticeDismissed;
-    return isNoticeVisible ? <LanQuietNotice /> : null;
+  const needsAttention =
+    status === 'permissionDenied' ||
+    (isRelayUnreachable && status !== 'connected');
+  if (!hasContacts || !needsAttention) {
+    return fallback;
   }
 
   const {icon, tone, summary} = LAN_STATUS_TEXT[status];

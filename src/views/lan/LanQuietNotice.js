@@ -1,6 +1,8 @@
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {SCREEN_MARGIN, TOUCH_TARGET} from '../../assets/spacing';
+import {selectLan} from '../../redux/lanSlice';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import IconButton from '../components/IconButton';
@@ -10,8 +12,13 @@ import {useLanActions} from './useLanActions';
 
 const {summary} = LAN_STATUS_TEXT.noContactsFound;
 
+/** Reports a search without result, for when the relay still delivers. */
 const LanQuietNotice = () => {
+  const {status, hasContacts, isNoticeDismissed} = useSelector(selectLan);
   const {openLanScreen, dismissNotice} = useLanActions();
+  if (!hasContacts || status !== 'noContactsFound' || isNoticeDismissed) {
+    return null;
+  }
   return (
     <View style={styles.notice}>
       <Touchable label={summary} style={styles.link} onPress={openLanScreen}>

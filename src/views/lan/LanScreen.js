@@ -26,7 +26,7 @@ const LanScreen = ({navigation}) => {
       ? (PERMISSION_STATUSES[permission] ?? status)
       : status;
   return (
-    <Screen isScrollable title="LAN mode">
+    <Screen isScrollable title="LAN Mode">
       <LanStatusCard status={shownStatus} />
       <RowGroup>
         <LanModeRow />

@@ -5,13 +5,13 @@ import Banner from '../components/Banner';
 import {usePermission} from '../hooks/usePermission';
 import {useRunAction} from '../hooks/useRunAction';
 
-/** Explains the notification permission before the system prompt, until it is answered or dismissed. */
-const NotificationPrompt = () => {
+/** Explains the notification permission before the system prompt. Once answered or dismissed, it renders `fallback`. */
+const NotificationPrompt = ({fallback}) => {
   const runAction = useRunAction();
   const {notify, notificationPromptDismissed} = useSelector(selectSettings);
   const {status, requestPermission} = usePermission('notifications');
   if (status !== 'undetermined' || !notify || notificationPromptDismissed) {
-    return null;
+    return fallback;
   }
   return (
     <Banner

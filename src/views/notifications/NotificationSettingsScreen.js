@@ -35,7 +35,7 @@ const NotificationSettingsScreen = () => {
           disabled={settings.appLock}
         />
       </RowGroup>
-      {pushGateway.canDeliverInBackground && (
+      {pushGateway.canDeliverInBackground ? (
         <RowGroup title="When Lanyard is closed">
           <SettingSwitch
             name="backgroundConnection"
@@ -44,13 +44,14 @@ const NotificationSettingsScreen = () => {
             subtitle="Receive messages and calls in the background. Uses more battery."
           />
         </RowGroup>
+      ) : (
+        <NoticeCard
+          icon="information-outline"
+          tone="notice"
+          title="On iPhone, alerts need Lanyard open"
+          message="Lanyard uses no push service from Apple or Google, and iOS pauses apps in the background. Messages and missed calls arrive when you next open it."
+        />
       )}
-      <NoticeCard
-        icon="information-outline"
-        tone="notice"
-        title="On iPhone, alerts need Lanyard open"
-        message="Lanyard uses no push service from Apple or Google, and iOS pauses apps in the background. Messages and missed calls arrive when you next open it."
-      />
     </Screen>
   );
 };
