@@ -22,7 +22,7 @@ const AttachmentViewerScreen = ({navigation, route}) => {
   const {clock} = usePlatform();
   const {getName} = usePeople();
   const [messageId, setMessageId] = useState(route.params.messageId);
-  const {message} = useStoredMessage({conversationId, messageId});
+  const {message, error} = useStoredMessage({conversationId, messageId});
   const {saveFile, shareFile} = useExportActions(message?.attachment);
   const {value: entries = []} = useThunkResult(listAttachments, conversationId);
   const messageIds = entries.filter(isPicture).map(entry => entry.messageId);
@@ -54,7 +54,7 @@ const AttachmentViewerScreen = ({navigation, route}) => {
           onSwipe={changePage}
         />
       ) : (
-        <MediaView />
+        <MediaView hasFailed={Boolean(error)} />
       )}
       {Boolean(message?.body) && (
         <AppText isCentered numberOfLines={4} style={styles.caption}>

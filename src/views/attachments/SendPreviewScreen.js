@@ -36,10 +36,8 @@ const SendPreviewScreen = ({navigation, route}) => {
   const [phase, setPhase] = useState('editing');
   const item = items[index];
 
-  useDiscardGuard(
-    phase === 'editing' && caption.trim() !== '',
-    'Discard this message?',
-  );
+  // A photo or video from the camera has no other copy.
+  useDiscardGuard(phase === 'editing', 'Discard this message?');
   // Leaving removes the picked files, which are still being encrypted.
   usePreventRemove(phase === 'sending', () => {});
   useEffect(

@@ -1,6 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 
+import {selectIsCallActive} from '../../redux/callsSlice';
 import EmptyState from '../components/EmptyState';
 import {usePlatform} from '../hooks/usePlatform';
 import {useColor} from '../theme/themeContext';
@@ -8,7 +11,9 @@ import ZoomableImage from './ZoomableImage';
 
 /** Fills a ViewerFrame with an `image` or a `video`, or with a spinner until `uri` is known. Key it by what it shows. */
 const MediaView = ({kind, uri, hasFailed, onSwipe}) => {
+  const navigation = useNavigation();
   const {VideoPlayer} = usePlatform().views;
+  const isCallActive = useSelector(selectIsCallActive);
   const spinnerColor = useColor('text');
   const [isUndecodable, setIsUndecodable] = useState(false);
   const handleError = () => setIsUndecodable(true);
@@ -22,6 +27,17 @@ const MediaView = ({kind, uri, hasFailed, onSwipe}) => {
           kind === 'video' ? "Can't play this video" : "Can't show this photo"
         }
         message="It is damaged, or in a format that this phone doesn't support."
+      />
+    );
+  }
+  // On iOS, a mounted player takes the audio session and cuts the call's microphone.
+  if (kind === 'video' && isCallActive) {
+    return (
+      <EmptyState
+        icon="phone-in-talk"
+        tone="neutral"
+        title="You're on a call"
+        message="This video will play when the call ends."
       />
     );
   }
@@ -47,6 +63,7 @@ const MediaView = ({kind, uri, hasFailed, onSwipe}) => {
       uri={uri}
       label="Photo"
       onSwipe={onSwipe}
+      onDismiss={() => navigation.goBack()}
       onError={handleError}
     />
   );

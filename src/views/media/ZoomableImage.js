@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {I18nManager, Image, StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -18,6 +18,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const SWIPE_DISTANCE = 80;
+const FORWARD_DIRECTION = I18nManager.isRTL ? 1 : -1;
 
 /** Keeps the zoomed content covering a frame of `length` points. */
 const limitOffset = (offset, length, scale) => {
@@ -26,8 +27,11 @@ const limitOffset = (offset, length, scale) => {
   return clamp(offset, -limit, limit);
 };
 
-/** Pinch or double-tap to zoom. At normal size, a horizontal drag calls `onSwipe` with 1 (leftwards) or -1. */
-const ZoomableImage = ({uri, label, onSwipe, onError}) => {
+/**
+ * Pinch or double-tap to zoom. At normal size, a horizontal drag calls `onSwipe`
+ * with 1 (next) or -1, and a vertical drag calls `onDismiss`.
+ */
+const ZoomableImage = ({uri, label, onSwipe, onDismiss, onError}) => {
   const [{width, height}, setFrame] = useState({width: 0, height: 0});
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
@@ -46,20 +50,33 @@ const ZoomableImage = ({uri, label, onSwipe, onError}) => {
     },
   });
 
+  const handleSwipe = (distanceX, distanceY) => {
+    if (Math.hypot(distanceX, distanceY) < SWIPE_DISTANCE) {
+      return;
+    }
+    if (Math.abs(distanceY) > Math.abs(distanceX)) {
+      onDismiss();
+    } else {
+      onSwipe?.(FORWARD_DIRECTION * Math.sign(distanceX));
+    }
+  };
+
   const pan = usePanGesture({
     maxPointers: 1,
-    onUpdate: ({changeX, changeY}) => {
-      offsetX.set(offsetX.get() + changeX);
-      offsetY.set(limitOffset(offsetY.get() + changeY, height, scale.get()));
+    onUpdate: ({changeX, changeY, translationX, translationY}) => {
+      const isVertical = Math.abs(translationY) > Math.abs(translationX);
+      if (scale.get() > 1 || !isVertical) {
+        offsetX.set(offsetX.get() + changeX);
+      }
+      if (scale.get() > 1 || isVertical) {
+        offsetY.set(offsetY.get() + changeY);
+      }
     },
-    onDeactivate: ({translationX}) => {
+    onDeactivate: ({translationX, translationY, canceled}) => {
       offsetX.set(withTiming(limitOffset(offsetX.get(), width, scale.get())));
-      if (
-        onSwipe &&
-        scale.get() === 1 &&
-        Math.abs(translationX) > SWIPE_DISTANCE
-      ) {
-        scheduleOnRN(onSwipe, -Math.sign(translationX));
+      offsetY.set(withTiming(limitOffset(offsetY.get(), height, scale.get())));
+      if (!canceled && scale.get() === 1) {
+        scheduleOnRN(handleSwipe, translationX, translationY);
       }
     },
   });
