@@ -29,8 +29,10 @@ const SeekBar = ({waveform, position, onSeek}) => {
     runOnJS: true,
     activeOffsetX: [-4, 4],
     onUpdate: ({x}) => setDragPosition(x / width),
-    onDeactivate: ({x}) => {
-      seekTo(x / width);
+    onDeactivate: ({x, canceled}) => {
+      if (!canceled) {
+        seekTo(x / width);
+      }
       setDragPosition(null);
     },
   });

@@ -9,7 +9,6 @@ import {usePermissionGate} from '../media/usePermissionGate';
 import {createThemedStyles} from '../theme/themeContext';
 import BusyIconButton from './BusyIconButton';
 import RecordingBar from './RecordingBar';
-import {useVoiceRecording} from './useVoiceRecording';
 
 const CANCEL_DISTANCE = 100;
 const LOCK_DISTANCE = 64;
@@ -24,9 +23,10 @@ const MICROPHONE_DIALOG = {
 
 /**
  * The last child of the composer's row. Hold to record and release to send; slide
- * sideways to cancel. Sliding up, or a tap, records hands-free.
+ * sideways to cancel. Sliding up, or a tap, records hands-free. `recorder` is a
+ * result of `useVoiceRecording`.
  */
-const VoiceRecorder = ({conversationId, replyToId}) => {
+const VoiceRecorder = ({recorder}) => {
   const styles = useStyles();
   const {clock} = usePlatform();
   const microphone = usePermissionGate('microphone', MICROPHONE_DIALOG);
@@ -37,11 +37,10 @@ const VoiceRecorder = ({conversationId, replyToId}) => {
     lockRecording,
     discardRecording,
     sendRecording,
-  } = useVoiceRecording(conversationId, replyToId);
+  } = recorder;
   const touchStart = useRef(null);
   const isHolding = phase === 'holding';
   useDiscardGuard(phase === 'locked', 'Discard this recording?');
-  // Typing would replace this control with Send, and so discard the recording.
   useEffect(() => {
     if (phase === 'locked') {
       Keyboard.dismiss();

@@ -49,15 +49,16 @@ export const useVoiceRecording = (conversationId, replyToId) => {
   /** After a failure the recording stays, so that it can be sent again. */
   const sendRecording = async () => {
     setPhase('sending');
-    const item = await finishRecording();
-    if (!item) {
-      resetState();
-    } else if (item.durationSeconds < MIN_DURATION_SECONDS) {
-      showToast('Hold to record, and release to send.');
-      discardRecording();
-    } else if (
-      await runAction(sendAttachments(conversationId, [item], {replyToId}))
-    ) {
+    const isFinished = await runAction(async dispatch => {
+      const item = await finishRecording();
+      if (item?.durationSeconds >= MIN_DURATION_SECONDS) {
+        await dispatch(sendAttachments(conversationId, [item], {replyToId}));
+      } else if (item) {
+        showToast('Hold to record, and release to send.');
+        await dispatch(discardMedia([item]));
+      }
+    });
+    if (isFinished) {
       resetState();
     } else {
       setPhase('locked');

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import AttachButton from '../attachments/AttachButton';
 import CameraButton from '../attachments/CameraButton';
+import {useVoiceRecording} from '../attachments/useVoiceRecording';
 import VoiceRecorder from '../attachments/VoiceRecorder';
 import ComposerBar from '../components/ComposerBar';
 import IconButton from '../components/IconButton';
@@ -14,6 +15,9 @@ const Composer = ({conversationId}) => {
   const inputRef = useRef(null);
   const replyToId = draft.quote?.messageId;
   const target = {conversationId, replyToId};
+  const recorder = useVoiceRecording(conversationId, replyToId);
+  // A read-only field closes the keyboard, which would move a held button.
+  const isHandsFree = ['locked', 'sending'].includes(recorder.phase);
 
   useEffect(() => {
     if (replyToId) {
@@ -31,12 +35,13 @@ const Composer = ({conversationId}) => {
         label="Message"
         placeholder="Message"
         value={draft.text}
+        readOnly={isHandsFree}
         onChangeText={draft.changeText}
         leading={<AttachButton {...target} />}
         trailing={draft.isEmpty && <CameraButton {...target} />}
         action={
-          draft.isEmpty ? (
-            <VoiceRecorder {...target} />
+          draft.isEmpty || recorder.phase !== 'idle' ? (
+            <VoiceRecorder recorder={recorder} />
           ) : (
             <IconButton
               isFilled
@@ -56,4 +61,5 @@ const styles = StyleSheet.create({
   composer: {gap: 6},
 });
 
+// Not memoized: in React 19.2, `useEffectEvent` keeps its first closure inside `memo`.
 export default Composer;
