@@ -49,7 +49,10 @@ test('attachment bubbles, viewer, chat media and storage', async ({
   await sendToSam(await drawLandscape('forest'));
   await sendToSam(await drawLandscape('night', {width: 900, height: 1200}));
   await sendToSam(readSampleClip());
-  await sam.getButton('Play video').waitFor();
+  await sam
+    .getText(/^0:03$/)
+    .first()
+    .waitFor();
   await captureScreen(sam, 'attachment-pictures');
   await sam.press('Play video');
   await captureScreen(sam, 'viewer-video');

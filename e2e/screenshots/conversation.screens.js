@@ -4,13 +4,11 @@ import {
   createNumberedMessages,
   seedMessages,
 } from '../../__tests__/support/seedMessages';
-import {DAY_MS} from '../../src/durations';
+import {DAY_MS, MINUTE_MS} from '../../src/durations';
 import {MAX_MESSAGE_LENGTH} from '../../src/limits';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {exchangeLinks} from '../support/phoneDriver';
-
-const LONG_PRESS = {delay: 800};
 
 const createHistory = () => [
   {
@@ -42,6 +40,14 @@ const stallMethod = async (phone, serviceName, methodName) => {
     phone.run(() => window.rejectStalledCall(new Error('read failed')));
 };
 
+/** Sets both clocks back, so that the indicator does not expire during the screenshots. */
+const showTyping = async (phone, typist, conversationId) => {
+  typist.services.typing.reportKeystroke(conversationId);
+  typist.platform.clock.advance(-MINUTE_MS);
+  await phone.getButton(/typing…/).waitFor();
+  await phone.advanceClock(-MINUTE_MS);
+};
+
 test('a conversation and its message menu', async ({
   openPhone,
   createNodePhone,
@@ -52,7 +58,7 @@ test('a conversation and its message menu', async ({
   await seedMessages(sam, maya.id, createHistory());
   await sam.openChat('Maya Okafor');
   await maya.services.messaging.sendText(sam.id, 'Found you. No signal here');
-  await sam.getMessage('Found you').click(LONG_PRESS);
+  await sam.longPress(sam.getMessage('Found you'));
   await captureScreen(sam, 'message-menu', {isMain: true});
   await sam.press('Reply');
   await sam.getButton('Cancel reply').waitFor();
@@ -61,14 +67,13 @@ test('a conversation and its message menu', async ({
   await sam.press('Send');
   const {id} = await waitForMessage(maya, sam.id, {isOutgoing: false});
   await maya.services.reactions.toggleReaction(sam.id, id, '❤️');
-  await sam.getText('Save me a bunk').last().click(LONG_PRESS);
+  await sam.longPress(sam.getText('Save me a bunk').last());
   await sam.press('More emoji');
   await sam.getField('Search emoji').waitFor();
   await captureScreen(sam, 'emoji-picker', {isMain: true});
   await sam.getField('Search emoji').fill('tent');
   await sam.press('tent');
-  maya.services.typing.reportKeystroke(sam.id);
-  await sam.getButton(/typing…/).waitFor();
+  await showTyping(sam, maya, sam.id);
   await captureScreen(sam, 'conversation', {isMain: true});
   await sam.press(/^Reactions:/);
   await captureScreen(sam, 'message-reactions');
@@ -94,7 +99,7 @@ test('unread messages, search and chat settings', async ({
       }),
     })),
   );
-  await sam.getButton(/^Maya Okafor,/).click(LONG_PRESS);
+  await sam.longPress(sam.getButton(/^Maya Okafor,/));
   await captureScreen(sam, 'chat-menu');
   await sam.press('Mute');
   await sam.openChat('Maya Okafor');
@@ -171,8 +176,7 @@ test('a group conversation', async ({openPhone, createNodePhone}) => {
   await maya.services.disappearing.setTimer(groupId, DAY_MS / 1000);
   await sam.getText('disappear after 1 day').last().waitFor();
   await sam.sendText('The door code is 4821');
-  maya.services.typing.reportKeystroke(groupId);
-  await sam.getButton(/Maya is typing…/).waitFor();
+  await showTyping(sam, maya, groupId);
   await captureScreen(sam, 'conversation-group');
   await sam.getField('Message').fill('And the key is under');
   await sam.press('Back');

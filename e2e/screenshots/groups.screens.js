@@ -89,8 +89,10 @@ test('a request, a key change and a removal', async ({
   await createNodePhone('Jonas Berg', {email: jonas.email});
   await sam.sendText('What time do we leave?');
   await sam.getButton('Verify').waitFor();
-  await captureScreen(sam, 'group-key-change');
+  await captureScreen(sam, 'group-key-change', {isMain: true});
   await groups.removeMember(groupId, sam.id);
   await sam.getText('removed you from this group').waitFor();
   await captureScreen(sam, 'group-removed');
+  await sam.longPress(sam.getMessage('Book them'));
+  await captureScreen(sam, 'message-menu-read-only');
 });

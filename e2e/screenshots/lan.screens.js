@@ -25,6 +25,7 @@ test('LAN permission', async ({openPhone, createNodePhone}) => {
 
 test('LAN search', async ({openPhone, createNodePhone}) => {
   const sam = await openPhone('Sam Rivera');
+  await sam.setPermission('notifications', 'granted');
   await exchangeLinks(sam, await createNodePhone('Jonas Berg'));
   await sam.advanceClock(SEARCH_DURATION_MS);
   await captureScreen(sam, 'lan-quiet-notice');

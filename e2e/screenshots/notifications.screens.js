@@ -16,4 +16,11 @@ test('the notification prompt and settings', async ({
   await captureScreen(sam, 'notifications', {isMain: true});
   await sam.setPermission('notifications', 'denied');
   await captureScreen(sam, 'notifications-denied');
+  await sam.setPermission('notifications', 'granted');
+  await sam.press('Back');
+  await sam.run(({platform}) => {
+    platform.pushGateway.canDeliverInBackground = false;
+  });
+  await sam.press(/^Notifications/);
+  await captureScreen(sam, 'notifications-iphone');
 });

@@ -6,7 +6,9 @@ import {
 } from '@testing-library/react-native';
 
 import {setUpViews} from '../../support/renderView';
+import * as rowModule from '../../../src/views/chats/ChatRowFrame';
 import ChatsScreen from '../../../src/views/chats/ChatsScreen';
+import {pressButton} from '../../support/pressButton';
 
 const context = setUpViews();
 
@@ -17,9 +19,6 @@ const openChats = async (text = 'Boarding the ferry') => {
   await context.renderScreen(ChatsScreen);
   return message;
 };
-
-const pressButton = async label =>
-  userEvent.press(await screen.findByLabelText(label));
 
 const chooseFromMenu = async label => {
   await fireEventAsync(screen.getByLabelText(/^Maya Okafor,/), 'longPress');
@@ -40,7 +39,7 @@ test('a message result opens its chat at that message', async () => {
   ]);
 });
 
-test('a removed message leaves the results on screen', async () => {
+test('a deleted message is removed from the results', async () => {
   const {id, conversationId} = await openChats();
   await enterQuery('ferry');
   await screen.findByText('Messages');
@@ -60,7 +59,7 @@ test('a failed search can be tried again', async () => {
     .mockRejectedValueOnce(new Error('read failed'));
   await enterQuery('ferry');
 
-  await userEvent.press(await screen.findByText('Try again'));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Messages')).toBeOnTheScreen();
   expect(reportedErrors.splice(0)).toHaveLength(1);
@@ -84,6 +83,20 @@ test.each(['🇳🇴', '👨‍👩‍👧‍👦'])(
     expect(screen.getByText(`a${emoji.repeat(119)}`)).toBeOnTheScreen();
   },
 );
+
+test("a new message renders only its chat's row", async () => {
+  const renderRow = jest.spyOn(rowModule, 'default');
+  const jonasId = await context.phone.addContact('Jonas Berg');
+  await context.phone.receiveText(jonasId, 'First');
+  await openChats();
+  renderRow.mockClear();
+
+  await act(() => context.phone.receiveText(jonasId, 'Second'));
+
+  expect(new Set(renderRow.mock.calls.map(([{title}]) => title))).toEqual(
+    new Set(['Jonas Berg']),
+  );
+});
 
 test('Mute marks the chat as muted', async () => {
   await openChats();

@@ -1,26 +1,30 @@
-import {fireEventAsync, screen, userEvent} from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 
 import {setUpViews} from '../../support/renderView';
 import ConversationScreen from '../../../src/views/conversation/ConversationScreen';
+import {pressButton} from '../../support/pressButton';
 
 const TEXT = 'The map is at example.com/map';
 const context = setUpViews();
+let conversationId;
 
 beforeEach(async () => {
-  const conversationId = await context.phone.addContact('Maya Okafor');
+  conversationId = await context.phone.addContact('Maya Okafor');
   await context.phone.receiveText(conversationId, TEXT);
   await context.renderScreen(ConversationScreen, {conversationId});
 });
 
-const pressButton = async label =>
-  userEvent.press(await screen.findByLabelText(label));
-
 /** Acts on the oldest message, which the inverted list renders last. */
+const openMenu = async () =>
+  fireEventAsync((await screen.findAllByTestId('message')).at(-1), 'longPress');
+
 const chooseFromMenu = async label => {
-  await fireEventAsync(
-    (await screen.findAllByTestId('message')).at(-1),
-    'longPress',
-  );
+  await openMenu();
   await pressButton(label);
 };
 
@@ -81,6 +85,20 @@ test('a tap on the reactions shows who reacted', async () => {
   await pressButton('Reactions: 👍 1');
 
   expect(await screen.findByLabelText('You, Tap to remove')).toBeOnTheScreen();
+});
+
+test("a blocked contact's message offers no reply or reaction", async () => {
+  const {storage} = context.phone.services;
+  await act(() =>
+    storage.transact(transaction =>
+      storage.contacts.update(transaction, conversationId, {blocked: true}),
+    ),
+  );
+
+  await openMenu();
+
+  expect(screen.getByLabelText('Copy')).toBeOnTheScreen();
+  expect(screen.queryAllByLabelText(/^(Reply|React with)/)).toEqual([]);
 });
 
 test('a tap on a link opens it', async () => {

@@ -2,7 +2,7 @@ import {screen, userEvent} from '@testing-library/react-native';
 
 import {setUpViews} from '../../support/renderView';
 import {MAX_GROUP_MEMBERS} from '../../../src/limits';
-import GroupFooter from '../../../src/views/groups/GroupFooter';
+import ConversationFooter from '../../../src/views/conversation/ConversationFooter';
 import GroupInfoScreen from '../../../src/views/groups/GroupInfoScreen';
 import MemberPicker from '../../../src/views/groups/MemberPicker';
 import NameGroupScreen from '../../../src/views/groups/NameGroupScreen';
@@ -90,7 +90,9 @@ test("a blocked member's new key, which holds their copies, can be accepted", as
     }),
   );
 
-  await context.renderView(<GroupFooter conversationId={conversationId} />);
+  await context.renderView(
+    <ConversationFooter conversationId={conversationId} />,
+  );
 
   expect(screen.getByLabelText('Accept')).toBeOnTheScreen();
 });

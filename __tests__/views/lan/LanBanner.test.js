@@ -1,9 +1,11 @@
 import {setUpViews} from '../../support/renderView';
 
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
+import {selectSettings} from '../../../src/redux/settingsSlice';
 import {SEARCH_DURATION_MS} from '../../../src/services/lan/lanService';
 import LanBanner from '../../../src/views/lan/LanBanner';
+import {pressButton} from '../../support/pressButton';
 import {joinWifi, waitForLanStatus} from '../../support/wifi';
 
 const context = setUpViews();
@@ -11,16 +13,14 @@ const context = setUpViews();
 const renderOnWifi = async (permission, expectedStatus) => {
   const {phone} = context;
   phone.platform.permissions.setStatus('localNetwork', permission);
-  await joinWifi(phone);
   await phone.addContact('Maya');
+  await joinWifi(phone);
   await waitForLanStatus(phone, expectedStatus);
   await context.renderView(<LanBanner />);
 };
 
 const finishSearch = () =>
   act(async () => context.phone.platform.clock.advance(SEARCH_DURATION_MS));
-
-const pressButton = name => userEvent.press(screen.getByRole('button', {name}));
 
 test('shows nothing before the first contact', async () => {
   await joinWifi(context.phone);
@@ -74,5 +74,5 @@ test('offers to turn LAN mode on while the relay is unreachable', async () => {
 
   await pressButton('Turn on');
 
-  expect(await screen.findByText(/Looking for contacts/)).toBeOnTheScreen();
+  expect(selectSettings(context.store.getState()).lanMode).toBe(true);
 });

@@ -1,6 +1,8 @@
 import {useState} from 'react';
 
+import {MAX_ATTACHMENT_BYTES} from '../../limits';
 import ActionSheet from '../components/ActionSheet';
+import {formatFileSize} from '../format/fileSize';
 import BusyIconButton from './BusyIconButton';
 import {useAttachmentPicker} from './useAttachmentPicker';
 
@@ -20,7 +22,7 @@ const AttachButton = ({conversationId, replyToId}) => {
       <ActionSheet
         isVisible={isMenuVisible}
         title="Attach"
-        message="Up to 100 MB each. Photos and videos are sent without their location. Choose Files to keep a photo's full quality."
+        message={`Up to ${formatFileSize(MAX_ATTACHMENT_BYTES)} each. Photos and videos are sent without their location. Choose Files to keep a photo's full quality.`}
         actions={[
           {
             icon: 'image-multiple',

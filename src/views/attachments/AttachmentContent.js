@@ -14,7 +14,7 @@ const COMPONENTS = {
 };
 
 /** A bubble's attachment, with its caption and time. */
-const AttachmentContent = ({message, onLongPress}) => {
+const AttachmentContent = ({message, continuesGroup, onLongPress}) => {
   const Attachment = COMPONENTS[message.kind];
   const {width, height} = message.attachment;
   const hasCaption = Boolean(message.body);
@@ -22,6 +22,7 @@ const AttachmentContent = ({message, onLongPress}) => {
     <View style={[styles.content, height > width && styles.portrait]}>
       <Attachment
         message={message}
+        continuesGroup={continuesGroup}
         meta={!hasCaption && <MessageMeta message={message} />}
         onLongPress={onLongPress}
       />

@@ -7,9 +7,10 @@ import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import IconButton from '../components/IconButton';
 import Touchable from '../components/Touchable';
+import {getDetailColor} from '../conversation/bubbleStyle';
 import {formatFileSize} from '../format/fileSize';
 import {createThemedStyles} from '../theme/themeContext';
-import {getDetailColor, getFileIcon} from './attachmentFormat';
+import {getFileIcon} from './attachmentFormat';
 import {useExportActions} from './useExportActions';
 import {useTransfer} from './useTransfer';
 

@@ -3,12 +3,12 @@ import {View} from 'react-native';
 import {RADII} from '../../assets/spacing';
 import {getFirstName} from '../../text/names';
 import AppText from '../components/AppText';
+import {getDetailColor} from '../conversation/bubbleStyle';
 import {formatListTime} from '../format/time';
 import {usePeople} from '../hooks/usePeople';
 import {usePlatform} from '../hooks/usePlatform';
 import {useStoredMessage} from '../hooks/useStoredMessage';
 import {createThemedStyles} from '../theme/themeContext';
-import {getDetailColor} from './attachmentFormat';
 import FileAttachment from './FileAttachment';
 import VoiceAttachment from './VoiceAttachment';
 

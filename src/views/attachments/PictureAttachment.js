@@ -5,13 +5,14 @@ import {RADII} from '../../assets/spacing';
 import {formatDuration} from '../../text/duration';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
+import {getBubbleCorners} from '../conversation/bubbleStyle';
 import {createThemedStyles} from '../theme/themeContext';
 import AttachmentImage from './AttachmentImage';
 import PictureLabel from './PictureLabel';
 import TransferButton from './TransferButton';
 import {useTransfer} from './useTransfer';
 
-const MARGIN = 3;
+const INSET = 3;
 // Beyond these, a long screenshot or a panorama is cropped.
 const MIN_ASPECT_RATIO = 9 / 16;
 const MAX_ASPECT_RATIO = 2.4;
@@ -20,11 +21,11 @@ const getAspectRatio = ({width = 1, height = 1}) =>
   Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, width / height));
 
 /** A photo or video in a bubble. It has its final size before the download starts. */
-const PictureAttachment = ({message, meta, onLongPress}) => {
+const PictureAttachment = ({message, continuesGroup, meta, onLongPress}) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const transfer = useTransfer(message);
-  const {id: messageId, conversationId, attachment} = message;
+  const {id: messageId, conversationId, isOutgoing, attachment} = message;
   const isVideo = message.kind === 'video';
 
   const openViewer = () =>
@@ -32,59 +33,62 @@ const PictureAttachment = ({message, meta, onLongPress}) => {
     navigation.navigate('AttachmentViewer', {conversationId, messageId});
 
   return (
-    <View
-      style={[
-        styles.frame,
-        !meta && styles.aboveCaption,
-        {aspectRatio: getAspectRatio(attachment)},
-      ]}>
-      <Touchable
-        label={isVideo ? 'Play video' : 'View photo'}
-        style={styles.picture}
-        onPress={openViewer}
-        onLongPress={onLongPress}>
-        <AttachmentImage message={message} />
-      </Touchable>
-      {transfer && (
-        <PictureLabel
-          icon={transfer.isError && 'alert-circle'}
-          text={transfer.text}
-        />
-      )}
-      {transfer?.action && (
-        <TransferButton transfer={transfer} color="white" fill="scrim" />
-      )}
-      {isVideo && !transfer && (
-        <>
+    <View style={[styles.inset, !meta && styles.insetAboveCaption]}>
+      <View
+        style={[
+          styles.frame,
+          getBubbleCorners({isOutgoing, continuesGroup, inset: INSET}),
+          !meta && styles.aboveCaption,
+          {aspectRatio: getAspectRatio(attachment)},
+        ]}>
+        <Touchable
+          label={isVideo ? 'Play video' : 'View photo'}
+          style={styles.picture}
+          onPress={openViewer}
+          onLongPress={onLongPress}>
+          <AttachmentImage message={message} />
+        </Touchable>
+        {transfer && (
           <PictureLabel
-            text={formatDuration(attachment.durationSeconds ?? 0)}
+            icon={transfer.isError && 'alert-circle'}
+            text={transfer.text}
           />
-          <View style={styles.playBadge}>
-            <Icon name="play" size={32} color="white" />
+        )}
+        {transfer?.action && (
+          <TransferButton transfer={transfer} color="white" fill="scrim" />
+        )}
+        {isVideo && !transfer && (
+          <>
+            <PictureLabel
+              text={formatDuration(attachment.durationSeconds ?? 0)}
+            />
+            <View style={styles.playBadge}>
+              <Icon name="play" size={32} color="white" />
+            </View>
+          </>
+        )}
+        {meta && (
+          <View style={[styles.meta, isOutgoing && styles.outgoingMeta]}>
+            {meta}
           </View>
-        </>
-      )}
-      {meta && (
-        <View style={[styles.meta, message.isOutgoing && styles.outgoingMeta]}>
-          {meta}
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 };
 
 const useStyles = createThemedStyles(({colors}) => ({
+  // Not a margin on `frame`: with an aspectRatio, Yoga would narrow the picture on a phone.
+  inset: {padding: INSET},
+  insetAboveCaption: {paddingBottom: 0},
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
-    margin: MARGIN,
     overflow: 'hidden',
-    borderRadius: RADII.bubble - MARGIN,
   },
   aboveCaption: {
-    marginBottom: 0,
-    borderBottomLeftRadius: MARGIN,
-    borderBottomRightRadius: MARGIN,
+    borderBottomStartRadius: INSET,
+    borderBottomEndRadius: INSET,
   },
   picture: {position: 'absolute', inset: 0},
   playBadge: {

@@ -10,7 +10,7 @@ const PictureLabel = ({icon, text}) => {
   const styles = useStyles();
   return (
     <View style={styles.label}>
-      {icon && <Icon name={icon} size={14} color="white" />}
+      {icon && <Icon isInline name={icon} size={14} color="white" />}
       <AppText variant="captionStrong" color="white" style={styles.text}>
         {text}
       </AppText>

@@ -15,11 +15,3 @@ export const isPicture = ({kind}) => kind === 'image' || kind === 'video';
 
 export const getThumbnailUri = thumbnail =>
   `data:image/jpeg;base64,${thumbnail}`;
-
-/** The secondary text colour that is legible on the message's bubble. */
-export const getDetailColor = (message, transfer) => {
-  if (transfer?.isError) {
-    return 'error';
-  }
-  return message.isOutgoing ? 'outgoingTextSecondary' : 'textSecondary';
-};

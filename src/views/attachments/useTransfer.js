@@ -5,8 +5,7 @@ import {
   resumeDownload,
   selectTransferPercentage,
 } from '../../redux/attachmentsSlice';
-import {selectContact} from '../../redux/contactsSlice';
-import {selectConversation} from '../../redux/conversationsSlice';
+import {selectIsRequest} from '../../redux/conversationsSlice';
 import {deleteMessage} from '../../redux/messagesSlice';
 import {formatFileSize, formatPartialSize} from '../format/fileSize';
 import {useFeedback} from '../hooks/useFeedback';
@@ -31,6 +30,7 @@ const CANCEL_QUESTION = {
   title: 'Stop sending?',
   message: 'The message will be deleted from this chat.',
   confirmLabel: 'Stop sending',
+  cancelLabel: 'Keep',
   isDestructive: true,
 };
 
@@ -40,10 +40,8 @@ export const useTransfer = message => {
   const runAction = useRunAction();
   const {confirmAction} = useFeedback();
   const percentage = useSelector(state => selectTransferPercentage(state, id));
-  const isRequest = useSelector(
-    state =>
-      selectConversation(state, message.conversationId)?.isRequest ||
-      selectContact(state, message.conversationId)?.relation === 'request',
+  const isRequest = useSelector(state =>
+    selectIsRequest(state, message.conversationId),
   );
 
   const cancelSending = async () =>

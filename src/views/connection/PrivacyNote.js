@@ -9,7 +9,7 @@ const PrivacyNote = ({children}) => (
     color="textSecondary"
     isCentered
     style={styles.note}>
-    <Icon name="lock" size={13} color="textSecondary" /> {children}
+    <Icon isInline name="lock" size={13} color="textSecondary" /> {children}
   </AppText>
 );
 

@@ -1,4 +1,4 @@
-// Words a result of `useConnection`.
+// Formats a result of `useConnection` for display.
 import {formatCount} from '../../text/counts';
 import {getErrorText} from '../format/errorText';
 
@@ -13,11 +13,14 @@ export const getStatusText = ({route, isGroup, memberCount, waitingCount}) => {
   return route === 'lan' ? 'On this Wi-Fi' : null;
 };
 
-const getQueuedMessage = waitingCount =>
-  [
-    'You can still write. Messages will send by themselves.',
-    'Your message is saved and will send by itself.',
-  ][waitingCount] ?? 'Your messages are saved and will send by themselves.';
+const getQueuedMessage = waitingCount => {
+  if (waitingCount === 0) {
+    return 'You can still write. Messages will send by themselves.';
+  }
+  return waitingCount === 1
+    ? 'Your message is saved and will send by itself.'
+    : 'Your messages are saved and will send by themselves.';
+};
 
 /** Returns the `{title, message}` of the connection sheet. */
 export const describeConnection = ({

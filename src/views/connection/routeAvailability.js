@@ -5,7 +5,7 @@ import {formatNextAttempt} from '../outbox/outboxText';
 
 const CONTACTS_ONLY = {text: 'Only for people in your contacts'};
 
-const LAN_OBSTACLES = {
+const LAN_STATES = {
   disabled: {text: 'LAN mode is off', action: 'enableLan'},
   noNetwork: {text: 'Needs Wi-Fi'},
   permissionUndetermined: {
@@ -31,7 +31,7 @@ const describeLan = ({canUseLinks, isGroup, lanCount, lanStatus}) => {
     };
   }
   return (
-    LAN_OBSTACLES[lanStatus] ?? {
+    LAN_STATES[lanStatus] ?? {
       text: isGroup ? 'No members on this Wi-Fi' : 'Not found on this Wi-Fi',
       action: 'searchLan',
     }

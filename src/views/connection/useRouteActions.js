@@ -1,28 +1,26 @@
 import {tryDirectNow, trySendingNow} from '../../redux/connectionSlice';
-import {requestLanPermission, searchLanAgain} from '../../redux/lanSlice';
 import {updateSettings} from '../../redux/settingsSlice';
-import {usePlatform} from '../hooks/usePlatform';
 import {useRunAction} from '../hooks/useRunAction';
+import {useLanActions} from '../lan/useLanActions';
 
 /** Returns `{label, onPress}` for each action that `describeRoutes` can name. */
 export const useRouteActions = conversationId => {
-  const {permissions} = usePlatform();
+  const lan = useLanActions();
   const runAction = useRunAction();
-  const createAction = (label, thunk) => ({
-    label,
-    onPress: () => runAction(thunk),
-  });
+
+  const retryDirect = () => runAction(tryDirectNow(conversationId));
+  const enableDirect = async () =>
+    (await runAction(updateSettings({hideIpAddress: false}))) && retryDirect();
+  const retrySending = () => runAction(trySendingNow(null));
+
   return {
-    enableLan: createAction('Turn on', updateSettings({lanMode: true})),
-    requestLanPermission: createAction('Allow', requestLanPermission()),
-    openSystemSettings: createAction('Allow', () => permissions.openSettings()),
-    searchLan: createAction('Search', searchLanAgain()),
-    enableDirect: createAction('Turn on', async dispatch => {
-      await dispatch(updateSettings({hideIpAddress: false}));
-      dispatch(tryDirectNow(conversationId));
-    }),
-    retryDirect: createAction('Try again', tryDirectNow(conversationId)),
-    reconnectRelay: createAction('Reconnect', trySendingNow(null)),
-    sendNow: createAction('Try now', trySendingNow(null)),
+    enableLan: {label: 'Turn on', onPress: lan.enableLanMode},
+    requestLanPermission: {label: 'Allow', onPress: lan.requestPermission},
+    openSystemSettings: {label: 'Allow', onPress: lan.openSystemSettings},
+    searchLan: {label: 'Search', onPress: lan.searchAgain},
+    enableDirect: {label: 'Turn on', onPress: enableDirect},
+    retryDirect: {label: 'Try again', onPress: retryDirect},
+    reconnectRelay: {label: 'Reconnect', onPress: retrySending},
+    sendNow: {label: 'Try now', onPress: retrySending},
   };
 };

@@ -1,33 +1,63 @@
+import {memo} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {selectContact} from '../../redux/contactsSlice';
-import {selectIsHeldByKeyChange} from '../../redux/verification';
+import {selectConversation} from '../../redux/conversationsSlice';
+import {selectHeldMember} from '../../redux/groups';
 import ContactRequestCard from '../contacts/ContactRequestCard';
-import GroupFooter from '../groups/GroupFooter';
+import FormerMemberCard from '../groups/FormerMemberCard';
+import GroupRequestCard from '../groups/GroupRequestCard';
 import BlockedCard from '../security/BlockedCard';
 import KeyChangeCard from '../security/KeyChangeCard';
 import Composer from './Composer';
+import {selectWriteRestriction} from './writeRestriction';
 
-/** The composer, or the card that says why the user cannot write. */
+const HELD_MEMBER_TEXT =
+  'Everyone else still gets your messages. Theirs wait until you verify or accept it.';
+
+/** The composer, or the card that says why the user cannot write. A member's new key shows both. */
 const ConversationFooter = ({conversationId}) => {
   const contact = useSelector(state => selectContact(state, conversationId));
-  const isHeldByKeyChange = useSelector(state =>
-    selectIsHeldByKeyChange(state, conversationId),
+  const restriction = useSelector(state =>
+    selectWriteRestriction(state, conversationId),
   );
-  const composer = <Composer conversationId={conversationId} />;
+  const group = useSelector(
+    state => restriction && selectConversation(state, conversationId),
+  );
+  const heldMember = useSelector(
+    state => !contact && selectHeldMember(state, conversationId),
+  );
+  const card = restriction
+    ? {
+        blocked: <BlockedCard contact={contact} />,
+        contactRequest: <ContactRequestCard contact={contact} />,
+        keyChange: <KeyChangeCard contact={contact} />,
+        formerMember: <FormerMemberCard group={group} />,
+        groupRequest: <GroupRequestCard group={group} />,
+      }[restriction]
+    : heldMember && (
+        <KeyChangeCard contact={heldMember} message={HELD_MEMBER_TEXT} />
+      );
 
-  // Only a direct chat has a contact's id.
-  if (!contact) {
-    return <GroupFooter conversationId={conversationId} composer={composer} />;
-  }
-
-  if (contact.blocked) {
-    return <BlockedCard contact={contact} />;
-  }
-  if (contact.relation === 'request') {
-    return <ContactRequestCard contact={contact} />;
-  }
-  return isHeldByKeyChange ? <KeyChangeCard contact={contact} /> : composer;
+  return (
+    <>
+      {card && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.card}>
+          {card}
+        </ScrollView>
+      )}
+      {!restriction && <Composer conversationId={conversationId} />}
+    </>
+  );
 };
 
-export default ConversationFooter;
+const styles = StyleSheet.create({
+  // It scrolls when the keyboard or large text leaves too little height.
+  card: {flexGrow: 0},
+});
+
+export default memo(ConversationFooter);

@@ -5,8 +5,8 @@ import {useSelector} from 'react-redux';
 import {RADII} from '../../assets/spacing';
 import {selectContact} from '../../redux/contactsSlice';
 import {
-  selectConversation,
   selectConversationTitle,
+  selectIsGroup,
 } from '../../redux/conversationsSlice';
 import {isActiveContact} from '../../storage/contactRepository';
 import {useCallActions} from '../calls/useStartCall';
@@ -22,9 +22,7 @@ const ConversationHeader = ({conversationId}) => {
   const title = useSelector(state =>
     selectConversationTitle(state, conversationId),
   );
-  const isGroup = useSelector(
-    state => selectConversation(state, conversationId)?.type === 'group',
-  );
+  const isGroup = useSelector(state => selectIsGroup(state, conversationId));
   const canCall = useSelector(state =>
     isActiveContact(selectContact(state, conversationId)),
   );

@@ -8,6 +8,7 @@ import ConversationFooter from './ConversationFooter';
 import ConversationHeader from './ConversationHeader';
 import MessageHistory from './MessageHistory';
 import {useChatSearch} from './useChatSearch';
+import {useHighlightTimeout} from './useHighlightTimeout';
 import {useOpenConversation} from './useOpenConversation';
 
 /** Takes `conversationId`, and optionally a `messageId` to jump to or `isSearching`. */
@@ -15,6 +16,7 @@ const ConversationScreen = ({route}) => {
   const {conversationId, messageId, isSearching} = route.params;
   const search = useChatSearch(conversationId, isSearching);
   useOpenConversation(conversationId, messageId);
+  useHighlightTimeout(conversationId, search.results.length > 0);
 
   const header = isSearching ? (
     <ChatSearchHeader search={search} />
@@ -37,7 +39,7 @@ const ConversationScreen = ({route}) => {
 };
 
 const styles = StyleSheet.create({
-  footer: {paddingHorizontal: 10, paddingVertical: 8},
+  footer: {flexShrink: 1, gap: 8, paddingHorizontal: 10, paddingVertical: 8},
 });
 
 export default ConversationScreen;

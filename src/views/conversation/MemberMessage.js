@@ -2,17 +2,19 @@ import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {selectConversation} from '../../redux/conversationsSlice';
+import {selectIsGroup} from '../../redux/conversationsSlice';
 import IdentityAvatar from '../components/IdentityAvatar';
 import Touchable from '../components/Touchable';
 import MessageBubble from './MessageBubble';
 import Reactions from './Reactions';
-import RetryButton from './RetryButton';
+import SendFailure from './SendFailure';
 import SwipeToReply from './SwipeToReply';
 import {useMessageActions} from './useMessageActions';
 
 const AVATAR_SIZE = 30;
-const LONG_PRESS_DELAY_MS = 350;
+/** A touch that becomes a scroll within this time does not dim the bubble. */
+const PRESS_DELAY_MS = 100;
+const LONG_PRESS_DELAY_MS = 300;
 
 /** A bubble with its gestures, reactions and, in a group, its sender. */
 const MemberMessage = ({message, startsGroup, endsGroup}) => {
@@ -20,16 +22,16 @@ const MemberMessage = ({message, startsGroup, endsGroup}) => {
   const actions = useMessageActions();
   const bubbleRef = useRef(null);
   const showsSender = useSelector(
-    state =>
-      !isOutgoing &&
-      selectConversation(state, conversationId)?.type === 'group',
+    state => !isOutgoing && selectIsGroup(state, conversationId),
   );
   const hasReactions = Object.keys(message.reactions ?? {}).length > 0;
   const lineStyle = [styles.line, isOutgoing && styles.outgoing];
   const openMenu = () => actions.openMenu(message, bubbleRef);
 
   return (
-    <SwipeToReply onReply={() => actions.startReply(message)}>
+    <SwipeToReply
+      isEnabled={actions.canWrite}
+      onReply={() => actions.startReply(message)}>
       <View style={lineStyle}>
         {showsSender && (
           <View style={styles.avatar}>
@@ -43,13 +45,14 @@ const MemberMessage = ({message, startsGroup, endsGroup}) => {
           // A screen reader reaches the controls inside only if the bubble is not one element.
           accessible={message.kind === 'text' && !message.quote}
           accessibilityActions={[{name: 'longpress', label: 'Message options'}]}
+          unstable_pressDelay={PRESS_DELAY_MS}
           delayLongPress={LONG_PRESS_DELAY_MS}
           style={styles.bubble}
           onAccessibilityAction={openMenu}
           onLongPress={openMenu}>
           <MessageBubble
             message={message}
-            hasTail={endsGroup}
+            continuesGroup={!startsGroup}
             hasSenderName={showsSender && startsGroup}
             onLongPress={openMenu}
             onQuotePress={() => actions.jumpToQuote(message)}
@@ -65,7 +68,7 @@ const MemberMessage = ({message, startsGroup, endsGroup}) => {
           />
         </View>
       )}
-      {message.status === 'failed' && <RetryButton message={message} />}
+      {message.status === 'failed' && <SendFailure message={message} />}
     </SwipeToReply>
   );
 };

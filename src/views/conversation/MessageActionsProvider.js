@@ -13,17 +13,22 @@ import {useRunAction} from '../hooks/useRunAction';
 import MessageMenu from './MessageMenu';
 import ReactionsSheet from './ReactionsSheet';
 import {MessageActionsContext} from './useMessageActions';
+import {selectWriteRestriction} from './writeRestriction';
 
-/** Hosts the overlays that act on one message. Its context value is constant, so no row renders for them. */
+/** Hosts the overlays that act on one message. Opening one leaves the context value unchanged, so no row renders. */
 const MessageActionsProvider = ({conversationId, children}) => {
   const runAction = useRunAction();
   const [selection, setSelection] = useState({});
   const message = useSelector(state =>
     selectWindowMessage(state, conversationId, selection.messageId),
   );
+  const canWrite = useSelector(
+    state => !selectWriteRestriction(state, conversationId),
+  );
 
   const actions = useMemo(
     () => ({
+      canWrite,
       openMenu: ({id}, anchorRef) => {
         Keyboard.dismiss();
         setSelection({overlay: 'menu', messageId: id, anchorRef});
@@ -34,7 +39,7 @@ const MessageActionsProvider = ({conversationId, children}) => {
       jumpToQuote: ({quote}) =>
         runAction(jumpToMessage(conversationId, quote.messageId)),
     }),
-    [conversationId, runAction],
+    [canWrite, conversationId, runAction],
   );
 
   const setOverlay = overlay =>

@@ -1,26 +1,29 @@
 import {View} from 'react-native';
 
-import {RADII} from '../../assets/spacing';
+import AttachmentContent from '../attachments/AttachmentContent';
 import Touchable from '../components/Touchable';
 import {createThemedStyles} from '../theme/themeContext';
-import MessageContent from './MessageContent';
+import {getBubbleCorners} from './bubbleStyle';
+import MessageText from './MessageText';
 import Quote from './Quote';
 import SenderName from './SenderName';
 
 const MessageBubble = ({
   message,
-  hasTail,
+  continuesGroup,
   hasSenderName,
   onLongPress,
   onQuotePress,
 }) => {
   const styles = useStyles();
-  const sideStyles = message.isOutgoing
-    ? [styles.outgoing, hasTail && styles.outgoingTail]
-    : [styles.incoming, hasTail && styles.incomingTail];
+  const {isOutgoing} = message;
   const hasHeader = hasSenderName || Boolean(message.quote);
   return (
-    <View style={[styles.bubble, sideStyles]}>
+    <View
+      style={[
+        isOutgoing ? styles.outgoing : styles.incoming,
+        getBubbleCorners({isOutgoing, continuesGroup}),
+      ]}>
       {hasHeader && (
         <View
           style={[styles.header, message.kind === 'text' && styles.aboveText]}>
@@ -35,17 +38,22 @@ const MessageBubble = ({
           )}
         </View>
       )}
-      <MessageContent message={message} onLongPress={onLongPress} />
+      {message.attachment ? (
+        <AttachmentContent
+          message={message}
+          continuesGroup={continuesGroup && !hasHeader}
+          onLongPress={onLongPress}
+        />
+      ) : (
+        <MessageText message={message} onLongPress={onLongPress} />
+      )}
     </View>
   );
 };
 
 const useStyles = createThemedStyles(({colors}) => ({
-  bubble: {overflow: 'hidden', borderRadius: RADII.bubble},
   incoming: {backgroundColor: colors.surface},
   outgoing: {backgroundColor: colors.outgoingBubble},
-  incomingTail: {borderBottomStartRadius: RADII.bubbleTail},
-  outgoingTail: {borderBottomEndRadius: RADII.bubbleTail},
   header: {gap: 4, paddingHorizontal: 8, paddingTop: 8},
   aboveText: {marginBottom: -5},
 }));

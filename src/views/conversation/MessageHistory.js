@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 
 import {
@@ -53,4 +54,4 @@ const MessageHistory = ({conversationId}) => {
   );
 };
 
-export default MessageHistory;
+export default memo(MessageHistory);

@@ -10,11 +10,13 @@ import MenuCard from './MenuCard';
 import MessageBubble from './MessageBubble';
 import {useAnchoredPosition} from './useAnchoredPosition';
 import {useMenuItems} from './useMenuItems';
+import {useMessageActions} from './useMessageActions';
 
 /** The long-press menu: reactions above a copy of the bubble, and actions below it. */
 const MessageMenu = ({message, anchorRef, isVisible, onClose, onPickEmoji}) => {
   const runAction = useRunAction();
   const {selfId} = usePeople();
+  const {canWrite} = useMessageActions();
   const items = useMenuItems(message);
   const position = useAnchoredPosition(anchorRef, isVisible);
   const pendingAction = useRef(null);
@@ -47,13 +49,15 @@ const MessageMenu = ({message, anchorRef, isVisible, onClose, onPickEmoji}) => {
         style={[styles.column, message.isOutgoing && styles.outgoing]}
         onLayout={position.measureFrame}
         onPress={onClose}>
-        <ReactionBar
-          selectedEmoji={message.reactions?.[selfId]}
-          onPick={pickReaction}
-          onMore={() => closeThenRun(onPickEmoji)}
-        />
+        {canWrite && (
+          <ReactionBar
+            selectedEmoji={message.reactions?.[selfId]}
+            onPick={pickReaction}
+            onMore={() => closeThenRun(onPickEmoji)}
+          />
+        )}
         <View style={styles.bubble} onLayout={position.measureCopy}>
-          <MessageBubble hasTail message={message} />
+          <MessageBubble message={message} />
         </View>
         <MenuCard items={items} onSelect={item => closeThenRun(item.onPress)} />
       </Pressable>

@@ -8,6 +8,7 @@ import StatusIcon from '../components/StatusIcon';
 import {ROUTE_STYLES} from '../format/routes';
 import {STATUS_STYLES} from '../format/statuses';
 import {formatTime} from '../format/time';
+import {getDetailColor} from './bubbleStyle';
 
 /** The route, the time and the status, in a bubble's corner. */
 const MessageMeta = ({message}) => {
@@ -17,7 +18,7 @@ const MessageMeta = ({message}) => {
       ? selectLiveRoute(state, conversationId)
       : message.route,
   );
-  const color = isOutgoing ? 'outgoingTextSecondary' : 'textSecondary';
+  const color = getDetailColor(message);
   const time = formatTime(message.sentAt);
   const labelParts = [
     time,
@@ -32,10 +33,15 @@ const MessageMeta = ({message}) => {
       aria-label={labelParts.filter(Boolean).join(', ')}
       style={styles.meta}>
       {Boolean(message.expiresInSeconds) && (
-        <Icon name="timer-outline" size={13} color={color} />
+        <Icon isInline name="timer-outline" size={13} color={color} />
       )}
       {route && route !== 'queued' && (
-        <Icon name={ROUTE_STYLES[route].icon} size={13} color={color} />
+        <Icon
+          isInline
+          name={ROUTE_STYLES[route].icon}
+          size={13}
+          color={color}
+        />
       )}
       <AppText variant="caption" color={color}>
         {time}

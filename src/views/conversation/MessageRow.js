@@ -1,12 +1,13 @@
 import {memo} from 'react';
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 
+import {selectMessageWindow} from '../../redux/messagesSlice';
 import {createThemedStyles} from '../theme/themeContext';
 import DaySeparator from './DaySeparator';
 import MemberMessage from './MemberMessage';
 import SystemMessage from './SystemMessage';
 import UnreadDivider from './UnreadDivider';
-import {useIsHighlighted} from './useIsHighlighted';
 
 const MessageRow = ({
   message,
@@ -16,7 +17,11 @@ const MessageRow = ({
   unreadCount,
 }) => {
   const styles = useStyles();
-  const isHighlighted = useIsHighlighted(message);
+  const isHighlighted = useSelector(
+    state =>
+      selectMessageWindow(state, message.conversationId).highlightedId ===
+      message.id,
+  );
   return (
     <View style={endsGroup && styles.lastInGroup}>
       {startsDay && <DaySeparator time={message.sentAt} />}

@@ -42,7 +42,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 8,
   },
-  text: {flexGrow: 1, flexShrink: 1, maxWidth: '100%'},
+  // No flexGrow: on a phone, Yoga would then narrow the text instead of wrapping the time.
+  text: {flexShrink: 1, maxWidth: '100%'},
 });
 
 export default MessageText;

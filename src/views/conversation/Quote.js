@@ -21,7 +21,9 @@ const Quote = ({quote}) => {
         {getFirstName(people.getName(quote.senderId))}
       </AppText>
       <View style={styles.summary}>
-        {icon && <Icon name={icon} size={15} color="outgoingTextSecondary" />}
+        {icon && (
+          <Icon isInline name={icon} size={15} color="outgoingTextSecondary" />
+        )}
         <AppText
           variant="secondary"
           color="outgoingTextSecondary"

@@ -18,18 +18,17 @@ const MAX_DISTANCE = 72;
 /** Leaves the screen's edge to the back gesture. */
 const EDGE_INSET = I18nManager.isRTL ? {right: -16} : {left: -16};
 
-const SwipeToReply = ({onReply, children}) => {
+const SwipeToReply = ({isEnabled, onReply, children}) => {
   const distance = useSharedValue(0);
   const gesture = usePanGesture({
+    enabled: isEnabled,
     activeOffsetX: DIRECTION * ACTIVATION_DISTANCE,
     failOffsetY: [-12, 12],
     hitSlop: EDGE_INSET,
     onUpdate: ({translationX}) => {
-      'worklet';
       distance.set(clamp(DIRECTION * translationX, 0, MAX_DISTANCE));
     },
     onDeactivate: ({canceled}) => {
-      'worklet';
       if (!canceled && distance.get() >= REPLY_DISTANCE) {
         scheduleOnRN(onReply);
       }

@@ -10,7 +10,7 @@ const SystemMessage = ({message}) => {
   const color = isAlert ? 'error' : 'textSecondary';
   return (
     <AppText variant="caption" isCentered style={styles.line}>
-      <Icon name={icon} size={14} color={color} />{' '}
+      <Icon isInline name={icon} size={14} color={color} />{' '}
       <AppText variant="caption" color={color}>
         {text}
       </AppText>

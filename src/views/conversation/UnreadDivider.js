@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 
+import {formatCount} from '../../text/counts';
 import AppText from '../components/AppText';
 import {createThemedStyles} from '../theme/themeContext';
 
@@ -9,9 +10,7 @@ const UnreadDivider = ({count}) => {
     <View style={styles.divider}>
       <View style={styles.line} />
       <AppText role="heading" variant="captionStrong" color="onAccentContainer">
-        {count === 1
-          ? '1 unread message'
-          : `${count.toLocaleString()} unread messages`}
+        {formatCount(count, 'unread message')}
       </AppText>
       <View style={styles.line} />
     </View>

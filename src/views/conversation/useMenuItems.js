@@ -12,7 +12,7 @@ export const useMenuItems = message => {
   const runAction = useRunAction();
   const {clipboard} = usePlatform();
   const {showToast, confirmAction} = useFeedback();
-  const {startReply} = useMessageActions();
+  const {canWrite, startReply} = useMessageActions();
 
   const copyText = () => {
     clipboard.setText(message.body);
@@ -41,7 +41,11 @@ export const useMenuItems = message => {
   };
 
   return [
-    {title: 'Reply', icon: 'reply-outline', onPress: () => startReply(message)},
+    canWrite && {
+      title: 'Reply',
+      icon: 'reply-outline',
+      onPress: () => startReply(message),
+    },
     message.body && {title: 'Copy', icon: 'content-copy', onPress: copyText},
     {title: 'Info', icon: 'information-outline', onPress: openInfo},
     {

@@ -13,7 +13,7 @@ const GroupSummary = ({group}) => (
     </AppText>
     <AppText variant="secondary" color="textSecondary" isCentered>
       {`${formatCount(group.memberIds.length, 'member')} · `}
-      <Icon name="lock" size={14} color="textSecondary" />
+      <Icon isInline name="lock" size={14} color="textSecondary" />
       {' End-to-end encrypted'}
     </AppText>
   </View>

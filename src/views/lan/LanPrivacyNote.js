@@ -5,7 +5,13 @@ import Icon from '../components/Icon';
 
 const LanPrivacyNote = ({style}) => (
   <View style={[styles.note, style]}>
-    <Icon name="lock" size={16} color="textSecondary" style={styles.icon} />
+    <Icon
+      isInline
+      name="lock"
+      size={16}
+      color="textSecondary"
+      style={styles.icon}
+    />
     <AppText variant="secondary" color="textSecondary" style={styles.text}>
       Others on the network can see that a phone uses Lanyard, but not your
       Lanyard name or your messages.

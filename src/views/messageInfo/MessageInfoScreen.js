@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 
 import {SCREEN_MARGIN} from '../../assets/spacing';
 import {MINUTE_MS} from '../../durations';
-import {selectConversation} from '../../redux/conversationsSlice';
+import {selectIsGroup} from '../../redux/conversationsSlice';
 import {retryMessage} from '../../redux/messagesSlice';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
@@ -14,6 +14,7 @@ import MessageBubble from '../conversation/MessageBubble';
 import {useNow} from '../hooks/useNow';
 import {useRunAction} from '../hooks/useRunAction';
 import {useStoredMessage} from '../hooks/useStoredMessage';
+import {canRetry} from '../outbox/canRetry';
 import DeliveryDetails from './DeliveryDetails';
 import MemberDeliveryRow from './MemberDeliveryRow';
 
@@ -28,18 +29,12 @@ const listCopies = deliveries =>
         STATUS_ORDER.indexOf(second.status),
     );
 
-/** Such a copy has left the outbox. */
-const FINAL_FAILURE_REASONS = ['send_cancelled', 'membership_ended'];
-
-const canRetry = ({status, failureReason}) =>
-  status === 'failed' && !FINAL_FAILURE_REASONS.includes(failureReason);
-
 const MessageInfoScreen = ({navigation, route: {params}}) => {
   const runAction = useRunAction();
   const now = useNow(MINUTE_MS);
   const {isLoading, error, message, deliveries} = useStoredMessage(params);
-  const isGroup = useSelector(
-    state => selectConversation(state, params.conversationId)?.type === 'group',
+  const isGroup = useSelector(state =>
+    selectIsGroup(state, params.conversationId),
   );
 
   if (!message) {
@@ -85,7 +80,7 @@ const MessageInfoScreen = ({navigation, route: {params}}) => {
           <View style={styles.header}>
             <View
               style={[styles.bubble, message.isOutgoing && styles.outgoing]}>
-              <MessageBubble message={message} hasTail />
+              <MessageBubble message={message} />
             </View>
             <DeliveryDetails
               message={message}

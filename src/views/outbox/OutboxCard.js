@@ -47,16 +47,18 @@ const OutboxCard = ({unsentMessage}) => {
       <View style={styles.heading}>
         <IdentityAvatar id={conversationId} size={42} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
-            {title}
-          </AppText>
+          <View style={styles.titleLine}>
+            <AppText variant="bodyStrong" numberOfLines={1} style={styles.text}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {formatListTime(sentAt, clock.now())}
+            </AppText>
+          </View>
           <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
             {message && summarizeMessage(message, people).text}
           </AppText>
         </View>
-        <AppText variant="caption" color="textSecondary">
-          {formatListTime(sentAt, clock.now())}
-        </AppText>
       </View>
       <UnsentReason unsentMessage={unsentMessage} />
       <View style={styles.actions}>
@@ -74,6 +76,7 @@ const OutboxCard = ({unsentMessage}) => {
 const styles = StyleSheet.create({
   card: {gap: 0, marginBottom: 12, paddingBottom: 4},
   heading: {flexDirection: 'row', gap: 12, marginBottom: 12},
+  titleLine: {flexDirection: 'row', alignItems: 'center', gap: 8},
   text: {flex: 1},
   actions: {flexDirection: 'row', justifyContent: 'flex-end', gap: 28},
 });

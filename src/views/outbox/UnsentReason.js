@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 
 import {RADII} from '../../assets/spacing';
 import {SECOND_MS} from '../../durations';
-import {selectConversation} from '../../redux/conversationsSlice';
+import {selectIsGroup} from '../../redux/conversationsSlice';
 import {selectDelay} from '../../redux/outboxSlice';
 import AppText from '../components/AppText';
 import StatusIcon from '../components/StatusIcon';
@@ -16,9 +16,7 @@ const UnsentReason = ({unsentMessage}) => {
   const {text, fill} = useTheme().tones[failureReason ? 'error' : 'queued'];
   const now = useNow(SECOND_MS);
   const delay = useSelector(state => selectDelay(state, waitingRecipientIds));
-  const isGroup = useSelector(
-    state => selectConversation(state, conversationId)?.type === 'group',
-  );
+  const isGroup = useSelector(state => selectIsGroup(state, conversationId));
   return (
     <View style={[styles.reason, {backgroundColor: fill}]}>
       <StatusIcon

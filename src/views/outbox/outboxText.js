@@ -38,7 +38,7 @@ export const formatOutboxCounts = ({waitingCount, failedCount}) =>
 export const getFailureText = failureReason =>
   getErrorText({code: failureReason}, OUTBOX_ERROR_TEXTS);
 
-/** Words a result of `selectDelay`. */
+/** Formats a result of `selectDelay`. */
 const getDelayText = (delay, now) => {
   if (!delay) {
     return 'Sending…';
@@ -49,7 +49,7 @@ const getDelayText = (delay, now) => {
     : reasonText;
 };
 
-/** Says why an UnsentMessage has not left, and for how many members of a group. */
+/** Says why an UnsentMessage is not sent, and for how many members of a group. */
 export const getUnsentReason = ({unsentMessage, delay, isGroup, now}) => {
   const {failureReason, failedRecipientIds, waitingRecipientIds} =
     unsentMessage;
