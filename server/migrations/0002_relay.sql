@@ -72,8 +72,9 @@ BEGIN
     refusal := 'mailbox_full';
 
     SELECT * INTO mailbox FROM mailboxes WHERE device_id = recipient FOR NO KEY UPDATE;
-    SELECT envelope_count, stored_bytes INTO pair_count, pair_bytes
-    FROM sender_quotas WHERE sender_id = sender AND recipient_id = recipient;
+    -- The row is inserted again below, unless the pair has no envelopes left.
+    DELETE FROM sender_quotas WHERE sender_id = sender AND recipient_id = recipient
+    RETURNING envelope_count, stored_bytes INTO pair_count, pair_bytes;
 
     IF cardinality(deleted_sequences) > 0 THEN
         WITH deleted AS (
@@ -118,21 +119,14 @@ BEGIN
     END IF;
 
     final_sequence := coalesce(mailbox.last_sequence, 0) + inserted_count;
-    IF inserted_count = 0 AND deleted_count = 0 THEN
-        RETURN;
-    END IF;
 
     UPDATE mailboxes
     SET last_sequence = final_sequence, stored_bytes = mailbox.stored_bytes + inserted_bytes
     WHERE device_id = recipient;
 
-    IF pair_count + inserted_count = 0 THEN
-        DELETE FROM sender_quotas WHERE sender_id = sender AND recipient_id = recipient;
-    ELSE
+    IF pair_count + inserted_count > 0 THEN
         INSERT INTO sender_quotas
-        VALUES (sender, recipient, pair_count + inserted_count, pair_bytes + inserted_bytes)
-        ON CONFLICT (sender_id, recipient_id) DO UPDATE
-        SET envelope_count = excluded.envelope_count, stored_bytes = excluded.stored_bytes;
+        VALUES (sender, recipient, pair_count + inserted_count, pair_bytes + inserted_bytes);
     END IF;
 END $$;
 
