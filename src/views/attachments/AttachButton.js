@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 
 import {MAX_ATTACHMENT_BYTES} from '../../limits';
 import ActionSheet from '../components/ActionSheet';
@@ -56,4 +56,4 @@ const AttachButton = ({conversationId, replyToId}) => {
   );
 };
 
-export default AttachButton;
+export default memo(AttachButton);

@@ -76,6 +76,7 @@ const ChatsScreen = ({navigation}) => {
           ) : (
             <FlatList
               data={chats}
+              windowSize={5}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag"
               contentContainerStyle={styles.list}

@@ -64,6 +64,7 @@ const SearchResults = ({query, chats, onOpen, onOpenMenu}) => {
   return (
     <SectionList
       sections={sections}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

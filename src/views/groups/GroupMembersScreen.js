@@ -40,6 +40,7 @@ const GroupMembersScreen = ({route}) => {
       ) : (
         <FlatList
           data={matchingIds}
+          windowSize={5}
           keyExtractor={id => id}
           keyboardShouldPersistTaps="handled"
           renderItem={({item}) => (

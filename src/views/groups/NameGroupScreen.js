@@ -50,6 +50,7 @@ const NameGroupScreen = ({navigation, route}) => {
       }>
       <FlatList
         data={memberIds}
+        windowSize={5}
         keyExtractor={id => id}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={

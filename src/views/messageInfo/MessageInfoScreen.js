@@ -75,6 +75,7 @@ const MessageInfoScreen = ({navigation, route: {params}}) => {
       }>
       <FlatList
         data={members}
+        windowSize={5}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
