@@ -10,14 +10,10 @@ import {
   configure,
   renderAsync,
 } from '@testing-library/react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {Provider as StoreProvider} from 'react-redux';
 
 import FakeSafeAreaProvider from '../../dev/browser/FakeSafeAreaProvider';
 import {connectStore, createStore} from '../../src/redux/store';
-import FeedbackProvider from '../../src/views/components/FeedbackProvider';
-import {PlatformContext} from '../../src/views/hooks/usePlatform';
-import ThemeProvider from '../../src/views/theme/ThemeProvider';
+import AppProviders from '../../src/views/components/AppProviders';
 import {setUpOfflinePhone} from './offlinePhone';
 
 // The Node platform needs the adapter that axios's React Native build lacks.
@@ -79,30 +75,20 @@ export const setUpViews = (getOverrides = () => ({})) => {
     context.store = createStore(client);
     connectStore(context.store, client);
     return renderAsync(
-      <PlatformContext value={platform}>
-        <StoreProvider store={context.store}>
-          <GestureHandlerRootView>
-            <FakeSafeAreaProvider>
-              <ThemeProvider>
-                <FeedbackProvider>
-                  <NavigationContainer
-                    onUnhandledAction={({type, payload}) =>
-                      context.navigations.push(payload ?? {type})
-                    }>
-                    <Stack.Navigator>
-                      <Stack.Screen
-                        name="Subject"
-                        component={component}
-                        initialParams={params}
-                      />
-                    </Stack.Navigator>
-                  </NavigationContainer>
-                </FeedbackProvider>
-              </ThemeProvider>
-            </FakeSafeAreaProvider>
-          </GestureHandlerRootView>
-        </StoreProvider>
-      </PlatformContext>,
+      <AppProviders platform={platform} store={context.store}>
+        <NavigationContainer
+          onUnhandledAction={({type, payload}) =>
+            context.navigations.push(payload ?? {type})
+          }>
+          <Stack.Navigator>
+            <Stack.Screen
+              name="Subject"
+              component={component}
+              initialParams={params}
+            />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </AppProviders>,
     );
   };
   context.renderView = element => context.renderScreen(() => element);

@@ -39,7 +39,7 @@ test('unanswered calls', async ({openPhone, createNodePhone}) => {
   await sam.setPermission('microphone', 'denied');
   await sam.press('Call again');
   await captureScreen(sam, 'call-microphone-denied');
-  await sam.pressInDialog('Cancel');
+  await sam.pressInDialog('Not now');
 
   await ringPhone(maya, sam);
   await captureScreen(sam, 'call-incoming', {isMain: true});
@@ -71,8 +71,8 @@ test('a connected call and the history', async ({
   await toggleSwitch(jonas, 'Mute');
   await captureScreen(sam, 'call-video', {isMain: true});
   await toggleSwitch(jonas, 'Camera');
-  await sam.getText('Camera off').waitFor();
-  await captureScreen(sam, 'call-remote-camera-off');
+  await sam.getText('Their camera is off').waitFor();
+  await captureScreen(sam, 'call-remote-camera-off', {isMain: true});
   await toggleSwitch(sam, 'Camera');
   await sam.setPermission('camera', 'denied');
   await toggleSwitch(sam, 'Camera');

@@ -31,7 +31,7 @@ test('every tab of a test login', async ({openPhone, backend}) => {
   for (const name of ['Calls', 'Contacts', 'Feed', 'Settings']) {
     await sam.openTab(name);
     await captureScreen(sam, `overview-${name.toLowerCase()}`, {
-      isMain: name === 'Settings',
+      isMain: ['Contacts', 'Settings'].includes(name),
     });
   }
 });

@@ -2,11 +2,24 @@ import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
 
+import {DARK_PALETTE, LIGHT_PALETTE} from '../../src/assets/palette';
 import {TRANSITION_MS} from '../../src/assets/spacing';
 import {MAX_TEXT_SCALE} from '../../src/assets/typography';
 import {PHONE_VIEWPORT, expect} from './fixtures';
 
 const NARROW_VIEWPORT = {width: 320, height: 640};
+const PALETTES = {light: LIGHT_PALETTE, dark: DARK_PALETTE};
+
+/** Resolves once the app has rendered in `colorScheme`. */
+const setColorScheme = async (page, colorScheme) => {
+  const {background} = PALETTES[colorScheme].colors;
+  const channels = Buffer.from(background.slice(1), 'hex');
+  await page.emulateMedia({colorScheme});
+  await expect(page.getByTestId('app')).toHaveCSS(
+    'background-color',
+    `rgb(${channels.join(', ')})`,
+  );
+};
 
 const saveScreenshot = async (page, name) => {
   await page.evaluate(() => document.fonts.ready);
@@ -36,11 +49,9 @@ export const captureScreen = async (phone, name, {isMain = false} = {}) => {
   const {page} = phone;
   await saveScreenshot(page, `${name}-light`);
   await checkAccessibility(page, name);
-  await page.emulateMedia({colorScheme: 'dark'});
+  await setColorScheme(page, 'dark');
   await saveScreenshot(page, `${name}-dark`);
-  await page.emulateMedia({colorScheme: 'light'});
-  // Chromium dispatches the media query's change event on the next frame.
-  await page.evaluate(() => new Promise(window.requestAnimationFrame));
+  await setColorScheme(page, 'light');
   if (isMain) {
     await page.setViewportSize(NARROW_VIEWPORT);
     await saveScreenshot(page, `${name}-narrow`);

@@ -12,4 +12,8 @@ export const TYPOGRAPHY = {
   badge: {fontSize: 11, lineHeight: 16, fontWeight: '500'},
 };
 
+/** The largest `textScale` setting. */
 export const MAX_TEXT_SCALE = 1.5;
+
+/** The limit of `textScale` multiplied by the system's font scale. */
+export const MAX_COMBINED_TEXT_SCALE = 2;

@@ -22,7 +22,7 @@ const RootNavigator = () => {
   const {reportError} = usePlatform();
   const [link, setLink] = usePendingLink();
   return (
-    <View style={useStyles().root}>
+    <View testID="app" style={useStyles().root}>
       <StatusBar barStyle="light-content" />
       <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
         {status === 'loading' && <LaunchScreen />}

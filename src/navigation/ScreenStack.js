@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import LockGate from '../views/security/LockGate';
 import {useTheme} from '../views/theme/themeContext';
@@ -11,6 +12,7 @@ const Stack = createStackNavigator();
 /** A stack of `screens`. `children` mount once navigation is ready, so they can navigate at once. */
 const ScreenStack = ({screens, children}) => {
   const {colors, isDark} = useTheme();
+  const animation = useReducedMotion() ? 'none' : undefined;
   const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer
@@ -22,7 +24,11 @@ const ScreenStack = ({screens, children}) => {
       onReady={() => setIsReady(true)}>
       <LockGate>
         <Stack.Navigator
-          screenOptions={{headerShown: false, cardStyle: styles.card}}>
+          screenOptions={{
+            headerShown: false,
+            cardStyle: styles.card,
+            animation,
+          }}>
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}

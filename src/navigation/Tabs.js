@@ -37,6 +37,16 @@ const TABS = [
   {name: 'Settings', icon: 'cog', component: SettingsScreen},
 ];
 
+/** `useScrollToTop` listens for the event when the tab is already open. */
+const openTab = (navigation, route) => {
+  navigation.emit({
+    type: 'tabPress',
+    target: route.key,
+    canPreventDefault: true,
+  });
+  navigation.navigate(route.name, route.params);
+};
+
 const Tabs = () => {
   const styles = useStyles();
 
@@ -47,7 +57,7 @@ const Tabs = () => {
           key={tab.name}
           tab={tab}
           isSelected={state.index === index}
-          onPress={() => navigation.navigate(tab.name)}
+          onPress={() => openTab(navigation, state.routes[index])}
         />
       ))}
     </View>

@@ -1,9 +1,9 @@
-import NewCallScreen from '../views/calls/NewCallScreen';
 import AssistantImageScreen from '../views/assistant/AssistantImageScreen';
 import AssistantScreen from '../views/assistant/AssistantScreen';
 import AttachmentViewerScreen from '../views/attachments/AttachmentViewerScreen';
 import ChatMediaScreen from '../views/attachments/ChatMediaScreen';
 import SendPreviewScreen from '../views/attachments/SendPreviewScreen';
+import NewCallScreen from '../views/calls/NewCallScreen';
 import NewChatScreen from '../views/chats/NewChatScreen';
 import DiagnosticsScreen from '../views/connection/DiagnosticsScreen';
 import AddContactScreen from '../views/contacts/AddContactScreen';
@@ -18,9 +18,9 @@ import GroupInfoScreen from '../views/groups/GroupInfoScreen';
 import GroupMembersScreen from '../views/groups/GroupMembersScreen';
 import NameGroupScreen from '../views/groups/NameGroupScreen';
 import NewGroupScreen from '../views/groups/NewGroupScreen';
+import LanScreen from '../views/lan/LanScreen';
 import MessageInfoScreen from '../views/messageInfo/MessageInfoScreen';
 import NotificationSettingsScreen from '../views/notifications/NotificationSettingsScreen';
-import LanScreen from '../views/lan/LanScreen';
 import CodeScreen from '../views/onboarding/CodeScreen';
 import SignInScreen from '../views/onboarding/SignInScreen';
 import WelcomeScreen from '../views/onboarding/WelcomeScreen';
@@ -66,9 +66,9 @@ export const SIGNED_IN_SCREENS = {
   Lan: LanScreen,
   MessageInfo: MessageInfoScreen,
   NameGroup: NameGroupScreen,
+  NewCall: NewCallScreen,
   NewChat: NewChatScreen,
   NewGroup: NewGroupScreen,
-  NewCall: NewCallScreen,
   NewPost: NewPostScreen,
   NotificationSettings: NotificationSettingsScreen,
   Outbox: OutboxScreen,

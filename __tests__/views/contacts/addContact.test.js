@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {setUpViews} from '../../support/renderView';
 import {createFakeCamera} from '../../../dev/browser/camera';
@@ -9,6 +9,7 @@ import {encodeContactLink} from '../../../src/crypto/contactLink';
 import ContactPreviewScreen from '../../../src/views/contacts/ContactPreviewScreen';
 import PasteLinkScreen from '../../../src/views/contacts/PasteLinkScreen';
 import ScanContactScreen from '../../../src/views/contacts/ScanContactScreen';
+import {pressButton} from '../../support/pressButton';
 
 const context = setUpViews();
 const camera = createFakeCamera();
@@ -20,8 +21,6 @@ const createCertificate = identityId =>
 
 const createLink = certificate =>
   encodeContactLink(platform.sodium, {certificate, displayName: 'Maya Okafor'});
-
-const pressButton = name => userEvent.press(screen.getByRole('button', {name}));
 
 beforeEach(() => {
   ({platform} = context.phone);
@@ -64,6 +63,15 @@ describe('scanning', () => {
     expect(
       screen.getByText("That isn't a Lanyard contact link."),
     ).toBeOnTheScreen();
+  });
+
+  test('the camera stops while the app is in the background', async () => {
+    await renderScanner('granted');
+    await screen.findByTestId('camera');
+
+    await act(async () => platform.appState.setForeground(false));
+
+    expect(screen.queryByTestId('camera')).toBeNull();
   });
 
   test('a denied camera leads to the system settings', async () => {

@@ -1,9 +1,10 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {fireEventAsync, screen, userEvent} from '@testing-library/react-native';
 
 import {setUpViews} from '../../support/renderView';
 import {AppError} from '../../../src/AppError';
 import CodeScreen from '../../../src/views/onboarding/CodeScreen';
 import SignInScreen from '../../../src/views/onboarding/SignInScreen';
+import {pressButton} from '../../support/pressButton';
 
 const TIMEOUT_ERROR = new AppError('timeout', 'timeout of 15000ms exceeded');
 const LOGIN = {
@@ -14,8 +15,32 @@ const LOGIN = {
 
 const context = setUpViews();
 
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
+test('the return key does not request a second code during a request', async () => {
+  const requestCode = jest
+    .spyOn(context.phone.client, 'requestCode')
+    .mockReturnValue(new Promise(() => {}));
+  await context.renderScreen(SignInScreen);
+  await userEvent.paste(screen.getByLabelText('Email'), LOGIN.email);
+  await userEvent.press(screen.getByRole('button', {name: 'Send code'}));
+  await screen.findByRole('button', {name: 'Send code', busy: true});
+
+  await fireEventAsync(screen.getByLabelText('Email'), 'submitEditing');
+
+  expect(requestCode).toHaveBeenCalledTimes(1);
+});
+
+test('an unexpected error of the code request is reported', async () => {
+  const {client, platform} = context.phone;
+  const error = new TypeError('challengeId is undefined');
+  jest.spyOn(client, 'requestCode').mockRejectedValue(error);
+  jest.spyOn(platform, 'reportError').mockImplementation();
+  await context.renderScreen(SignInScreen);
+  await userEvent.paste(screen.getByLabelText('Email'), LOGIN.email);
+
+  await pressButton('Send code');
+
+  expect(platform.reportError).toHaveBeenCalledWith(error);
+});
 
 describe('when the code request times out', () => {
   beforeEach(async () => {

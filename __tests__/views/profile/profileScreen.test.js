@@ -50,10 +50,10 @@ test('Message opens the conversation', async () => {
   });
 });
 
-test('Add Contact accepts a request while offline', async () => {
+test('Accept request works offline', async () => {
   await renderProfile({relation: 'request'});
 
-  await pressButton('Add Contact');
+  await pressButton('Accept request');
 
   expect(await screen.findByText('In your contacts')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import {screen, userEvent} from '@testing-library/react-native';
 import {setUpViews} from '../../support/renderView';
 import ContactDetailScreen from '../../../src/views/security/ContactDetailScreen';
 import SafetyNumberScreen from '../../../src/views/security/SafetyNumberScreen';
+import {pressButton} from '../../support/pressButton';
 
 const context = setUpViews();
 
@@ -10,8 +11,6 @@ const renderForContact = async (component, changes) =>
   context.renderScreen(component, {
     contactId: await context.phone.addContact('Maya Okafor', changes),
   });
-
-const pressButton = name => userEvent.press(screen.getByRole('button', {name}));
 
 const saveNickname = async text => {
   await pressButton(/^Nickname/);
@@ -22,7 +21,7 @@ const saveNickname = async text => {
 test.each([
   [{relation: 'accepted'}, 'Voice call'],
   [{relation: 'request'}, 'Accept request'],
-  [{relation: 'none'}, 'Add to contacts'],
+  [{relation: 'none'}, 'Add Contact'],
   [{blocked: true}, 'Unblock'],
   [{keyChangePending: true}, 'Verify'],
 ])('a contact with %j offers %s', async (changes, name) => {

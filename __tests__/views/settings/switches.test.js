@@ -9,27 +9,52 @@ import SettingsScreen from '../../../src/views/settings/SettingsScreen';
 
 const context = setUpViews();
 
-test.each([
-  [/^Key-change warnings/, 'keyWarnings', SettingsScreen],
-  [/^Erase when I sign in elsewhere/, 'wipeOnReactivation', SettingsScreen],
-  [/^LAN mode/, 'lanMode', SettingsScreen],
-  [/^Hide my IP address/, 'hideIpAddress', SettingsScreen],
-  [/^Route diagnostics/, 'diagnostics', SettingsScreen],
-  [/^Read receipts/, 'readReceipts', SettingsScreen],
-  [/^Typing indicators/, 'typingIndicators', SettingsScreen],
-  [/^Show notifications/, 'notify', NotificationSettingsScreen],
-  [/^Show previews/, 'notificationPreviews', NotificationSettingsScreen],
-  [/^Stay connected/, 'backgroundConnection', NotificationSettingsScreen],
-  [/^Lock Lanyard/, 'appLock', AppLockScreen],
-])('the switch %s inverts only %s', async (name, settingName, component) => {
-  const expectedValue = !DEFAULT_SETTINGS[settingName];
-  await context.renderScreen(component);
+const SWITCHES = [
+  [/^Key-change warnings/, 'keyWarnings', true, SettingsScreen],
+  [
+    /^Erase when I sign in elsewhere/,
+    'wipeOnReactivation',
+    false,
+    SettingsScreen,
+  ],
+  [/^LAN mode/, 'lanMode', true, SettingsScreen],
+  [/^Hide my IP address/, 'hideIpAddress', false, SettingsScreen],
+  [/^Route diagnostics/, 'diagnostics', false, SettingsScreen],
+  [/^Read receipts/, 'readReceipts', true, SettingsScreen],
+  [/^Typing indicators/, 'typingIndicators', true, SettingsScreen],
+  [/^Show notifications/, 'notify', true, NotificationSettingsScreen],
+  [/^Show previews/, 'notificationPreviews', true, NotificationSettingsScreen],
+  [/^Stay connected/, 'backgroundConnection', true, NotificationSettingsScreen],
+  [/^Lock Lanyard/, 'appLock', false, AppLockScreen],
+];
 
-  await userEvent.press(screen.getByRole('switch', {name}));
+test.each(SWITCHES)(
+  'the switch %s inverts only %s, whose default is %s',
+  async (name, settingName, defaultValue, component) => {
+    const expectedValue = !defaultValue;
+    await context.renderScreen(component);
 
-  await screen.findByRole('switch', {name, checked: expectedValue});
-  expect(context.phone.services.storage.settings.get()).toEqual({
-    ...DEFAULT_SETTINGS,
-    [settingName]: expectedValue,
+    await userEvent.press(
+      screen.getByRole('switch', {name, checked: defaultValue}),
+    );
+
+    await screen.findByRole('switch', {name, checked: expectedValue});
+    expect(context.phone.services.storage.settings.get()).toEqual({
+      ...DEFAULT_SETTINGS,
+      [settingName]: expectedValue,
+    });
+  },
+);
+
+test('choosing a lock timeout stores appLockTimeoutSeconds', async () => {
+  const name = 'After 5 minutes';
+  await context.phone.client.updateSettings({appLock: true});
+  await context.renderScreen(AppLockScreen);
+
+  await userEvent.press(screen.getByRole('radio', {name}));
+
+  await screen.findByRole('radio', {name, checked: true});
+  expect(context.phone.services.storage.settings.get()).toMatchObject({
+    appLockTimeoutSeconds: 300,
   });
 });

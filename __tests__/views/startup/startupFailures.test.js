@@ -5,11 +5,9 @@ import {StatusBar, Text} from 'react-native';
 import {setUpViews} from '../../support/renderView';
 import CrashScreen from '../../../src/views/startup/CrashScreen';
 import UnreadableStoreScreen from '../../../src/views/startup/UnreadableStoreScreen';
+import {pressButton} from '../../support/pressButton';
 
 const context = setUpViews(() => ({reportError: () => {}}));
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
 
 const expectClientState = expected =>
   waitFor(() => {
@@ -33,7 +31,7 @@ describe('an unreadable store', () => {
   });
 
   test('is erased only after a confirmation', async () => {
-    await pressButton('Erase and start again');
+    await userEvent.press(screen.getByLabelText('Erase and start again'));
     await expectClientState({status: 'unreadable', signOutReason: null});
 
     await pressButton('Erase');

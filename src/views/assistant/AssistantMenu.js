@@ -1,25 +1,22 @@
 import {MAX_ASSISTANT_QUESTIONS} from '../../limits';
 import {clearAssistantHistory} from '../../redux/assistantSlice';
 import ActionSheet from '../components/ActionSheet';
-import {useFeedback} from '../hooks/useFeedback';
-import {useRunAction} from '../hooks/useRunAction';
+import {useConfirmAndRun} from '../hooks/useConfirmAndRun';
 
 const AssistantMenu = ({isVisible, onClose}) => {
-  const runAction = useRunAction();
-  const {confirmAction} = useFeedback();
+  const confirmAndRun = useConfirmAndRun();
 
-  const clearHistory = async () => {
-    const isConfirmed = await confirmAction({
-      title: 'Clear history?',
-      message:
-        'Your questions, photos and answers will be deleted from this phone.',
-      confirmLabel: 'Clear',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await runAction(clearAssistantHistory());
-    }
-  };
+  const clearHistory = () =>
+    confirmAndRun(
+      {
+        title: 'Clear history?',
+        message:
+          'Your questions, photos and answers will be deleted from this phone.',
+        confirmLabel: 'Clear',
+        isDestructive: true,
+      },
+      clearAssistantHistory(),
+    );
 
   return (
     <ActionSheet
@@ -28,7 +25,7 @@ const AssistantMenu = ({isVisible, onClose}) => {
       message={`Your last ${MAX_ASSISTANT_QUESTIONS} questions and their answers are kept encrypted on this phone. Recent ones are sent along with each new question. Answers can be wrong.`}
       actions={[
         {
-          icon: 'delete-outline',
+          icon: 'trash-can-outline',
           title: 'Clear history',
           isDestructive: true,
           onPress: clearHistory,

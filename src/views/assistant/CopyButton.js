@@ -1,20 +1,14 @@
 import IconButton from '../components/IconButton';
-import {useFeedback} from '../hooks/useFeedback';
-import {usePlatform} from '../hooks/usePlatform';
+import {useCopyText} from '../hooks/useCopyText';
 
 const CopyButton = ({label, text}) => {
-  const {clipboard} = usePlatform();
-  const {showToast} = useFeedback();
-  const copyText = () => {
-    clipboard.setText(text);
-    showToast('Copied');
-  };
+  const copyText = useCopyText();
   return (
     <IconButton
       icon="content-copy"
       size={18}
       label={label}
-      onPress={copyText}
+      onPress={() => copyText(text)}
     />
   );
 };

@@ -33,10 +33,14 @@ const CallHeader = ({call, hasIdentity}) => {
           </AppText>
           <View style={styles.status}>
             {call.route && <RouteBadge route={call.route} />}
-            <Icon name="lock" size={13} />
+            <Icon isInline name="lock" size={13} />
             <CallStatus call={call} variant="secondary" />
             {call.isRemoteMuted && (
-              <Badge tone="neutral" icon="microphone-off" label="Muted" />
+              <Badge
+                tone="neutral"
+                icon="microphone-off"
+                label="They're muted"
+              />
             )}
           </View>
         </View>

@@ -34,7 +34,7 @@ const CallIdentity = ({call}) => {
       {isCallActive(call) && (
         <>
           <View style={styles.row}>
-            <Icon name="lock" size={12} color="textSecondary" />
+            <Icon isInline name="lock" size={12} color="textSecondary" />
             <AppText variant="caption" color="textSecondary">
               End-to-end encrypted
             </AppText>
@@ -42,10 +42,18 @@ const CallIdentity = ({call}) => {
           <View style={styles.row}>
             {route && <RouteBadge route={route} />}
             {call.isRemoteMuted && (
-              <Badge tone="neutral" icon="microphone-off" label="Muted" />
+              <Badge
+                tone="neutral"
+                icon="microphone-off"
+                label="They're muted"
+              />
             )}
             {isCameraOff && (
-              <Badge tone="neutral" icon="video-off" label="Camera off" />
+              <Badge
+                tone="neutral"
+                icon="video-off"
+                label="Their camera is off"
+              />
             )}
           </View>
         </>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import {clearCallHistory, removeCallRecord} from '../../redux/callsSlice';
 import ActionSheet from '../components/ActionSheet';
-import {useFeedback} from '../hooks/useFeedback';
+import {useConfirmAndRun} from '../hooks/useConfirmAndRun';
 import {usePeople} from '../hooks/usePeople';
 import {useRunAction} from '../hooks/useRunAction';
 import {useCallActions} from './useStartCall';
@@ -11,20 +11,20 @@ const CallRecordMenu = ({record, ...sheetProps}) => {
   const {conversationId} = record;
   const navigation = useNavigation();
   const runAction = useRunAction();
-  const {confirmAction} = useFeedback();
+  const confirmAndRun = useConfirmAndRun();
   const callActions = useCallActions(conversationId);
 
-  const clearHistory = async () => {
-    const isConfirmed = await confirmAction({
-      title: 'Clear call history?',
-      message: 'This empties the list on this phone. Chats keep their entries.',
-      confirmLabel: 'Clear',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await runAction(clearCallHistory());
-    }
-  };
+  const clearHistory = () =>
+    confirmAndRun(
+      {
+        title: 'Clear call history?',
+        message:
+          'This empties the list on this phone. Chats keep their entries.',
+        confirmLabel: 'Clear',
+        isDestructive: true,
+      },
+      clearCallHistory(),
+    );
 
   return (
     <ActionSheet
@@ -37,7 +37,7 @@ const CallRecordMenu = ({record, ...sheetProps}) => {
           onPress: () => navigation.navigate('Conversation', {conversationId}),
         },
         {
-          icon: 'delete-outline',
+          icon: 'trash-can-outline',
           title: 'Remove from history',
           isDestructive: true,
           onPress: () => runAction(removeCallRecord(record.id)),

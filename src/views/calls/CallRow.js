@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {SCREEN_MARGIN} from '../../assets/spacing';
@@ -8,7 +9,6 @@ import IconButton from '../components/IconButton';
 import IdentityAvatar from '../components/IdentityAvatar';
 import RouteBadge from '../components/RouteBadge';
 import Touchable from '../components/Touchable';
-import {formatDayAndTime} from '../format/time';
 import {usePeople} from '../hooks/usePeople';
 import {CALL_MEDIA_STYLES} from './callText';
 import {useStartCall} from './useStartCall';
@@ -18,23 +18,22 @@ const DIRECTION_STYLES = {
   out: {icon: 'call-made', label: 'outgoing'},
 };
 
-const CallRow = ({record, now, onPress}) => {
+const CallRow = ({record, timeText, onPress}) => {
   const {conversationId, direction, media, route} = record;
   const startCall = useStartCall();
   const name = usePeople().getName(conversationId);
   const isMissed = record.state === 'missed';
-  const time = formatDayAndTime(record.startedAt, now);
   const outcome = describeCallOutcome(record);
   const summary = record.isAnswered
-    ? `${time} · ${outcome}`
-    : `${outcome} · ${time}`;
+    ? `${timeText} · ${outcome}`
+    : `${outcome} · ${timeText}`;
   return (
     <View style={styles.row}>
       <Touchable
         feedback="highlight"
         label={`${name}, ${DIRECTION_STYLES[direction].label} ${media} call, ${summary}`}
         style={styles.details}
-        onPress={onPress}>
+        onPress={() => onPress(record)}>
         <IdentityAvatar id={conversationId} />
         <View style={styles.text}>
           <View style={styles.line}>
@@ -49,6 +48,7 @@ const CallRow = ({record, now, onPress}) => {
           </View>
           <View style={styles.line}>
             <Icon
+              isInline
               name={isMissed ? 'call-missed' : DIRECTION_STYLES[direction].icon}
               size={16}
               color={isMissed ? 'error' : 'textSecondary'}
@@ -87,4 +87,4 @@ const styles = StyleSheet.create({
   shrinkable: {flexShrink: 1},
 });
 
-export default CallRow;
+export default memo(CallRow);

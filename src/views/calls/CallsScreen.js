@@ -1,8 +1,9 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useIsFocused, useScrollToTop} from '@react-navigation/native';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {LIST_WINDOW_SIZE} from '../../assets/spacing';
 import {MINUTE_MS} from '../../durations';
 import {
   markCallsAsSeen,
@@ -11,6 +12,7 @@ import {
 } from '../../redux/callsSlice';
 import EmptyState from '../components/EmptyState';
 import Screen from '../components/Screen';
+import {formatDayAndTime} from '../format/time';
 import {useIsForeground} from '../hooks/useIsForeground';
 import {useNow} from '../hooks/useNow';
 import {useRunAction} from '../hooks/useRunAction';
@@ -25,6 +27,12 @@ const CallsScreen = ({navigation}) => {
   const isVisible = useIsForeground() && isFocused;
   const now = useNow(MINUTE_MS);
   const [menu, setMenu] = useState(null);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  const openMenu = useCallback(
+    record => setMenu({record, isVisible: true}),
+    [],
+  );
   const openNewCall = () => navigation.navigate('NewCall');
 
   useEffect(() => {
@@ -50,13 +58,15 @@ const CallsScreen = ({navigation}) => {
         />
       ) : (
         <FlatList
+          ref={listRef}
+          windowSize={LIST_WINDOW_SIZE}
           data={records}
           contentContainerStyle={styles.list}
           renderItem={({item}) => (
             <CallRow
               record={item}
-              now={now}
-              onPress={() => setMenu({record: item, isVisible: true})}
+              timeText={formatDayAndTime(item.startedAt, now)}
+              onPress={openMenu}
             />
           )}
         />

@@ -18,6 +18,7 @@ export const useStartCall = () => {
       icon: 'microphone',
       title: 'Calls need the microphone',
       message: CALL_ERROR_TEXTS.microphone_denied,
+      cancelLabel: 'Not now',
       confirmLabel: 'Open settings',
     });
     if (isConfirmed) {

@@ -9,10 +9,10 @@ const AppText = ({
   style,
   ...props
 }) => {
-  const {typography} = useTheme();
+  const {typography, maxFontSizeMultiplier} = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         {color: useColor(color)},

@@ -6,11 +6,10 @@ import AppText from './AppText';
 import Icon from './Icon';
 
 const Badge = ({label, icon, tone = 'accent'}) => {
-  const {tones, textScale} = useTheme();
-  const {text, fill} = tones[tone];
+  const {text, fill} = useTheme().tones[tone];
   return (
     <View style={[styles.badge, {backgroundColor: fill}]}>
-      {icon && <Icon name={icon} size={13 * textScale} color={text} />}
+      {icon && <Icon isInline name={icon} size={13} color={text} />}
       <AppText variant="badge" color={text}>
         {label}
       </AppText>

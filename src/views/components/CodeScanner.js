@@ -1,7 +1,9 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {RADII} from '../../assets/spacing';
+import {useIsForeground} from '../hooks/useIsForeground';
 import {usePermission} from '../hooks/usePermission';
 import {usePlatform} from '../hooks/usePlatform';
 import {createThemedStyles} from '../theme/themeContext';
@@ -15,6 +17,9 @@ const CodeScanner = ({hint, errorText, onScan}) => {
   const {views, permissions} = usePlatform();
   const {status, requestPermission} = usePermission('camera');
   const [hasFailed, setHasFailed] = useState(false);
+  const isFocused = useIsFocused();
+  // A call needs the camera, and a locked app must not scan.
+  const isVisible = useIsForeground() && isFocused;
 
   if (status === 'undetermined') {
     return (
@@ -53,23 +58,26 @@ const CodeScanner = ({hint, errorText, onScan}) => {
   }
   return (
     <View style={styles.camera}>
-      {status === 'granted' && (
+      {status === 'granted' && isVisible && (
         <views.QrScanner
           style={StyleSheet.absoluteFill}
           onScan={onScan}
           onError={() => setHasFailed(true)}
         />
       )}
+      <View style={styles.spaceAbove} />
       <View style={styles.viewfinder} />
-      {errorText ? (
-        <View style={styles.error}>
-          <Banner icon="alert-circle-outline" message={errorText} />
-        </View>
-      ) : (
-        <AppText variant="secondaryStrong" color="white" isCentered>
-          {hint}
-        </AppText>
-      )}
+      <View style={styles.spaceBelow}>
+        {errorText ? (
+          <View style={styles.error}>
+            <Banner icon="alert-circle-outline" message={errorText} />
+          </View>
+        ) : (
+          <AppText variant="secondaryStrong" color="white" isCentered>
+            {hint}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 };
@@ -78,12 +86,13 @@ const useStyles = createThemedStyles(({colors}) => ({
   camera: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: 24,
-    padding: 32,
+    paddingHorizontal: 32,
     overflow: 'hidden',
     backgroundColor: colors.black,
   },
+  // The viewfinder stays still when `errorText` replaces `hint`.
+  spaceAbove: {flex: 2},
+  spaceBelow: {flex: 3, alignSelf: 'stretch', minHeight: 148, paddingTop: 24},
   viewfinder: {
     width: 240,
     height: 240,
@@ -92,7 +101,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADII.sheet,
     boxShadow: `0 0 0 999px ${colors.scrim}`,
   },
-  error: {alignSelf: 'stretch', overflow: 'hidden', borderRadius: RADII.card},
+  error: {overflow: 'hidden', borderRadius: RADII.card},
 }));
 
 export default CodeScanner;

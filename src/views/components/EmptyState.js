@@ -1,6 +1,7 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {RADII} from '../../assets/spacing';
+import {useIsCompact} from '../hooks/useIsCompact';
 import {useTheme} from '../theme/themeContext';
 import AppText from './AppText';
 import Button from './Button';
@@ -18,15 +19,20 @@ const EmptyState = ({
 }) => {
   const {text, fill} = useTheme().tones[tone];
   const color = tone === 'accent' ? 'accent' : text;
+  const size = useIsCompact() ? 88 : 136;
   return (
     <ScrollView
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled">
-      <View style={[styles.illustration, {backgroundColor: fill}]}>
+      <View
+        style={[
+          styles.illustration,
+          {width: size, height: size, backgroundColor: fill},
+        ]}>
         {icon ? (
-          <Icon name={icon} size={60} color={color} />
+          <Icon name={icon} size={Math.round(size * 0.44)} color={color} />
         ) : (
-          <Logo size={76} color={color} />
+          <Logo size={Math.round(size * 0.56)} color={color} />
         )}
       </View>
       <AppText role="heading" variant="subtitle" isCentered>
@@ -54,8 +60,6 @@ const styles = StyleSheet.create({
   illustration: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 136,
-    height: 136,
     marginBottom: 16,
     borderRadius: RADII.round,
   },

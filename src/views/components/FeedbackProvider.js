@@ -1,7 +1,9 @@
 import {useEffect, useMemo, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {SECOND_MS} from '../../durations';
+import {selectAccount} from '../../redux/accountSlice';
 import {FeedbackContext} from '../hooks/useFeedback';
 import Dialog from './Dialog';
 import Toast from './Toast';
@@ -10,6 +12,7 @@ const TOAST_DURATION_MS = 4 * SECOND_MS;
 
 /** Hosts the toast and the confirmation dialog of `useFeedback`. */
 const FeedbackProvider = ({children}) => {
+  const accountStatus = useSelector(state => selectAccount(state).status);
   const [toast, setToast] = useState(null);
   const [question, setQuestion] = useState(null);
 
@@ -32,6 +35,13 @@ const FeedbackProvider = ({children}) => {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  // A question can name a contact, so it must not outlast a sign-out or a wipe.
+  useEffect(() => () => setQuestion(null), [accountStatus]);
+
+  // A question that is replaced or removed before its answer counts as cancelled.
+  const resolveQuestion = question?.resolve;
+  useEffect(() => () => resolveQuestion?.(false), [resolveQuestion]);
+
   return (
     <FeedbackContext value={feedback}>
       {children}
@@ -48,10 +58,8 @@ const FeedbackProvider = ({children}) => {
             variant: question.isDestructive ? 'destructive' : 'filled',
             onPress: () => setQuestion({...question, answer: true}),
           }}
-          onClose={() =>
-            setQuestion({...question, answer: question.answer ?? false})
-          }
-          onHidden={() => question.resolve(question.answer)}
+          onClose={() => setQuestion({...question, answer: false})}
+          onHidden={() => resolveQuestion(question.answer)}
         />
       )}
     </FeedbackContext>

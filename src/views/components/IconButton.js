@@ -12,7 +12,7 @@ const IconButton = ({
   style,
   ...props
 }) => {
-  const styles = useStyles();
+  const styles = useIconButtonStyles();
   return (
     <Touchable
       label={label}
@@ -23,7 +23,7 @@ const IconButton = ({
   );
 };
 
-const useStyles = createThemedStyles(({colors}) => ({
+export const useIconButtonStyles = createThemedStyles(({colors}) => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',

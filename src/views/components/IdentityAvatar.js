@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {memo, useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {selectAccount} from '../../redux/accountSlice';
@@ -40,4 +40,4 @@ const IdentityAvatar = ({id, fallbackName, size}) => {
   );
 };
 
-export default IdentityAvatar;
+export default memo(IdentityAvatar);

@@ -4,11 +4,11 @@ import {useTheme} from '../theme/themeContext';
 
 /** A TextInput in the theme's type and colours, with no frame. */
 const Input = ({label, style, ...props}) => {
-  const {colors, typography, isDark} = useTheme();
+  const {colors, typography, isDark, maxFontSizeMultiplier} = useTheme();
   return (
     <TextInput
       aria-label={label}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}

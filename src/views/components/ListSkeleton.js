@@ -8,7 +8,11 @@ const LINE_WIDTHS = ['72%', '54%', '84%', '62%', '46%'];
 const ListSkeleton = () => {
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.list}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={styles.list}>
       {LINE_WIDTHS.map(width => (
         <View key={width} style={styles.row}>
           <View style={styles.avatar} />

@@ -2,10 +2,8 @@ import {useFormik} from 'formik';
 import {useDispatch} from 'react-redux';
 import {z} from 'zod';
 
-import {AppError} from '../../AppError';
-import {getErrorText} from '../format/errorText';
 import {createFormValidator} from '../format/formValidation';
-import {usePlatform} from '../hooks/usePlatform';
+import {useDescribeError} from '../hooks/useDescribeError';
 import Dialog from './Dialog';
 import TextField from './TextField';
 
@@ -24,17 +22,14 @@ const NameDialog = ({
   ...fieldProps
 }) => {
   const dispatch = useDispatch();
-  const {reportError} = usePlatform();
+  const describeError = useDescribeError();
 
   const saveName = async (values, {setFieldError}) => {
     try {
       await dispatch(createSaveAction(values.name));
       onClose();
     } catch (error) {
-      if (!(error instanceof AppError)) {
-        reportError(error);
-      }
-      setFieldError('name', getErrorText(error, errorTexts));
+      setFieldError('name', describeError(error, errorTexts));
     }
   };
 

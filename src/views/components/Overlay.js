@@ -1,33 +1,16 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {Modal, Platform, Pressable, StyleSheet} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import {Modal, Platform} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 import {TRANSITION_MS} from '../../assets/spacing';
 import LockGate from '../security/LockGate';
-import {createThemedStyles} from '../theme/themeContext';
-
-const SLIDE_DISTANCES = {bottom: 160, center: 12};
+import OverlayContent from './OverlayContent';
 
 /**
  * A modal layer over a scrim. iOS presents one modal at a time, so anything that
  * opens another (a dialog, a picker) belongs in `onHidden`.
  */
-const Overlay = ({
-  isVisible,
-  label,
-  position,
-  style,
-  onClose,
-  onHidden,
-  children,
-}) => {
-  const styles = useStyles();
-  const progress = useSharedValue(0);
+const Overlay = ({isVisible, label, onClose, onHidden, ...contentProps}) => {
   const [isPresented, setIsPresented] = useState(isVisible);
   if (isVisible && !isPresented) {
     setIsPresented(true);
@@ -42,20 +25,11 @@ const Overlay = ({
   });
 
   useEffect(() => {
-    progress.set(withTiming(isVisible ? 1 : 0, {duration: TRANSITION_MS}));
-    const timer =
-      !isVisible && isPresented
-        ? setTimeout(finishHiding, TRANSITION_MS)
-        : null;
-    return () => clearTimeout(timer);
-  }, [isVisible, isPresented, progress]);
-
-  const slideDistance = SLIDE_DISTANCES[position];
-  const fade = useAnimatedStyle(() => ({opacity: progress.get()}));
-  const slide = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{translateY: (1 - progress.get()) * slideDistance}],
-  }));
+    if (isPresented && !isVisible) {
+      const timer = setTimeout(finishHiding, TRANSITION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isVisible, isPresented]);
 
   return (
     <Modal
@@ -64,37 +38,20 @@ const Overlay = ({
       navigationBarTranslucent
       aria-label={label}
       visible={isPresented}
-      onRequestClose={onClose}
+      onRequestClose={() => isVisible && onClose()}
       onDismiss={onHidden}>
-      <LockGate>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.frame, styles[position]]}>
-          <Animated.View style={[styles.scrim, fade]}>
-            <Pressable
-              role="button"
-              aria-label="Close"
-              style={StyleSheet.absoluteFill}
-              onPress={onClose}
-            />
-          </Animated.View>
-          <Animated.View
-            style={[styles.content, style, slide]}
-            onAccessibilityEscape={onClose}>
-            {children}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </LockGate>
+      {/* On Android a Modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <LockGate>
+          <OverlayContent
+            isVisible={isVisible}
+            onClose={onClose}
+            {...contentProps}
+          />
+        </LockGate>
+      </GestureHandlerRootView>
     </Modal>
   );
 };
-
-const useStyles = createThemedStyles(({colors}) => ({
-  scrim: {position: 'absolute', inset: 0, backgroundColor: colors.scrim},
-  frame: {flex: 1},
-  bottom: {justifyContent: 'flex-end'},
-  center: {justifyContent: 'center'},
-  content: {maxHeight: '88%'},
-}));
 
 export default Overlay;

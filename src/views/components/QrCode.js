@@ -4,20 +4,25 @@ import QRCode from 'react-native-qrcode-svg';
 import {RADII} from '../../assets/spacing';
 import {createThemedStyles} from '../theme/themeContext';
 
-const MAX_SIZE = 228;
-/** Four modules of the smallest code that the app shows, which has 37 a side. */
-const QUIET_ZONE = 25;
+/** Four modules on each side of the smallest code that the app shows, which has 37. */
+const QUIET_ZONE_RATIO = 4 / (4 + 37 + 4);
 const SURROUNDING_MARGINS = 64;
 
-/** Black on white in both themes, so that every scanner reads it. */
-const QrCode = ({value, label}) => {
+/** Black on white in both themes, so that every scanner reads it. `maxSize` includes the quiet zone. */
+const QrCode = ({value, label, maxSize}) => {
+  const styles = useStyles();
   const size = Math.min(
-    MAX_SIZE,
-    useWindowDimensions().width - SURROUNDING_MARGINS - 2 * QUIET_ZONE,
+    maxSize,
+    useWindowDimensions().width - SURROUNDING_MARGINS,
   );
+  const padding = Math.ceil(size * QUIET_ZONE_RATIO);
   return (
-    <View accessible role="img" aria-label={label} style={useStyles().frame}>
-      <QRCode value={value} size={size} ecl="L" />
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.frame, {padding}]}>
+      <QRCode value={value} size={size - 2 * padding} ecl="L" />
     </View>
   );
 };
@@ -25,7 +30,6 @@ const QrCode = ({value, label}) => {
 const useStyles = createThemedStyles(({colors}) => ({
   frame: {
     alignSelf: 'center',
-    padding: QUIET_ZONE,
     borderRadius: RADII.card,
     backgroundColor: colors.white,
   },

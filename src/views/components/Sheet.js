@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADII, SCREEN_MARGIN} from '../../assets/spacing';
 import {createThemedStyles} from '../theme/themeContext';
 import AppText from './AppText';
+import DragToClose from './DragToClose';
 import Overlay from './Overlay';
 
 /** A bottom sheet. Pass `isScrollable={false}` when `children` hold their own list. */
@@ -12,6 +13,7 @@ const Sheet = ({
   message,
   label = title,
   isScrollable = true,
+  onClose,
   children,
   ...overlayProps
 }) => {
@@ -38,20 +40,29 @@ const Sheet = ({
     <Overlay
       position="bottom"
       label={label}
-      style={[styles.sheet, {paddingBottom: insets.bottom}]}
+      onClose={onClose}
       {...overlayProps}>
-      <View style={styles.handle} />
-      {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
-      ) : (
-        content
-      )}
+      <DragToClose
+        style={[styles.sheet, {paddingBottom: insets.bottom}]}
+        onClose={onClose}>
+        <View style={styles.handle} />
+        {isScrollable ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled">
+            {content}
+          </ScrollView>
+        ) : (
+          content
+        )}
+      </DragToClose>
     </Overlay>
   );
 };
 
 const useStyles = createThemedStyles(({colors}) => ({
   sheet: {
+    flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,

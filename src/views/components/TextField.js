@@ -49,7 +49,7 @@ const TextField = ({
   );
 };
 
-const useStyles = createThemedStyles(({colors}) => ({
+const useStyles = createThemedStyles(({colors, tones}) => ({
   field: {gap: 6},
   labelRow: {
     flexDirection: 'row',
@@ -66,7 +66,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   focused: {borderColor: colors.accent},
-  invalid: {borderColor: colors.error},
+  // The fill tells it from a focused field, whose accent can be red too.
+  invalid: {borderColor: colors.error, backgroundColor: tones.error.fill},
 }));
 
 export default TextField;

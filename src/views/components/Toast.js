@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -6,14 +6,17 @@ import {RADII, SCREEN_MARGIN, TRANSITION_MS} from '../../assets/spacing';
 import {createThemedStyles} from '../theme/themeContext';
 import AppText from './AppText';
 
-const HEADER_CLEARANCE = 72;
+/** Clears the tab bar with its floating button, or a footer of two buttons. */
+const BOTTOM_CLEARANCE = 144;
 
-/** Sits below the header, where the keyboard cannot cover it. */
+/** Sits above the controls at the bottom of a screen, and rises with the keyboard. */
 const Toast = ({text}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.frame, {top: insets.top + HEADER_CLEARANCE}]}>
+    <KeyboardStickyView
+      offset={{opened: insets.bottom + BOTTOM_CLEARANCE / 2}}
+      style={[styles.frame, {bottom: insets.bottom + BOTTOM_CLEARANCE}]}>
       <Animated.View
         role="alert"
         entering={FadeIn.duration(TRANSITION_MS)}
@@ -22,7 +25,7 @@ const Toast = ({text}) => {
           {text}
         </AppText>
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 };
 

@@ -1,21 +1,26 @@
-import {useState} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef, useState} from 'react';
 import {SectionList, StyleSheet} from 'react-native';
 
-import {SCREEN_MARGIN} from '../../assets/spacing';
+import {LIST_WINDOW_SIZE, SCREEN_MARGIN} from '../../assets/spacing';
 import {getContactName} from '../../text/names';
 import {matchesQuery} from '../../text/search';
 import EmptyState from '../components/EmptyState';
 import SearchField from '../components/SearchField';
 import SectionTitle from '../components/SectionTitle';
-import ContactRow from './ContactRow';
+import ContactListItem from './ContactListItem';
 
 /**
  * Searchable contacts in `sections` of `{title, data}`. `getRowProps(contact,
- * section)` returns each row's props, and `header` shows while nothing is typed.
+ * sectionTitle)` returns each row's props; while it keeps its identity, only changed
+ * rows render again. `header` shows while nothing is typed.
  */
 const ContactList = ({sections, header, getRowProps}) => {
   const [query, setQuery] = useState('');
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const isMatch = contact =>
+    query === '' ||
     matchesQuery(`${getContactName(contact)} ${contact.displayName}`, query);
   const matches = sections
     .map(section => ({
@@ -39,7 +44,10 @@ const ContactList = ({sections, header, getRowProps}) => {
         />
       ) : (
         <SectionList
+          ref={listRef}
           sections={matches}
+          windowSize={LIST_WINDOW_SIZE}
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           stickySectionHeadersEnabled={false}
           ListHeaderComponent={query ? null : header}
@@ -49,7 +57,11 @@ const ContactList = ({sections, header, getRowProps}) => {
             </SectionTitle>
           )}
           renderItem={({item, section}) => (
-            <ContactRow contact={item} {...getRowProps(item, section)} />
+            <ContactListItem
+              contact={item}
+              sectionTitle={section.title}
+              getRowProps={getRowProps}
+            />
           )}
         />
       )}

@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
 
 import {
@@ -11,6 +12,8 @@ import Screen from '../components/Screen';
 import LanStatusRow from '../lan/LanStatusRow';
 import ContactList from './ContactList';
 
+const LAN_SECTION_TITLE = 'On this network';
+
 const ContactsScreen = ({navigation}) => {
   const contacts = useSelector(selectActiveContacts);
   const requests = useSelector(selectContactRequests);
@@ -20,6 +23,20 @@ const ContactsScreen = ({navigation}) => {
     label: 'Add Contact',
     onPress: () => navigation.navigate('AddContact'),
   };
+
+  const getRowProps = useCallback(
+    ({id, relation}, sectionTitle) => {
+      const isLan = sectionTitle === LAN_SECTION_TITLE;
+      return {
+        ...(isLan && {trailing: <RouteBadge route="lan" />}),
+        onPress: () =>
+          relation === 'request' || isLan
+            ? navigation.navigate('Conversation', {conversationId: id})
+            : navigation.navigate('ContactDetail', {contactId: id}),
+      };
+    },
+    [navigation],
+  );
 
   return (
     <Screen
@@ -39,16 +56,10 @@ const ContactsScreen = ({navigation}) => {
           header={<LanStatusRow />}
           sections={[
             {title: 'Requests', data: requests},
-            {title: 'On this network', data: lanContacts, isLan: true},
+            {title: LAN_SECTION_TITLE, data: lanContacts},
             {title: 'All contacts', data: contacts},
           ]}
-          getRowProps={({id, relation}, {isLan}) => ({
-            ...(isLan && {trailing: <RouteBadge route="lan" />}),
-            onPress: () =>
-              relation === 'request' || isLan
-                ? navigation.navigate('Conversation', {conversationId: id})
-                : navigation.navigate('ContactDetail', {contactId: id}),
-          })}
+          getRowProps={getRowProps}
         />
       )}
     </Screen>

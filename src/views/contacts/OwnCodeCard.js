@@ -8,29 +8,29 @@ import ButtonRow from '../components/ButtonRow';
 import Card from '../components/Card';
 import IdentityAvatar from '../components/IdentityAvatar';
 import QrCode from '../components/QrCode';
-import {useFeedback} from '../hooks/useFeedback';
+import {useCopyText} from '../hooks/useCopyText';
+import {useIsCompact} from '../hooks/useIsCompact';
 import {usePlatform} from '../hooks/usePlatform';
 import {useRunAction} from '../hooks/useRunAction';
 
 const OwnCodeCard = () => {
   const {identityId, displayName, contactLink} = useSelector(selectAccount);
-  const {clipboard, share} = usePlatform();
-  const {showToast} = useFeedback();
+  const {share} = usePlatform();
+  const copyText = useCopyText();
   const runAction = useRunAction();
-
-  const copyLink = () => {
-    clipboard.setText(contactLink);
-    showToast('Link copied');
-  };
-
+  const isCompact = useIsCompact();
   return (
     <Card>
       <View style={styles.identity}>
-        <IdentityAvatar id={identityId} size={56} />
+        {!isCompact && <IdentityAvatar id={identityId} size={56} />}
         <AppText variant="heading" isCentered>
           {displayName}
         </AppText>
-        <QrCode value={contactLink} label="Your QR code" />
+        <QrCode
+          value={contactLink}
+          label="Your QR code"
+          maxSize={isCompact ? 232 : 278}
+        />
         <AppText variant="secondary" color="textSecondary" isCentered>
           Anyone with this code can add you.
         </AppText>
@@ -46,7 +46,7 @@ const OwnCodeCard = () => {
           variant="tonal"
           icon="content-copy"
           label="Copy link"
-          onPress={copyLink}
+          onPress={() => copyText(contactLink)}
         />
       </ButtonRow>
     </Card>

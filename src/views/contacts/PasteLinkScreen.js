@@ -24,7 +24,7 @@ const PasteLinkScreen = ({navigation}) => {
     <Screen
       isPlain
       isScrollable
-      title="Paste a link"
+      title="Paste a Link"
       footer={
         <Button
           label="Continue"

@@ -20,7 +20,7 @@ const ScanContactScreen = ({navigation}) => {
 
   return (
     <Screen
-      title="Scan a code"
+      title="Scan a Code"
       footer={
         <Button
           variant="tonal"

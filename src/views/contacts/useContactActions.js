@@ -1,14 +1,9 @@
 import {blockContact, removeContact} from '../../redux/contactsSlice';
-import {useFeedback} from '../hooks/useFeedback';
-import {useRunAction} from '../hooks/useRunAction';
+import {useConfirmAndRun} from '../hooks/useConfirmAndRun';
 
 /** Block and delete, each after a confirmation. Both resolve with whether it happened. */
 export const useContactActions = () => {
-  const runAction = useRunAction();
-  const {confirmAction} = useFeedback();
-  const confirmAndRun = async (question, thunk) =>
-    (await confirmAction({...question, isDestructive: true})) &&
-    runAction(thunk);
+  const confirmAndRun = useConfirmAndRun();
   return {
     confirmBlock: (id, name) =>
       confirmAndRun(
@@ -17,6 +12,7 @@ export const useContactActions = () => {
           message:
             "Their messages, calls and posts won't reach you. They won't be told.",
           confirmLabel: 'Block',
+          isDestructive: true,
         },
         blockContact(id, name),
       ),
@@ -26,6 +22,7 @@ export const useContactActions = () => {
           title: `Delete ${name}?`,
           message: 'Your chat with them is deleted from this phone too.',
           confirmLabel: 'Delete',
+          isDestructive: true,
         },
         removeContact(id),
       ),

@@ -2,19 +2,20 @@ import {useCallback} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {previewLink} from '../../redux/contactsSlice';
-import {getErrorText} from '../format/errorText';
+import {useDescribeError} from '../hooks/useDescribeError';
 
 /** Returns a function from scanned or pasted text to `{preview}` or `{errorText}`. */
 export const useLinkPreview = () => {
   const dispatch = useDispatch();
+  const describeError = useDescribeError();
   return useCallback(
     text => {
       try {
         return {preview: dispatch(previewLink(text))};
       } catch (error) {
-        return {errorText: getErrorText(error)};
+        return {errorText: describeError(error)};
       }
     },
-    [dispatch],
+    [dispatch, describeError],
   );
 };

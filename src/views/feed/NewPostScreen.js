@@ -8,10 +8,10 @@ import {publishPost} from '../../redux/feedSlice';
 import {selectSettings, updateSettings} from '../../redux/settingsSlice';
 import {draftSchema} from '../../services/feed/posts';
 import {formatCount} from '../../text/counts';
-import AppText from '../components/AppText';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import ErrorText from '../components/ErrorText';
+import Footnote from '../components/Footnote';
 import Input from '../components/Input';
 import Screen from '../components/Screen';
 import SegmentedControl from '../components/SegmentedControl';
@@ -52,12 +52,9 @@ const NewPostScreen = ({navigation}) => {
   };
 
   const acceptRules = async () => {
-    // The dialog's button stays pressable while it fades out.
-    if (phase === 'askingRules') {
-      setPhase('saving');
-      await runAction(updateSettings({feedRulesAccepted: true}));
-      await queuePost();
-    }
+    setPhase('saving');
+    await runAction(updateSettings({feedRulesAccepted: true}));
+    await queuePost();
   };
 
   const submitDraft = () =>
@@ -90,13 +87,9 @@ const NewPostScreen = ({navigation}) => {
         value={visibility}
         onChange={setVisibility}
       />
-      <AppText
-        aria-live="polite"
-        variant="secondary"
-        color="textSecondary"
-        style={styles.audience}>
+      <Footnote aria-live="polite">
         {describeAudience(visibility, contactCount)}
-      </AppText>
+      </Footnote>
       <Card style={styles.card}>
         <Input
           autoFocus
@@ -114,7 +107,7 @@ const NewPostScreen = ({navigation}) => {
       <RulesDialog
         isVisible={phase === 'askingRules'}
         onAccept={acceptRules}
-        onClose={() => phase === 'askingRules' && setPhase('editing')}
+        onClose={() => setPhase('editing')}
       />
       {picker.dialog}
     </Screen>
@@ -122,7 +115,6 @@ const NewPostScreen = ({navigation}) => {
 };
 
 const styles = StyleSheet.create({
-  audience: {paddingHorizontal: 4},
   card: {flexGrow: 1},
   // Long text scrolls inside the field, so the audience stays on screen.
   input: {flexGrow: 1, height: 96, padding: 0, textAlignVertical: 'top'},

@@ -46,7 +46,12 @@ const PostHeader = ({post, hasProfileLink}) => {
           {progress?.text ?? (
             <>
               {age} ·{' '}
-              <Icon name={audience.icon} size={12} color="textSecondary" />{' '}
+              <Icon
+                isInline
+                name={audience.icon}
+                size={12}
+                color="textSecondary"
+              />{' '}
               {audience.label}
             </>
           )}

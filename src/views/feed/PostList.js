@@ -1,3 +1,4 @@
+import {useScrollToTop} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {
   ActivityIndicator,
@@ -7,7 +8,7 @@ import {
 } from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {SCREEN_MARGIN} from '../../assets/spacing';
+import {LIST_WINDOW_SIZE, SCREEN_MARGIN} from '../../assets/spacing';
 import {selectConnection} from '../../redux/connectionSlice';
 import Banner from '../components/Banner';
 import EmptyState from '../components/EmptyState';
@@ -32,9 +33,10 @@ const PostList = ({filter, header, emptyMessage, emptyAction}) => {
     loadMorePosts,
   } = usePosts(filter);
   const retryAction = {label: 'Try again', onPress: refreshPosts};
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   // A post that the user has just written is at the top.
-  const listRef = useRef(null);
   const queuedPostId = posts[0]?.status === 'queued' ? posts[0].id : null;
   useEffect(() => {
     if (queuedPostId) {
@@ -88,7 +90,7 @@ const PostList = ({filter, header, emptyMessage, emptyAction}) => {
           <PostCard post={item} hasProfileLink={!filter.authorId} />
         )}
         initialNumToRender={4}
-        windowSize={7}
+        windowSize={LIST_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         refreshControl={

@@ -6,8 +6,9 @@ import {removePost, reportPost} from '../../redux/feedSlice';
 import ActionSheet from '../components/ActionSheet';
 import IconButton from '../components/IconButton';
 import {useContactActions} from '../contacts/useContactActions';
+import {useConfirmAndRun} from '../hooks/useConfirmAndRun';
+import {useCopyText} from '../hooks/useCopyText';
 import {useFeedback} from '../hooks/useFeedback';
-import {usePlatform} from '../hooks/usePlatform';
 import {useRunAction} from '../hooks/useRunAction';
 import {POST_ERROR_TEXTS} from './feedText';
 import {useAuthorName} from './useAuthorName';
@@ -30,32 +31,27 @@ const REPORT_REASONS = [
 
 const PostMenuButton = ({post}) => {
   const runAction = useRunAction();
-  const {clipboard} = usePlatform();
-  const {confirmAction, showToast} = useFeedback();
+  const confirmAndRun = useConfirmAndRun();
+  const copyText = useCopyText();
+  const {showToast} = useFeedback();
   const {confirmBlock} = useContactActions();
   const name = useAuthorName(post);
   const isOwn = useSelector(selectSelfId) === post.authorId;
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
-  const copyText = () => {
-    clipboard.setText(post.text);
-    showToast('Text copied');
-  };
-
-  const confirmDelete = async () => {
-    const isConfirmed = await confirmAction({
-      title: 'Delete this post?',
-      message: post.status
-        ? "It won't be posted."
-        : "It's deleted for everyone, with its photos and reactions.",
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await runAction(removePost(post));
-    }
-  };
+  const confirmDelete = () =>
+    confirmAndRun(
+      {
+        title: 'Delete this post?',
+        message: post.status
+          ? "It won't be posted."
+          : "It's deleted for everyone, with its photos and reactions.",
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      removePost(post),
+    );
 
   const sendReport = async reason => {
     if (await runAction(reportPost(post, reason), POST_ERROR_TEXTS)) {
@@ -78,7 +74,7 @@ const PostMenuButton = ({post}) => {
           post.text && {
             title: 'Copy text',
             icon: 'content-copy',
-            onPress: copyText,
+            onPress: () => copyText(post.text),
           },
           !isOwn &&
             post.visibility === 'public' && {

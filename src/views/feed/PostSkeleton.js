@@ -9,7 +9,11 @@ const CONTENT_HEIGHTS = [180, 48];
 const PostSkeleton = () => {
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.list}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={styles.list}>
       {CONTENT_HEIGHTS.map(height => (
         <Card key={height}>
           <View style={styles.header}>

@@ -9,6 +9,8 @@ import Touchable from '../components/Touchable';
 const EXCERPT_LENGTH = 400;
 const EXCERPT_LINE_COUNT = 8;
 
+const PARTIAL_WORD = / \S{0,20}$/;
+
 const getExcerpt = text =>
   truncateGraphemes(text, EXCERPT_LENGTH)
     .split('\n', EXCERPT_LINE_COUNT)
@@ -20,10 +22,12 @@ const PostText = ({text}) => {
   if (excerpt === text) {
     return <LinkedText selectable text={text} />;
   }
+  const isMidWord = /\S/.test(text[excerpt.length]);
+  const wholeWords = isMidWord ? excerpt.replace(PARTIAL_WORD, '') : excerpt;
   // An excerpt has no links, because a truncated address leads somewhere else.
   return (
     <View>
-      <AppText>{`${excerpt.trimEnd()}…`}</AppText>
+      <AppText>{`${wholeWords.trimEnd()}…`}</AppText>
       <Touchable
         label="Show more"
         hitSlop={8}

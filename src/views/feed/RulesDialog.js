@@ -21,7 +21,7 @@ const RulesDialog = ({onAccept, ...dialogProps}) => (
     <View style={styles.rules}>
       {RULES.map(rule => (
         <View key={rule} style={styles.rule}>
-          <Icon name="check" size={20} color="accent" />
+          <Icon isInline name="check" size={20} color="accent" />
           <AppText variant="secondary" style={styles.text}>
             {rule}
           </AppText>

@@ -39,4 +39,5 @@ export const formatDay = (time, now) =>
 export const formatDayAndTime = (time, now) =>
   `${formatDay(time, now)} ${formatTime(time)}`;
 
-export const isSameDay = (first, second) => moment(first).isSame(second, 'day');
+export const isSameDay = (first, second) =>
+  new Date(first).toDateString() === new Date(second).toDateString();

@@ -1,19 +1,32 @@
-import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {shallowEqual, useSelector} from 'react-redux';
 
 import {selectSelfId} from '../../redux/accountSlice';
 import {selectContactsById} from '../../redux/contactsSlice';
 import {getContactName} from '../../text/names';
 
+// The result keeps its identity while no name changes, so a contact's new route renders no row again.
+const selectNamesById = createSelector(
+  selectContactsById,
+  contacts =>
+    Object.fromEntries(
+      Object.values(contacts).map(contact => [
+        contact.id,
+        getContactName(contact),
+      ]),
+    ),
+  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
+const selectPeople = createSelector(
+  selectNamesById,
+  selectSelfId,
+  (names, selfId) => ({
+    selfId,
+    getName: id =>
+      id === selfId ? 'You' : (names[id] ?? getContactName(undefined)),
+  }),
+);
+
 /** Returns `{getName(identityId), selfId}`. The user's own name is "You". */
-export const usePeople = () => {
-  const contacts = useSelector(selectContactsById);
-  const selfId = useSelector(selectSelfId);
-  return useMemo(
-    () => ({
-      selfId,
-      getName: id => (id === selfId ? 'You' : getContactName(contacts[id])),
-    }),
-    [contacts, selfId],
-  );
-};
+export const usePeople = () => useSelector(selectPeople);

@@ -1,10 +1,8 @@
 import {useCallback} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {AppError} from '../../AppError';
-import {getErrorText} from '../format/errorText';
+import {useDescribeError} from './useDescribeError';
 import {useFeedback} from './useFeedback';
-import {usePlatform} from './usePlatform';
 
 /**
  * Returns a function that dispatches a thunk, shows its failure as a toast, and
@@ -13,20 +11,17 @@ import {usePlatform} from './usePlatform';
 export const useRunAction = () => {
   const dispatch = useDispatch();
   const {showToast} = useFeedback();
-  const {reportError} = usePlatform();
+  const describeError = useDescribeError();
   return useCallback(
     async (thunk, errorTexts) => {
       try {
         await dispatch(thunk);
         return true;
       } catch (error) {
-        if (!(error instanceof AppError)) {
-          reportError(error);
-        }
-        showToast(getErrorText(error, errorTexts));
+        showToast(describeError(error, errorTexts));
         return false;
       }
     },
-    [dispatch, showToast, reportError],
+    [dispatch, showToast, describeError],
   );
 };

@@ -43,7 +43,7 @@ const CodeField = ({value, isInvalid, onChange}) => {
   );
 };
 
-const useStyles = createThemedStyles(({colors}) => ({
+const useStyles = createThemedStyles(({colors, tones}) => ({
   boxes: {flexDirection: 'row', gap: 8},
   box: {
     flex: 1,
@@ -55,7 +55,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADII.button,
   },
   activeBox: {borderWidth: 2, borderColor: colors.accent},
-  invalidBox: {borderColor: colors.error},
+  invalidBox: {borderColor: colors.error, backgroundColor: tones.error.fill},
   digit: {fontWeight: '400'},
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: {

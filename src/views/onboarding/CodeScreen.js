@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
+import {TOUCH_TARGET} from '../../assets/spacing';
 import {SECOND_MS} from '../../durations';
 import {formatDuration} from '../../text/duration';
 import {CODE_LENGTH} from '../../text/signInCode';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import ErrorText from '../components/ErrorText';
-import {getErrorText} from '../format/errorText';
 import {useNow} from '../hooks/useNow';
 import {useTheme} from '../theme/themeContext';
 import CodeField from './CodeField';
@@ -70,11 +70,14 @@ const CodeScreen = ({navigation, route}) => {
         )
       }>
       <CodeField value={code} isInvalid={isRejected} onChange={changeCode} />
-      {error && <ErrorText>{getErrorText(error)}</ErrorText>}
+      {error && <ErrorText>{error.text}</ErrorText>}
       {step ? (
         <View aria-live="polite" style={styles.progress}>
           <ActivityIndicator aria-hidden color={colors.accent} />
-          <AppText variant="secondary" color="textSecondary">
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            style={styles.stepText}>
             {STEP_TEXTS[step]}
           </AppText>
         </View>
@@ -107,8 +110,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    minHeight: 44,
+    minHeight: TOUCH_TARGET,
   },
+  stepText: {flex: 1},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,8 +9,8 @@ import {displayNameSchema, emailSchema} from '../../text/schemas';
 import Button from '../components/Button';
 import ErrorText from '../components/ErrorText';
 import TextField from '../components/TextField';
-import {getErrorText} from '../format/errorText';
 import {createFormValidator} from '../format/formValidation';
+import {useDescribeError} from '../hooks/useDescribeError';
 import OnboardingStep from './OnboardingStep';
 
 const formSchema = z.object({
@@ -20,6 +20,7 @@ const formSchema = z.object({
 
 const SignInScreen = ({navigation}) => {
   const dispatch = useDispatch();
+  const describeError = useDescribeError();
   const account = useSelector(selectAccount);
   const emailInput = useRef(null);
   const form = useFormik({
@@ -30,9 +31,11 @@ const SignInScreen = ({navigation}) => {
       setStatus(null);
       try {
         const challengeId = await dispatch(requestCode(email));
-        navigation.navigate('Code', {displayName, email, challengeId});
+        if (navigation.isFocused()) {
+          navigation.navigate('Code', {displayName, email, challengeId});
+        }
       } catch (error) {
-        setStatus(getErrorText(error));
+        setStatus(describeError(error));
       }
     },
   });
@@ -49,6 +52,7 @@ const SignInScreen = ({navigation}) => {
         />
       }>
       <TextField
+        autoFocus
         label="Your name"
         hint="People you add will see this."
         autoComplete="name"
@@ -73,7 +77,7 @@ const SignInScreen = ({navigation}) => {
         value={form.values.email}
         error={form.touched.email && form.errors.email}
         onChangeText={form.handleChange('email')}
-        onSubmitEditing={form.submitForm}
+        onSubmitEditing={() => !form.isSubmitting && form.submitForm()}
       />
       {form.status && <ErrorText>{form.status}</ErrorText>}
     </OnboardingStep>

@@ -1,4 +1,4 @@
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {selectAccount} from '../../redux/accountSlice';
@@ -8,8 +8,7 @@ import Button from '../components/Button';
 import IconTile from '../components/IconTile';
 import Logo from '../components/Logo';
 import Screen from '../components/Screen';
-
-const TALL_SCREEN_HEIGHT = 740;
+import {useIsCompact} from '../hooks/useIsCompact';
 
 const FEATURES = [
   {
@@ -39,17 +38,17 @@ const SIGN_OUT_TEXTS = {
 
 const WelcomeScreen = ({navigation}) => {
   const {signOutReason} = useSelector(selectAccount);
-  const isTall = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const isCompact = useIsCompact();
   return (
     <Screen
       isPlain
       isScrollable
       header={
-        <View style={[styles.hero, isTall && styles.tallHero]}>
-          <Logo size={isTall ? 104 : 56} color="onHeader" />
+        <View style={[styles.hero, !isCompact && styles.tallHero]}>
+          <Logo size={isCompact ? 56 : 104} color="onHeader" />
           <AppText
             role="heading"
-            variant={isTall ? 'display' : 'title'}
+            variant={isCompact ? 'title' : 'display'}
             color="onHeader">
             Lanyard
           </AppText>

@@ -7,6 +7,7 @@ import {
   signIn,
   verifyCode,
 } from '../../redux/accountSlice';
+import {useDescribeError} from '../hooks/useDescribeError';
 import {useFeedback} from '../hooks/useFeedback';
 import {usePlatform} from '../hooks/usePlatform';
 import {useRunAction} from '../hooks/useRunAction';
@@ -19,10 +20,14 @@ const ERASE_QUESTION = {
   isDestructive: true,
 };
 
-/** The steps from an emailed code to a signed-in phone. `step` is null while it waits for the user. */
+/**
+ * The steps from an emailed code to a signed-in phone. `step` is null while it
+ * waits for the user, and `error` is `{code, text}` or null.
+ */
 export const useCodeSignIn = ({displayName, email, challengeId, onCancel}) => {
   const dispatch = useDispatch();
   const {clock} = usePlatform();
+  const describeError = useDescribeError();
   const runAction = useRunAction();
   const {confirmAction, showToast} = useFeedback();
   const [challenge, setChallenge] = useState(() => ({
@@ -37,7 +42,9 @@ export const useCodeSignIn = ({displayName, email, challengeId, onCancel}) => {
   const runStep = async (name, task) => {
     setStep(name);
     setError(null);
-    await task().catch(setError);
+    await task().catch(cause =>
+      setError({code: cause.code, text: describeError(cause)}),
+    );
     setStep(null);
   };
 

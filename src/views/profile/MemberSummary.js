@@ -1,18 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 
-import {
-  acceptContactRequest,
-  addContactFromDirectory,
-} from '../../redux/contactsSlice';
 import {openConversation} from '../../navigation/actions';
 import {getContactName} from '../../text/names';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
 import IdentityAvatar from '../components/IdentityAvatar';
+import AddContactButton from '../contacts/AddContactButton';
 import {useContactActions} from '../contacts/useContactActions';
-import {useFeedback} from '../hooks/useFeedback';
-import {useRunAction} from '../hooks/useRunAction';
 import BlockedCard from '../security/BlockedCard';
 import ProfileSummary, {PROFILE_AVATAR_SIZE} from './ProfileSummary';
 
@@ -24,24 +18,9 @@ const RELATION_TEXTS = {
 
 const MemberSummary = ({member}) => {
   const navigation = useNavigation();
-  const runAction = useRunAction();
-  const {showToast} = useFeedback();
   const {confirmBlock} = useContactActions();
-  const [isAdding, setIsAdding] = useState(false);
   const {id, relation} = member;
   const name = getContactName(member);
-
-  const addContact = async () => {
-    setIsAdding(true);
-    const thunk =
-      relation === 'request'
-        ? acceptContactRequest(id)
-        : addContactFromDirectory(id);
-    if (await runAction(thunk)) {
-      showToast('Contact added');
-    }
-    setIsAdding(false);
-  };
 
   return (
     <ProfileSummary
@@ -65,12 +44,7 @@ const MemberSummary = ({member}) => {
               onPress={() => navigation.dispatch(openConversation(id))}
             />
           ) : (
-            <Button
-              icon="account-plus"
-              label="Add Contact"
-              isBusy={isAdding}
-              onPress={addContact}
-            />
+            <AddContactButton contact={member} />
           )}
           <Button
             variant="tonal"

@@ -1,9 +1,8 @@
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {setAppLockEnabled} from '../../redux/appLockSlice';
 import {selectSettings, updateSettings} from '../../redux/settingsSlice';
-import AppText from '../components/AppText';
+import Footnote from '../components/Footnote';
 import Icon from '../components/Icon';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
@@ -16,7 +15,7 @@ const AppLockScreen = () => {
   const runAction = useRunAction();
   const {appLock, appLockTimeoutSeconds} = useSelector(selectSettings);
   return (
-    <Screen isScrollable title="App lock">
+    <Screen isScrollable title="App Lock">
       <RowGroup>
         <SwitchRow
           icon="lock-outline"
@@ -28,10 +27,10 @@ const AppLockScreen = () => {
           }
         />
       </RowGroup>
-      <AppText variant="secondary" color="textSecondary" style={styles.note}>
+      <Footnote>
         App lock also hides your chats in the app switcher and in notifications.
         You can still answer calls.
-      </AppText>
+      </Footnote>
       {appLock && (
         <RowGroup title="Lock when I leave the app">
           {TIMEOUT_OPTIONS.map(({seconds, label}) => (
@@ -55,9 +54,5 @@ const AppLockScreen = () => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  note: {paddingHorizontal: 4},
-});
 
 export default AppLockScreen;

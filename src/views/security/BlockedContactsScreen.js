@@ -9,25 +9,22 @@ import EmptyState from '../components/EmptyState';
 import IdentityAvatar from '../components/IdentityAvatar';
 import Row from '../components/Row';
 import Screen from '../components/Screen';
-import {useFeedback} from '../hooks/useFeedback';
-import {useRunAction} from '../hooks/useRunAction';
+import {useConfirmAndRun} from '../hooks/useConfirmAndRun';
 
 const BlockedContactsScreen = () => {
-  const runAction = useRunAction();
-  const {confirmAction} = useFeedback();
+  const confirmAndRun = useConfirmAndRun();
   const contacts = useSelector(selectBlockedContacts);
 
-  const confirmUnblock = async contact => {
-    const isConfirmed = await confirmAction({
-      title: `Unblock ${getContactName(contact)}?`,
-      message:
-        "They can reach you again. You won't get what they sent while blocked.",
-      confirmLabel: 'Unblock',
-    });
-    if (isConfirmed) {
-      runAction(unblockContact(contact.id));
-    }
-  };
+  const confirmUnblock = contact =>
+    confirmAndRun(
+      {
+        title: `Unblock ${getContactName(contact)}?`,
+        message:
+          "They can reach you again. You won't get what they sent while blocked.",
+        confirmLabel: 'Unblock',
+      },
+      unblockContact(contact.id),
+    );
 
   return (
     <Screen isPlain title="Blocked">

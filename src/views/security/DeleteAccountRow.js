@@ -5,7 +5,7 @@ import {deleteAccount} from '../../redux/accountSlice';
 import Dialog from '../components/Dialog';
 import ErrorText from '../components/ErrorText';
 import Row from '../components/Row';
-import {getErrorText} from '../format/errorText';
+import {useDescribeError} from '../hooks/useDescribeError';
 
 const ERROR_TEXTS = {
   offline: 'Deleting your account needs internet. Nothing was deleted.',
@@ -15,14 +15,17 @@ const ERROR_TEXTS = {
 
 const DeleteAccountRow = () => {
   const dispatch = useDispatch();
+  const describeError = useDescribeError();
   const [isConfirming, setIsConfirming] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
-  const [error, setError] = useState(null);
+  const [errorText, setErrorText] = useState(null);
 
   const submitDeletion = async () => {
-    setError(null);
+    setErrorText(null);
     setIsDeleting(true);
-    await dispatch(deleteAccount()).catch(setError);
+    await dispatch(deleteAccount()).catch(error =>
+      setErrorText(describeError(error, ERROR_TEXTS)),
+    );
     setIsDeleting(false);
   };
 
@@ -48,8 +51,8 @@ const DeleteAccountRow = () => {
           onPress: submitDeletion,
         }}
         onClose={() => !isDeleting && setIsConfirming(false)}
-        onHidden={() => setError(null)}>
-        {error && <ErrorText>{getErrorText(error, ERROR_TEXTS)}</ErrorText>}
+        onHidden={() => setErrorText(null)}>
+        {errorText && <ErrorText>{errorText}</ErrorText>}
       </Dialog>
     </>
   );

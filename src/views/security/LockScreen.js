@@ -10,7 +10,7 @@ import AppText from '../components/AppText';
 import Button from '../components/Button';
 import ErrorText from '../components/ErrorText';
 import Logo from '../components/Logo';
-import {getErrorText} from '../format/errorText';
+import {useDescribeError} from '../hooks/useDescribeError';
 import {createThemedStyles} from '../theme/themeContext';
 import {APP_LOCK_ERROR_TEXTS} from './appLockTexts';
 
@@ -28,14 +28,17 @@ const LockScreen = () => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dispatch = useDispatch();
+  const describeError = useDescribeError();
   const {isLocked, shouldPrompt} = useSelector(selectAppLock);
   const isBehindCall = useSelector(selectIsCallScreenVisible);
-  const [error, setError] = useState(null);
+  const [errorText, setErrorText] = useState(null);
 
   const requestUnlock = useCallback(() => {
-    setError(null);
-    dispatch(unlockApp())?.catch(setError);
-  }, [dispatch]);
+    setErrorText(null);
+    dispatch(unlockApp())?.catch(error =>
+      setErrorText(describeError(error, APP_LOCK_ERROR_TEXTS)),
+    );
+  }, [dispatch, describeError]);
 
   useEffect(() => {
     if (shouldPrompt && !isBehindCall) {
@@ -60,8 +63,8 @@ const LockScreen = () => {
           <AppText role="heading" variant="subtitle" isCentered>
             Lanyard is locked
           </AppText>
-          {error ? (
-            <ErrorText>{getErrorText(error, APP_LOCK_ERROR_TEXTS)}</ErrorText>
+          {errorText ? (
+            <ErrorText>{errorText}</ErrorText>
           ) : (
             <AppText color="textSecondary" isCentered>
               Use your fingerprint, face or passcode.

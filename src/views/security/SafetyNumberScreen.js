@@ -2,7 +2,6 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {SCREEN_MARGIN} from '../../assets/spacing';
 import {selectContact, setVerified} from '../../redux/contactsSlice';
 import {getSafetyNumber} from '../../redux/verification';
 import {getContactName, getFirstName} from '../../text/names';
@@ -12,6 +11,7 @@ import Card from '../components/Card';
 import NoticeCard from '../components/NoticeCard';
 import QrCode from '../components/QrCode';
 import Screen from '../components/Screen';
+import {useIsCompact} from '../hooks/useIsCompact';
 import {useRunAction} from '../hooks/useRunAction';
 import SafetyDigits from './SafetyDigits';
 import VerificationBadge from './VerificationBadge';
@@ -20,6 +20,7 @@ const SafetyNumberScreen = ({navigation, route}) => {
   const {contactId} = route.params;
   const dispatch = useDispatch();
   const runAction = useRunAction();
+  const isCompact = useIsCompact();
   const contact = useSelector(state => selectContact(state, contactId));
   const {certificate, verified, keyChangedAt} = contact;
   const [initialKeyChangedAt] = useState(keyChangedAt);
@@ -35,11 +36,18 @@ const SafetyNumberScreen = ({navigation, route}) => {
       isScrollable
       title={`Verify ${name}`}
       footer={
-        <Button
-          icon="qrcode-scan"
-          label="Scan their code"
-          onPress={() => navigation.navigate('ScanSafetyCode', {contactId})}
-        />
+        <>
+          <Button
+            icon="qrcode-scan"
+            label="Scan their code"
+            onPress={() => navigation.navigate('ScanSafetyCode', {contactId})}
+          />
+          <Button
+            variant="tonal"
+            label={verified ? 'Clear verification' : 'Mark as verified'}
+            onPress={() => runAction(setVerified(contactId, !verified))}
+          />
+        </>
       }>
       {hasJustChanged && (
         <NoticeCard
@@ -50,7 +58,11 @@ const SafetyNumberScreen = ({navigation, route}) => {
         />
       )}
       <Card style={styles.card}>
-        <QrCode value={safetyNumber.localCode} label="Safety number code" />
+        <QrCode
+          value={safetyNumber.localCode}
+          label="Safety number code"
+          maxSize={isCompact ? 184 : 256}
+        />
         <SafetyDigits digitGroups={safetyNumber.digitGroups} />
         <View aria-live="polite" style={styles.status}>
           <VerificationBadge isVerified={verified} />
@@ -66,13 +78,6 @@ const SafetyNumberScreen = ({navigation, route}) => {
           they match, only the two of you can read your messages.
         </AppText>
       )}
-      {/* A second button in the footer would hide digits on a small phone. */}
-      <Button
-        variant="tonal"
-        label={verified ? 'Clear verification' : 'Mark as verified'}
-        style={styles.markButton}
-        onPress={() => runAction(setVerified(contactId, !verified))}
-      />
     </Screen>
   );
 };
@@ -81,7 +86,6 @@ const styles = StyleSheet.create({
   card: {paddingTop: 12},
   status: {alignItems: 'center'},
   explanation: {paddingHorizontal: 12, paddingTop: 4},
-  markButton: {marginTop: 'auto', marginBottom: -SCREEN_MARGIN},
 });
 
 export default SafetyNumberScreen;

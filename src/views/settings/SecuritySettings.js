@@ -21,7 +21,7 @@ const SecuritySettings = () => {
         name="wipeOnReactivation"
         icon="cellphone-remove"
         title="Erase when I sign in elsewhere"
-        subtitle="Makes chats on this phone unreadable"
+        subtitle="Makes chats here unreadable"
       />
       <Row
         icon="lock-outline"

@@ -5,12 +5,16 @@ import {removeDecryptedCopies} from '../../redux/attachmentsSlice';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import Card from '../components/Card';
+import Footnote from '../components/Footnote';
 import IconTile from '../components/IconTile';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
 import {formatFileSize} from '../format/fileSize';
 import {useRunAction} from '../hooks/useRunAction';
 import StorageRow from './StorageRow';
+
+/** The rows are not virtualized, so only the largest chats are listed. */
+const MAX_CHAT_ROWS = 50;
 
 const StorageUsage = ({usage}) => {
   const runAction = useRunAction();
@@ -50,13 +54,13 @@ const StorageUsage = ({usage}) => {
           }
         />
       </RowGroup>
-      <AppText variant="secondary" color="textSecondary" style={styles.note}>
+      <Footnote>
         Files are stored encrypted, and copied to show them. Clearing the copies
         deletes nothing from your chats.
-      </AppText>
+      </Footnote>
       {usage.conversations.length > 0 && (
-        <RowGroup title="Chats">
-          {usage.conversations.map(conversation => (
+        <RowGroup title="Largest chats">
+          {usage.conversations.slice(0, MAX_CHAT_ROWS).map(conversation => (
             <StorageRow key={conversation.conversationId} {...conversation} />
           ))}
         </RowGroup>
@@ -68,7 +72,6 @@ const StorageUsage = ({usage}) => {
 const styles = StyleSheet.create({
   total: {flexDirection: 'row', alignItems: 'center', gap: 16},
   totalText: {flex: 1},
-  note: {paddingHorizontal: 4},
 });
 
 export default StorageUsage;

@@ -6,6 +6,7 @@ import {createThemedStyles} from '../theme/themeContext';
 /** Continues the native launch screen while the store opens. */
 const LaunchScreen = () => (
   <View
+    accessible
     role="progressbar"
     aria-label="Opening Lanyard"
     style={useStyles().screen}>

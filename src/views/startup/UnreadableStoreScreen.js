@@ -2,28 +2,30 @@ import {useSelector} from 'react-redux';
 
 import {eraseStore, selectAccount, startClient} from '../../redux/accountSlice';
 import Button from '../components/Button';
-import {useFeedback} from '../hooks/useFeedback';
+import {useConfirmAndRun} from '../hooks/useConfirmAndRun';
 import {useRunAction} from '../hooks/useRunAction';
 import FullScreenError from './FullScreenError';
 
 const UnreadableStoreScreen = () => {
   const runAction = useRunAction();
-  const {confirmAction} = useFeedback();
+  const confirmAndRun = useConfirmAndRun();
   const {signOutReason: wipeReason} = useSelector(selectAccount);
-  const retry = {label: 'Try again', onPress: () => runAction(startClient())};
-
-  const confirmErase = async () => {
-    const isConfirmed = await confirmAction({
-      title: 'Erase and start again?',
-      message:
-        "Your chats and contacts on this phone will be deleted. This can't be undone.",
-      confirmLabel: 'Erase',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      runAction(eraseStore());
-    }
+  const retryAction = {
+    label: 'Try again',
+    onPress: () => runAction(startClient()),
   };
+
+  const confirmErase = () =>
+    confirmAndRun(
+      {
+        title: 'Erase and start again?',
+        message:
+          "Your chats and contacts on this phone will be deleted. This can't be undone.",
+        confirmLabel: 'Erase',
+        isDestructive: true,
+      },
+      eraseStore(),
+    );
 
   if (wipeReason) {
     return (
@@ -32,7 +34,7 @@ const UnreadableStoreScreen = () => {
         tone="warning"
         title="Couldn't finish erasing"
         message="Some of your data may still be on this phone. Restart your phone, then try again."
-        action={retry}
+        action={retryAction}
       />
     );
   }
@@ -42,7 +44,7 @@ const UnreadableStoreScreen = () => {
       tone="warning"
       title="Can't open your chats"
       message="Nothing has been deleted. Restart your phone or update Lanyard, then try again."
-      action={retry}>
+      action={retryAction}>
       <Button
         variant="text"
         label="Erase and start again"

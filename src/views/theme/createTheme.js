@@ -1,6 +1,6 @@
 import {ACCENTS} from '../../assets/accents';
 import {DARK_PALETTE, FIXED_COLORS, LIGHT_PALETTE} from '../../assets/palette';
-import {TYPOGRAPHY} from '../../assets/typography';
+import {MAX_COMBINED_TEXT_SCALE, TYPOGRAPHY} from '../../assets/typography';
 
 const scaleTypography = textScale =>
   Object.fromEntries(
@@ -23,6 +23,7 @@ export const createTheme = ({isDark, accentColor, textScale}) => {
   return {
     isDark,
     textScale,
+    maxFontSizeMultiplier: MAX_COMBINED_TEXT_SCALE / textScale,
     colors: {...colors, ...FIXED_COLORS},
     tones: {
       ...tones,

@@ -1,0 +1,22 @@
+import {setUpViews} from '../../support/renderView';
+
+import {screen} from '@testing-library/react-native';
+
+import BlockedContactsScreen from '../../../src/views/security/BlockedContactsScreen';
+import {pressButton} from '../../support/pressButton';
+
+jest.mock('react-native/Libraries/Lists/FlatList', () =>
+  require('../../support/StaticFlatList'),
+);
+
+const context = setUpViews();
+
+test('unblocking the last contact shows the empty state', async () => {
+  await context.phone.addContact('Jonas Berg', {blocked: true});
+  await context.renderScreen(BlockedContactsScreen);
+
+  await pressButton('Unblock Jonas Berg');
+  await pressButton('Unblock');
+
+  expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+});
