@@ -8,7 +8,6 @@ import {
 } from '../../__tests__/support/calls';
 import {MINUTE_MS} from '../../src/durations';
 import {RING_TIMEOUT_MS} from '../../src/services/calls/callState';
-import {toggleSwitch} from '../support/callMedia';
 import {showSceneToCamera} from '../support/cameraScene';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
@@ -68,14 +67,14 @@ test('a connected call and the history', async ({
   await showSceneToCamera(sam, ['#F7B07A', '#FBE0B5', '#A86F88', '#4F4468']);
   await showSceneToCamera(jonas, ['#34588F', '#A9C4E0', '#5C7F96', '#24414B']);
   await connectCall(sam, jonas, 'video');
-  await toggleSwitch(jonas, 'Mute');
+  await jonas.toggleSwitch('Mute');
   await captureScreen(sam, 'call-video', {isMain: true});
-  await toggleSwitch(jonas, 'Camera');
+  await jonas.toggleSwitch('Camera');
   await sam.getText('Their camera is off').waitFor();
   await captureScreen(sam, 'call-remote-camera-off', {isMain: true});
-  await toggleSwitch(sam, 'Camera');
+  await sam.toggleSwitch('Camera');
   await sam.setPermission('camera', 'denied');
-  await toggleSwitch(sam, 'Camera');
+  await sam.toggleSwitch('Camera');
   await captureScreen(sam, 'call-camera-denied');
   await sam.pressInDialog('Dismiss');
 

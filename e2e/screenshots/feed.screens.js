@@ -3,7 +3,6 @@ import {SCENE_NAMES, drawLandscape} from '../../dev/media/landscape';
 import {setSampleProfilePhoto} from '../../dev/media/posts';
 import {captureScreen} from '../support/captureScreen';
 import {
-  choosePhotos,
   composePost,
   getPost,
   pressInPost,
@@ -144,7 +143,7 @@ test('profiles', async ({openPhone, createNodePhone}) => {
   await sam.press(/^View profile/);
   await sam.press('Add a photo');
   await captureScreen(sam, 'profile-photo-menu');
-  await choosePhotos(sam, [await drawLandscape('lake')], () =>
+  await sam.chooseFiles([await drawLandscape('lake')], () =>
     sam.pressInDialog('Choose a photo'),
   );
   await sam.getButton('Change photo').waitFor();

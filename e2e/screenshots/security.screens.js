@@ -7,7 +7,6 @@ import {
   openContactDetail,
   setForeground,
   setKeychainUser,
-  toggleSwitch,
 } from '../support/securitySteps';
 
 test('contact info, verification and a key change', async ({
@@ -82,11 +81,11 @@ test('account deletion and the app lock', async ({openPhone}) => {
 
   await sam.press('App lock, Off');
   await setKeychainUser(sam, {hasPasscode: false});
-  await toggleSwitch(sam, 'Lock Lanyard');
+  await sam.toggleSwitch('Lock Lanyard');
   await captureScreen(sam, 'app-lock-no-passcode');
   await sam.getText('Set a passcode').waitFor({state: 'hidden'});
   await setKeychainUser(sam, {hasPasscode: true});
-  await toggleSwitch(sam, 'Lock Lanyard');
+  await sam.toggleSwitch('Lock Lanyard');
   await captureScreen(sam, 'app-lock-settings');
   await setForeground(sam, false);
   await captureScreen(sam, 'app-switcher-cover');

@@ -70,7 +70,8 @@ const styles = StyleSheet.create({
     rowGap: 4,
     paddingVertical: 10,
   },
-  message: {flexGrow: 1, flexShrink: 1},
+  // With flexShrink too, Yoga would ignore flexBasis and never wrap the action.
+  message: {flexGrow: 1, maxWidth: '100%'},
   // The touch target extends into the padding of `content`.
   action: {
     alignItems: 'flex-end',
