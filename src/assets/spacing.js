@@ -15,4 +15,4 @@ export const RADII = {
 export const TRANSITION_MS = 200;
 
 /** The screen heights of a long list that stay mounted. React Native's default is 21. */
-export const LIST_WINDOW_SIZE = 7;
+export const LIST_WINDOW_SIZE = 5;

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {RADII} from '../../assets/spacing';
@@ -33,4 +34,4 @@ const useStyles = createThemedStyles(({colors}) => ({
   code: {fontFamily: MONOSPACE_FONT},
 }));
 
-export default CodeBlock;
+export default memo(CodeBlock);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 
 import AppText from '../components/AppText';
@@ -72,4 +73,4 @@ const useStyles = createThemedStyles(({colors}) => ({
   rule: {height: 1, backgroundColor: colors.divider},
 }));
 
-export default MarkdownBlocks;
+export default memo(MarkdownBlocks);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Platform, Text} from 'react-native';
 
 import {getTextDirection} from '../../text/direction';
@@ -42,4 +43,8 @@ const useStyles = createThemedStyles(({colors, typography}) => ({
   },
 }));
 
-export default MarkdownSpans;
+// Each update of a streamed answer parses equal copies of its earlier spans.
+const hasEqualProps = (previous, next) =>
+  JSON.stringify(previous) === JSON.stringify(next);
+
+export default memo(MarkdownSpans, hasEqualProps);

@@ -2,6 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {LIST_WINDOW_SIZE} from '../../assets/spacing';
 import {selectTurns} from '../../redux/assistantSlice';
 import Answer from './Answer';
 import Question from './Question';
@@ -42,6 +43,9 @@ const TurnList = ({onEditQuestion}) => {
       tabIndex={0}
       data={turns}
       renderItem={renderTurn}
+      initialNumToRender={2}
+      maxToRenderPerBatch={2}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={isAtEnd ? undefined : QUESTION_ANCHOR}
       contentContainerStyle={styles.content}

@@ -1,7 +1,7 @@
 import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {SCREEN_MARGIN} from '../../assets/spacing';
+import {LIST_WINDOW_SIZE, SCREEN_MARGIN} from '../../assets/spacing';
 import {selectBlockedContacts, unblockContact} from '../../redux/contactsSlice';
 import {getContactName} from '../../text/names';
 import AppText from '../components/AppText';
@@ -37,6 +37,7 @@ const BlockedContactsScreen = () => {
       ) : (
         <FlatList
           data={contacts}
+          windowSize={LIST_WINDOW_SIZE}
           ListHeaderComponent={
             <AppText
               variant="secondary"

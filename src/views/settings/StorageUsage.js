@@ -14,7 +14,7 @@ import {useRunAction} from '../hooks/useRunAction';
 import StorageRow from './StorageRow';
 
 /** The rows are not virtualized, so only the largest chats are listed. */
-const MAX_CHAT_ROWS = 50;
+const MAX_CHAT_ROWS = 20;
 
 const StorageUsage = ({usage}) => {
   const runAction = useRunAction();
