@@ -1,6 +1,6 @@
 import {setUpViews} from '../../support/renderView';
 
-import {screen} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 
 import BlockedContactsScreen from '../../../src/views/security/BlockedContactsScreen';
 import {pressButton} from '../../support/pressButton';
@@ -15,7 +15,7 @@ test('unblocking the last contact shows the empty state', async () => {
   await context.phone.addContact('Jonas Berg', {blocked: true});
   await context.renderScreen(BlockedContactsScreen);
 
-  await pressButton('Unblock Jonas Berg');
+  await userEvent.press(screen.getByLabelText('Unblock Jonas Berg'));
   await pressButton('Unblock');
 
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
