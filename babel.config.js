@@ -1,5 +1,25 @@
 const PHONE_PLATFORMS = ['android', 'ios'];
 
+/**
+ * Hides regular expressions from the preset, which rewrites named groups and the `u` flag.
+ * marked composes its patterns from the `source` of others, so a rewritten one breaks them.
+ */
+const preserveRegExps = ({types}) => ({
+  visitor: {
+    RegExpLiteral: path => {
+      const {pattern, flags} = path.node;
+      if (flags.includes('u') || /\(\?<\w/.test(pattern)) {
+        path.replaceWith(
+          types.newExpression(types.identifier('RegExp'), [
+            types.stringLiteral(pattern),
+            types.stringLiteral(flags),
+          ]),
+        );
+      }
+    },
+  },
+});
+
 module.exports = api => {
   const serverUrl = api.cache.using(() => process.env.LANYARD_SERVER_URL);
   const isPhoneBundle = api.caller(caller =>
@@ -25,6 +45,12 @@ module.exports = api => {
       '@babel/plugin-transform-export-namespace-from',
       // The worklets plugin must be last.
       'react-native-worklets/plugin',
+    ],
+    overrides: [
+      {
+        test: filename => /node_modules[/\\]marked[/\\]/.test(filename),
+        plugins: [preserveRegExps],
+      },
     ],
   };
 };
