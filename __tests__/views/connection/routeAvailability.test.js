@@ -1,4 +1,7 @@
-import {describeRoutes} from '../../../src/views/connection/routeAvailability';
+import {
+  describeRoutes,
+  isRouteInUse,
+} from '../../../src/views/connection/routeAvailability';
 
 const NOW = 1_000_000;
 const ON_RELAY = {
@@ -65,4 +68,14 @@ test.each([
     text,
     action,
   });
+});
+
+test('a group with one member on the Wi-Fi uses LAN and the relay', () => {
+  const connection = {...ON_RELAY, isGroup: true, lanCount: 1};
+
+  expect(
+    ['lan', 'direct', 'relay', 'queued'].filter(route =>
+      isRouteInUse(connection, route),
+    ),
+  ).toEqual(['lan', 'relay']);
 });

@@ -5,7 +5,7 @@ import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
 import {ROUTE_STYLES} from '../format/routes';
 import {useNow} from '../hooks/useNow';
-import {describeRoutes} from './routeAvailability';
+import {describeRoutes, isRouteInUse} from './routeAvailability';
 import {useRouteActions} from './useRouteActions';
 
 const RouteList = ({conversationId, connection}) => {
@@ -16,11 +16,11 @@ const RouteList = ({conversationId, connection}) => {
     if (action) {
       return <Button variant="text" {...actions[action]} />;
     }
-    const isInUse =
-      route === connection.route &&
-      route !== 'queued' &&
-      !connection.holdReason;
-    return isInUse && <Badge icon="check" label="In use" tone={route} />;
+    return (
+      isRouteInUse(connection, route) && (
+        <Badge icon="check" label="In use" tone={route} />
+      )
+    );
   };
 
   return (

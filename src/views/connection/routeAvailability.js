@@ -110,3 +110,13 @@ export const describeRoutes = (connection, now) => [
   {route: 'relay', ...describeRelay(connection)},
   {route: 'queued', ...describeQueue(connection, now)},
 ];
+
+/** A group can use several routes at once. */
+export const isRouteInUse = (connection, route) =>
+  !connection.holdReason &&
+  {
+    lan: connection.lanCount > 0,
+    direct: connection.directCount > 0,
+    relay: connection.route === 'relay',
+    queued: false,
+  }[route];
