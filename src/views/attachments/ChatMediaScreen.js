@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 
-import {SCREEN_MARGIN} from '../../assets/spacing';
+import {LIST_WINDOW_SIZE, SCREEN_MARGIN} from '../../assets/spacing';
 import {openConversation} from '../../navigation/actions';
 import {listAttachments} from '../../redux/attachmentsSlice';
 import EmptyState from '../components/EmptyState';
@@ -80,7 +80,7 @@ const ChatMediaScreen = ({navigation, route}) => {
           key={tab.label}
           data={messageIds}
           numColumns={tab.columnCount}
-          windowSize={5}
+          windowSize={LIST_WINDOW_SIZE}
           keyExtractor={messageId => messageId}
           contentContainerStyle={styles.list}
           renderItem={({item}) => (

@@ -1,8 +1,9 @@
 import {useEffect, useRef} from 'react';
 import {Keyboard, View} from 'react-native';
 
-import {RADII, TOUCH_TARGET} from '../../assets/spacing';
+import {RADII} from '../../assets/spacing';
 import Icon from '../components/Icon';
+import {useIconButtonStyles} from '../components/IconButton';
 import {usePlatform} from '../hooks/usePlatform';
 import {useDiscardGuard} from '../media/useDiscardGuard';
 import {usePermissionGate} from '../media/usePermissionGate';
@@ -28,6 +29,7 @@ const MICROPHONE_DIALOG = {
  */
 const VoiceRecorder = ({recorder}) => {
   const styles = useStyles();
+  const buttonStyles = useIconButtonStyles();
   const {clock} = usePlatform();
   const microphone = usePermissionGate('microphone', MICROPHONE_DIALOG);
   const {
@@ -99,7 +101,12 @@ const VoiceRecorder = ({recorder}) => {
           role="button"
           aria-label="Record voice message"
           accessibilityActions={[{name: 'activate'}]}
-          style={[styles.button, isHolding && styles.heldButton]}
+          style={[
+            buttonStyles.button,
+            buttonStyles.filled,
+            styles.button,
+            isHolding && styles.heldButton,
+          ]}
           onAccessibilityAction={recordHandsFree}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
@@ -124,15 +131,7 @@ const VoiceRecorder = ({recorder}) => {
 };
 
 const useStyles = createThemedStyles(({colors}) => ({
-  button: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    borderRadius: RADII.round,
-    backgroundColor: colors.accent,
-    userSelect: 'none',
-  },
+  button: {userSelect: 'none'},
   heldButton: {transform: [{scale: 1.3}]},
   lockHint: {
     position: 'absolute',

@@ -8,7 +8,7 @@ import {
 import {selectIsRequest} from '../../redux/conversationsSlice';
 import {deleteMessage} from '../../redux/messagesSlice';
 import {formatFileSize, formatPartialSize} from '../format/fileSize';
-import {useFeedback} from '../hooks/useFeedback';
+import {useConfirmAndRun} from '../hooks/useConfirmAndRun';
 import {useRunAction} from '../hooks/useRunAction';
 
 /**
@@ -38,14 +38,14 @@ const CANCEL_QUESTION = {
 export const useTransfer = message => {
   const {id, sizeBytes, status} = message.attachment;
   const runAction = useRunAction();
-  const {confirmAction} = useFeedback();
+  const confirmAndRun = useConfirmAndRun();
   const percentage = useSelector(state => selectTransferPercentage(state, id));
   const isRequest = useSelector(state =>
     selectIsRequest(state, message.conversationId),
   );
 
-  const cancelSending = async () =>
-    (await confirmAction(CANCEL_QUESTION)) && runAction(deleteMessage(message));
+  const cancelSending = () =>
+    confirmAndRun(CANCEL_QUESTION, deleteMessage(message));
   const startDownload = () => runAction(resumeDownload(message));
 
   const describeProgress = (waitingText, label, onPress) => ({

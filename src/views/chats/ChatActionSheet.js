@@ -11,12 +11,12 @@ import {
 import {removeGroup} from '../../redux/groups';
 import {isMember} from '../../services/groups/roster';
 import ActionSheet from '../components/ActionSheet';
-import {useFeedback} from '../hooks/useFeedback';
+import {useConfirmAndRun} from '../hooks/useConfirmAndRun';
 import {useRunAction} from '../hooks/useRunAction';
 
 const ChatActionSheet = ({conversationId, ...sheetProps}) => {
   const runAction = useRunAction();
-  const {confirmAction} = useFeedback();
+  const confirmAndRun = useConfirmAndRun();
   const selfId = useSelector(selectSelfId);
   const conversation = useSelector(state =>
     selectConversation(state, conversationId),
@@ -30,20 +30,19 @@ const ChatActionSheet = ({conversationId, ...sheetProps}) => {
   const {id, type, unread, muted} = conversation;
   const isGroup = type === 'group';
 
-  const confirmDeletion = async () => {
-    const isConfirmed = await confirmAction({
-      title: 'Delete this chat?',
-      message:
-        isGroup && isMember(conversation, selfId)
-          ? 'You leave the group, and its messages and files are deleted from this phone.'
-          : 'Its messages and files are deleted from this phone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await runAction(isGroup ? removeGroup(id) : removeConversation(id));
-    }
-  };
+  const confirmDeletion = () =>
+    confirmAndRun(
+      {
+        title: 'Delete this chat?',
+        message:
+          isGroup && isMember(conversation, selfId)
+            ? 'You leave the group, and its messages and files are deleted from this phone.'
+            : 'Its messages and files are deleted from this phone.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      isGroup ? removeGroup(id) : removeConversation(id),
+    );
 
   return (
     <ActionSheet

@@ -1,7 +1,9 @@
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {useCallback, useDeferredValue, useRef, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {LIST_WINDOW_SIZE} from '../../assets/spacing';
 import {selectChats} from '../../redux/conversationsSlice';
 import EmptyState from '../components/EmptyState';
 import FloatingButton, {
@@ -19,6 +21,8 @@ const ChatsScreen = ({navigation}) => {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   const [menu, setMenu] = useState({conversationId: null, isVisible: false});
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   const openChat = useCallback(
     (conversationId, messageId) =>
@@ -75,8 +79,9 @@ const ChatsScreen = ({navigation}) => {
             />
           ) : (
             <FlatList
+              ref={listRef}
               data={chats}
-              windowSize={5}
+              windowSize={LIST_WINDOW_SIZE}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag"
               contentContainerStyle={styles.list}

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {SectionList, StyleSheet} from 'react-native';
 
-import {SCREEN_MARGIN} from '../../assets/spacing';
+import {LIST_WINDOW_SIZE, SCREEN_MARGIN} from '../../assets/spacing';
 import {matchesQuery} from '../../text/search';
 import EmptyState from '../components/EmptyState';
 import ListSkeleton from '../components/ListSkeleton';
@@ -64,7 +64,7 @@ const SearchResults = ({query, chats, onOpen, onOpenMenu}) => {
   return (
     <SectionList
       sections={sections}
-      windowSize={5}
+      windowSize={LIST_WINDOW_SIZE}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,5 +1,6 @@
 import {FlatList, StyleSheet} from 'react-native';
 
+import {LIST_WINDOW_SIZE} from '../../assets/spacing';
 import {toggleReaction} from '../../redux/messagesSlice';
 import AppText from '../components/AppText';
 import Card from '../components/Card';
@@ -37,7 +38,7 @@ const ReactionsSheet = ({message, isVisible, onClose}) => {
       <Card style={styles.card}>
         <FlatList
           data={memberIds}
-          windowSize={5}
+          windowSize={LIST_WINDOW_SIZE}
           keyExtractor={id => id}
           renderItem={({item: id}) => (
             <Row

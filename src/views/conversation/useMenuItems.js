@@ -1,23 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {deleteMessage} from '../../redux/messagesSlice';
-import {useFeedback} from '../hooks/useFeedback';
-import {usePlatform} from '../hooks/usePlatform';
-import {useRunAction} from '../hooks/useRunAction';
+import {useConfirmAndRun} from '../hooks/useConfirmAndRun';
+import {useCopyText} from '../hooks/useCopyText';
 import {useMessageActions} from './useMessageActions';
 
 /** Returns the `{title, icon, isDestructive, onPress}` items of a message's menu. */
 export const useMenuItems = message => {
   const navigation = useNavigation();
-  const runAction = useRunAction();
-  const {clipboard} = usePlatform();
-  const {showToast, confirmAction} = useFeedback();
+  const confirmAndRun = useConfirmAndRun();
+  const copyText = useCopyText();
   const {canWrite, startReply} = useMessageActions();
-
-  const copyText = () => {
-    clipboard.setText(message.body);
-    showToast('Copied');
-  };
 
   const openInfo = () =>
     navigation.navigate('MessageInfo', {
@@ -25,20 +18,19 @@ export const useMenuItems = message => {
       messageId: message.id,
     });
 
-  const confirmDeletion = async () => {
-    const isConfirmed = await confirmAction({
-      title: 'Delete this message?',
-      message:
-        message.status === 'sending'
-          ? "It will be removed from this phone, and won't be sent to anyone still waiting for it."
-          : 'It will be removed from this phone only.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await runAction(deleteMessage(message));
-    }
-  };
+  const confirmDeletion = () =>
+    confirmAndRun(
+      {
+        title: 'Delete this message?',
+        message:
+          message.status === 'sending'
+            ? "It will be removed from this phone, and won't be sent to anyone still waiting for it."
+            : 'It will be removed from this phone only.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      },
+      deleteMessage(message),
+    );
 
   return [
     canWrite && {
@@ -46,7 +38,11 @@ export const useMenuItems = message => {
       icon: 'reply-outline',
       onPress: () => startReply(message),
     },
-    message.body && {title: 'Copy', icon: 'content-copy', onPress: copyText},
+    message.body && {
+      title: 'Copy',
+      icon: 'content-copy',
+      onPress: () => copyText(message.body),
+    },
     {title: 'Info', icon: 'information-outline', onPress: openInfo},
     {
       title: 'Delete for me',

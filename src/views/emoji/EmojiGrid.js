@@ -1,6 +1,10 @@
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 
-import {SCREEN_MARGIN, TOUCH_TARGET} from '../../assets/spacing';
+import {
+  LIST_WINDOW_SIZE,
+  SCREEN_MARGIN,
+  TOUCH_TARGET,
+} from '../../assets/spacing';
 import AppText from '../components/AppText';
 import EmojiButton from './EmojiButton';
 
@@ -14,7 +18,7 @@ const EmojiGrid = ({entries, onPick, onOpenSkinTones}) => {
       numColumns={columnCount}
       keyExtractor={({hexcode}) => hexcode}
       keyboardShouldPersistTaps="handled"
-      windowSize={5}
+      windowSize={LIST_WINDOW_SIZE}
       ListEmptyComponent={
         <AppText color="textSecondary" isCentered style={styles.empty}>
           No emoji found

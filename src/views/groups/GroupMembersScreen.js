@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {FlatList} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {LIST_WINDOW_SIZE} from '../../assets/spacing';
 import {selectConversation} from '../../redux/conversationsSlice';
 import {isAdmin} from '../../services/groups/roster';
 import {matchesQuery} from '../../text/search';
@@ -40,7 +41,7 @@ const GroupMembersScreen = ({route}) => {
       ) : (
         <FlatList
           data={matchingIds}
-          windowSize={5}
+          windowSize={LIST_WINDOW_SIZE}
           keyExtractor={id => id}
           keyboardShouldPersistTaps="handled"
           renderItem={({item}) => (

@@ -2,7 +2,7 @@ import {useFormik} from 'formik';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {z} from 'zod';
 
-import {SCREEN_MARGIN} from '../../assets/spacing';
+import {LIST_WINDOW_SIZE, SCREEN_MARGIN} from '../../assets/spacing';
 import {MAX_GROUP_NAME_LENGTH} from '../../limits';
 import {openConversation} from '../../navigation/actions';
 import {createGroup} from '../../redux/groups';
@@ -50,7 +50,7 @@ const NameGroupScreen = ({navigation, route}) => {
       }>
       <FlatList
         data={memberIds}
-        windowSize={5}
+        windowSize={LIST_WINDOW_SIZE}
         keyExtractor={id => id}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={

@@ -7,6 +7,7 @@ import {
   removeGroupMember,
 } from '../../redux/groups';
 import {isMember} from '../../services/groups/roster';
+import {useConfirmAndRun} from '../hooks/useConfirmAndRun';
 import {useFeedback} from '../hooks/useFeedback';
 import {usePeople} from '../hooks/usePeople';
 import {useRunAction} from '../hooks/useRunAction';
@@ -17,10 +18,8 @@ export const useGroupActions = group => {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const {confirmAction} = useFeedback();
+  const confirmAndRun = useConfirmAndRun();
   const {getName, selfId} = usePeople();
-
-  const confirmAndRun = async (question, thunk) =>
-    (await confirmAction(question)) && runAction(thunk, GROUP_ERROR_TEXTS);
 
   const describeSuccession = () => {
     const successorId = group.memberIds.find(id => id !== selfId);

@@ -1,7 +1,7 @@
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {SCREEN_MARGIN} from '../../assets/spacing';
+import {LIST_WINDOW_SIZE, SCREEN_MARGIN} from '../../assets/spacing';
 import {MINUTE_MS} from '../../durations';
 import {selectIsGroup} from '../../redux/conversationsSlice';
 import {retryMessage} from '../../redux/messagesSlice';
@@ -75,7 +75,7 @@ const MessageInfoScreen = ({navigation, route: {params}}) => {
       }>
       <FlatList
         data={members}
-        windowSize={5}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -10,7 +10,7 @@ import Button from '../components/Button';
 import Card from '../components/Card';
 import IdentityAvatar from '../components/IdentityAvatar';
 import {formatListTime} from '../format/time';
-import {useFeedback} from '../hooks/useFeedback';
+import {useConfirmAndRun} from '../hooks/useConfirmAndRun';
 import {usePeople} from '../hooks/usePeople';
 import {usePlatform} from '../hooks/usePlatform';
 import {useRunAction} from '../hooks/useRunAction';
@@ -21,7 +21,7 @@ import UnsentReason from './UnsentReason';
 const OutboxCard = ({unsentMessage}) => {
   const {conversationId, sentAt} = unsentMessage;
   const {clock} = usePlatform();
-  const {confirmAction} = useFeedback();
+  const confirmAndRun = useConfirmAndRun();
   const runAction = useRunAction();
   const people = usePeople();
   const {message} = useStoredMessage(unsentMessage);
@@ -29,18 +29,18 @@ const OutboxCard = ({unsentMessage}) => {
     selectConversationTitle(state, conversationId),
   );
 
-  const cancelMessage = async () => {
-    const isConfirmed = await confirmAction({
-      title: 'Stop sending this message?',
-      message: "If no one has it yet, it's also removed from the chat.",
-      confirmLabel: "Don't send",
-      cancelLabel: 'Keep',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      runAction(cancelUnsentMessage(unsentMessage), OUTBOX_ERROR_TEXTS);
-    }
-  };
+  const cancelMessage = () =>
+    confirmAndRun(
+      {
+        title: 'Stop sending this message?',
+        message: "If no one has it yet, it's also removed from the chat.",
+        confirmLabel: "Don't send",
+        cancelLabel: 'Keep',
+        isDestructive: true,
+      },
+      cancelUnsentMessage(unsentMessage),
+      OUTBOX_ERROR_TEXTS,
+    );
 
   return (
     <Card style={styles.card}>

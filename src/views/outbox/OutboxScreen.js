@@ -1,7 +1,7 @@
 import {FlatList, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {SCREEN_MARGIN} from '../../assets/spacing';
+import {LIST_WINDOW_SIZE, SCREEN_MARGIN} from '../../assets/spacing';
 import {
   selectOutboxCounts,
   selectUnsentMessages,
@@ -26,7 +26,7 @@ const OutboxScreen = () => {
           keyExtractor={getKey}
           renderItem={renderCard}
           initialNumToRender={6}
-          windowSize={5}
+          windowSize={LIST_WINDOW_SIZE}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <SectionTitle>{formatOutboxCounts(counts)}</SectionTitle>
