@@ -62,15 +62,23 @@ export const writeAttachmentRecord = (transaction, record) =>
 export const removeAttachmentRecord = (transaction, attachmentId) =>
   transaction.remove(getRecordName(attachmentId));
 
-export const addToAttachmentIndex = (transaction, message) =>
-  updateIndex(transaction, message, entries => [
-    ...entries,
-    {
-      messageId: message.id,
-      attachmentId: message.attachment.id,
-      kind: message.kind,
-    },
-  ]);
+/** `nextMessageId` names the attachment that follows `message` in the chat, if one overtook it. */
+export const addToAttachmentIndex = (transaction, message, nextMessageId) =>
+  updateIndex(transaction, message, entries => {
+    const nextIndex = entries.findIndex(
+      ({messageId}) => messageId === nextMessageId,
+    );
+    const index = nextIndex === -1 ? entries.length : nextIndex;
+    return [
+      ...entries.slice(0, index),
+      {
+        messageId: message.id,
+        attachmentId: message.attachment.id,
+        kind: message.kind,
+      },
+      ...entries.slice(index),
+    ];
+  });
 
 export const removeFromAttachmentIndex = (transaction, message) =>
   updateIndex(transaction, message, entries =>
