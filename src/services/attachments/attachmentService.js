@@ -102,7 +102,13 @@ export const createAttachmentService = async services => {
       return;
     }
     const {file} = await getRecord(transaction, message.attachment.id);
-    await addToAttachmentIndex(transaction, message);
+    const laterMessages = await storage.messages.listAfter(
+      transaction,
+      message.conversationId,
+      {afterId: message.id, count: Infinity},
+    );
+    const nextMessage = laterMessages.find(({attachment}) => attachment);
+    await addToAttachmentIndex(transaction, message, nextMessage?.id);
     if (message.isOutgoing) {
       const deliveries = await readDeliveries(transaction, message.id);
       offers.add(transaction, {

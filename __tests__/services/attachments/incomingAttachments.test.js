@@ -5,10 +5,15 @@ import {setUpOfflinePhone} from '../../support/offlinePhone';
 import {listMessages} from '../../support/phones';
 
 const context = setUpOfflinePhone();
+let phone, mayaId;
 
-test('a file that a blocked sender withdraws is no longer pending', async () => {
-  const {phone} = context;
-  const mayaId = await phone.addContact('Maya');
+beforeEach(async () => {
+  phone = context.phone;
+  mayaId = await phone.addContact('Maya');
+});
+
+/** Resolves with the file's blobId. */
+const receiveFile = async payloadFields => {
   const blobId = randomUUID();
   const content = {
     text: '',
@@ -22,7 +27,28 @@ test('a file that a blocked sender withdraws is no longer pending', async () => 
       sizeBytes: 1,
     },
   };
-  await phone.receivePayload(mayaId, {type: 'attachment', body: {content}});
+  await phone.receivePayload(mayaId, {
+    type: 'attachment',
+    body: {content},
+    ...payloadFields,
+  });
+  return blobId;
+};
+
+test('an overtaken attachment is listed in the order of the chat', async () => {
+  for (const order of [1, 3, 2]) {
+    await receiveFile({order});
+  }
+
+  const entries = await phone.services.attachments.list(mayaId);
+
+  expect(entries.map(({messageId}) => messageId)).toEqual(
+    (await listMessages(phone, mayaId)).map(({id}) => id),
+  );
+});
+
+test('a file that a blocked sender withdraws is no longer pending', async () => {
+  const blobId = await receiveFile();
   await phone.services.contacts.block(mayaId);
 
   await phone.receivePayload(mayaId, {type: 'fileWithdrawn', body: {blobId}});
