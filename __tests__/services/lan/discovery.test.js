@@ -3,6 +3,7 @@ import {waitUntil} from '../../../dev/waitUntil';
 import {TAG_COUNT, createTxtRecord} from '../../../src/crypto/lanRecord';
 import {ROTATION_INTERVAL_MS} from '../../../src/transport/lan/advertiser';
 import {MAX_RECORDS} from '../../../src/transport/lan/browser';
+import {createDevice} from '../../support/cryptoDevices';
 import {setUpLanPhones, waitForRecord} from '../../support/lanPhones';
 import {deliverText, scanCode} from '../../support/phones';
 import {
@@ -60,6 +61,20 @@ test('a contact is found among more records than are kept', async () => {
 
   await addToWifi(wifi, bob);
   wifi.filterMulticast(bob.platform.wifi.getHost());
+
+  expect(await deliverText(alice, bob)).toMatchObject({route: 'lan'});
+});
+
+test('a contact whose device key has low order does not stop discovery', async () => {
+  const {alice, bob} = await context.createContacts();
+  await alice.addContact('Mallory', {
+    certificate: {
+      ...createDevice(alice.platform.sodium).certificate,
+      devicePublicKey: Buffer.alloc(32).toString('base64'),
+    },
+  });
+
+  await joinWifi(alice, bob);
 
   expect(await deliverText(alice, bob)).toMatchObject({route: 'lan'});
 });

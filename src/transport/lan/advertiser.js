@@ -40,7 +40,7 @@ export const startAdvertiser = ({
         port,
         txt: createTxtRecord(sodium, {
           deviceId: localDevice.certificate.deviceId,
-          tagKeys: contacts.map(({tagKey}) => tagKey),
+          tagKeys: contacts.map(({getTagKey}) => getTagKey()).filter(Boolean),
         }),
         onError,
       }),

@@ -27,12 +27,17 @@ export const startBrowser = ({
   /** By instance name, oldest first. */
   const records = new Map();
 
+  const isAdvertisedBy = (record, {getTagKey, certificate: {deviceId}}) => {
+    const tagKey = getTagKey();
+    return (
+      tagKey !== null && hasMatchingTag(sodium, record.txt, {tagKey, deviceId})
+    );
+  };
+
   const identifyRecord = record => {
     record.contactId = lanContacts
       .list()
-      .find(({tagKey, certificate: {deviceId}}) =>
-        hasMatchingTag(sodium, record.txt, {tagKey, deviceId}),
-      )?.id;
+      .find(contact => isAdvertisedBy(record, contact))?.id;
     if (record.contactId) {
       onContactFound(record.contactId);
     }

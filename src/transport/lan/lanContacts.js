@@ -4,7 +4,7 @@ import {ignoreCryptoError} from '../../crypto/CryptoError';
 import {deriveTagKey} from '../../crypto/lanRecord';
 import {isActiveContact} from '../../storage/contactRepository';
 
-/** The contacts that LAN mode may talk to, each as `{id, certificate, tagKey}`. */
+/** The contacts that LAN mode may talk to, each as `{id, certificate, getTagKey}`. */
 export const createLanContacts = ({
   platform: {sodium},
   scope,
@@ -14,14 +14,21 @@ export const createLanContacts = ({
   const changed = createEmitter();
   const entries = new Map();
 
-  /** Returns null for a certificate whose device key has low order. */
+  /**
+   * `getTagKey` derives the key on first use, so that a launch does not wait for
+   * every contact's. It returns null for a device key of low order.
+   */
   const createEntry = ({id, certificate}) => {
-    try {
-      const tagKey = deriveTagKey(sodium, localDevice, certificate);
-      return {id, certificate, tagKey};
-    } catch (error) {
-      return ignoreCryptoError(error);
-    }
+    let tagKey = null;
+    const getTagKey = () => {
+      try {
+        tagKey ??= deriveTagKey(sodium, localDevice, certificate);
+        return tagKey;
+      } catch (error) {
+        return ignoreCryptoError(error);
+      }
+    };
+    return {id, certificate, getTagKey};
   };
 
   /** Returns true when the contact's entry changed. */
@@ -37,11 +44,7 @@ export const createLanContacts = ({
     ) {
       return false;
     }
-    const entry = createEntry(contact);
-    if (!entry) {
-      return entries.delete(id);
-    }
-    entries.set(id, entry);
+    entries.set(id, createEntry(contact));
     return true;
   };
 
