@@ -11,6 +11,7 @@ import {
 } from '../__tests__/support/photos';
 import {drawLandscape} from '../dev/media/landscape';
 import {
+  CLIP_LOCATION,
   createRandomFile,
   readSampleClip,
   sendSample,
@@ -83,14 +84,30 @@ test('a photo picked as a file arrives with its original pixels', async ({
   );
 });
 
+test('a picked video arrives with a poster and no location', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const {sam, maya} = await openChatWithPeer(openPhone, createNodePhone);
+
+  await pickSamples(sam, 'Photos and videos', [readSampleClip()]);
+  await sam.press('Send');
+
+  const message = await waitForMessage(maya, sam.id, {kind: 'video'});
+  expect(message.attachment).toMatchObject({width: 480, height: 270});
+  expect(String(await readAttachment(maya, message))).not.toContain(
+    CLIP_LOCATION,
+  );
+});
+
 test('the viewer zooms a photo and plays the next video', async ({
   openPhone,
   createNodePhone,
 }) => {
   const {sam, maya} = await openChatWithPeer(openPhone, createNodePhone);
   await sendSample(maya.services, sam.id, await drawLandscape());
-  await sendSample(maya.services, sam.id, readSampleClip());
   await sam.page.getByTestId('photo').waitFor();
+  await sendSample(maya.services, sam.id, readSampleClip());
   await sam.getButton('Play video').waitFor();
 
   await sam.press('View photo');

@@ -13,7 +13,8 @@ const isInside = (path, parent) =>
 export const createBrowserFileSystem = async phoneId => {
   const store = createStore(`${phoneId}-files`, 'values');
   const blobs = new Map(await entries(store));
-  const objectUrls = new WeakMap();
+  /** `{blob, url}` by path. As on a phone, removing a file does not change its URI. */
+  const objectUrls = new Map();
   const unsavedPaths = new Set();
   const runSerially = createSerialQueue();
 
@@ -86,11 +87,11 @@ export const createBrowserFileSystem = async phoneId => {
       return window.libsodium.to_hex(new Uint8Array(digest));
     },
     getUri: path => {
-      const blob = blobs.get(path) ?? new Blob();
-      if (!objectUrls.has(blob)) {
-        objectUrls.set(blob, URL.createObjectURL(blob));
+      const blob = blobs.get(path);
+      if (blob && objectUrls.get(path)?.blob !== blob) {
+        objectUrls.set(path, {blob, url: URL.createObjectURL(blob)});
       }
-      return objectUrls.get(blob);
+      return objectUrls.get(path)?.url;
     },
     clearCache: () => removePath(CACHE_DIRECTORY),
     clearAll: () =>
