@@ -4,8 +4,6 @@ import {createOfflinePhone} from './offlinePhone';
 import {disposePhones, scanCode, waitForEmptyOutboxes} from './phones';
 import {joinWifi, waitForLanLink} from './wifi';
 
-export {deliverText, scanCode} from './phones';
-
 /** Resolves with the record that `phone` advertises, once it is not `previousRecord`. */
 export const waitForRecord = (wifi, phone, previousRecord) =>
   waitUntil(() =>

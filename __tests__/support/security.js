@@ -9,8 +9,6 @@ export const readSessions = (phone, certificate) =>
     readSessionRecord(transaction, certificate),
   );
 
-export {deliverText} from './phones';
-
 /** Takes `recipient` offline, sends a text to it, and resolves with the envelope that the relay stored. */
 export const storeTextOnRelay = async (sender, recipient, body) => {
   recipient.setOnline(false);

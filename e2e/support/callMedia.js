@@ -64,6 +64,3 @@ export const waitForMediaFlow = (...phones) =>
 
 export const getCallScreen = ({page}) =>
   page.getByRole('dialog', {name: 'Call', exact: true});
-
-export const toggleSwitch = ({page}, name) =>
-  page.getByRole('switch', {name}).click();

@@ -7,9 +7,6 @@ export const pressInPost = (phone, text, name) =>
 export const selectVisibility = (phone, name) =>
   phone.page.getByRole('radio', {name}).click();
 
-export const choosePhotos = (phone, photos, openPicker) =>
-  phone.chooseFiles(photos, openPicker);
-
 /** Opens the composer from the Feed tab and fills it in. */
 export const composePost = async (phone, {text, visibility, photos}) => {
   await phone.press('New post');

@@ -8,9 +8,6 @@ export const openSafetyNumber = async (phone, name) => {
   await phone.press(/^Safety number,/);
 };
 
-export const toggleSwitch = (phone, name) =>
-  phone.page.getByRole('switch', {name}).click();
-
 export const setForeground = (phone, isForeground) =>
   phone.run(
     ({platform}, value) => platform.appState.setForeground(value),
