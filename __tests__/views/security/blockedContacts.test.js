@@ -3,7 +3,6 @@ import {setUpViews} from '../../support/renderView';
 import {screen, userEvent} from '@testing-library/react-native';
 
 import BlockedContactsScreen from '../../../src/views/security/BlockedContactsScreen';
-import {pressButton} from '../../support/pressButton';
 
 jest.mock('react-native/Libraries/Lists/FlatList', () =>
   require('../../support/StaticFlatList'),
@@ -16,7 +15,7 @@ test('unblocking the last contact shows the empty state', async () => {
   await context.renderScreen(BlockedContactsScreen);
 
   await userEvent.press(screen.getByLabelText('Unblock Jonas Berg'));
-  await pressButton('Unblock');
+  await userEvent.press(await screen.findByLabelText('Unblock'));
 
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
 });
