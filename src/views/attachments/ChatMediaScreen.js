@@ -80,6 +80,8 @@ const ChatMediaScreen = ({navigation, route}) => {
           key={tab.label}
           data={messageIds}
           numColumns={tab.columnCount}
+          initialNumToRender={6}
+          maxToRenderPerBatch={3}
           windowSize={LIST_WINDOW_SIZE}
           keyExtractor={messageId => messageId}
           contentContainerStyle={styles.list}

@@ -18,6 +18,8 @@ const EmojiGrid = ({entries, onPick, onOpenSkinTones}) => {
       numColumns={columnCount}
       keyExtractor={({hexcode}) => hexcode}
       keyboardShouldPersistTaps="handled"
+      initialNumToRender={7}
+      maxToRenderPerBatch={3}
       windowSize={LIST_WINDOW_SIZE}
       ListEmptyComponent={
         <AppText color="textSecondary" isCentered style={styles.empty}>
