@@ -85,11 +85,17 @@ export const removeFromAttachmentIndex = (transaction, message) =>
     entries.filter(({messageId}) => messageId !== message.id),
   );
 
-/** Resolves with `[{messageId, attachmentId, kind}]`, oldest first. */
-export const readAttachmentIndex = async (transaction, conversationId) => {
-  const weeks = (await transaction.get(getIndexName(conversationId))) ?? [];
-  const pages = await transaction.getMany(
-    weeks.map(week => getPageName(conversationId, week)),
+/** Resolves with `[{messageId, attachmentId, kind}]`, oldest first, for each of `conversationIds`. */
+export const readAttachmentIndexes = async (transaction, conversationIds) => {
+  const weekLists = await transaction.getMany(
+    conversationIds.map(getIndexName),
   );
-  return pages.flat();
+  const pageNameLists = conversationIds.map((id, index) =>
+    (weekLists[index] ?? []).map(week => getPageName(id, week)),
+  );
+  const pages = await transaction.getMany(pageNameLists.flat());
+  return pageNameLists.map(names => pages.splice(0, names.length).flat());
 };
+
+export const readAttachmentIndex = async (transaction, conversationId) =>
+  (await readAttachmentIndexes(transaction, [conversationId]))[0];
