@@ -13,12 +13,16 @@ import {SECOND_MS} from '../../durations';
 import IdentityAvatar from '../components/IdentityAvatar';
 
 const WINDOW_HEIGHT_FRACTION = 0.156;
+const SMALL_SIZE = 64;
+const HALO_WIDTH_FRACTION = 0.12;
 const PULSE_SCALE = 1.08;
 
-const CallAvatar = ({contactId, isPulsing}) => {
-  const size = Math.round(
-    useWindowDimensions().height * WINDOW_HEIGHT_FRACTION,
-  );
+const CallAvatar = ({contactId, isPulsing, isSmall}) => {
+  const {height} = useWindowDimensions();
+  const size = isSmall
+    ? SMALL_SIZE
+    : Math.round(height * WINDOW_HEIGHT_FRACTION);
+  const haloWidth = {padding: Math.round(size * HALO_WIDTH_FRACTION)};
   const scale = useSharedValue(1);
   useEffect(() => {
     scale.set(
@@ -30,9 +34,9 @@ const CallAvatar = ({contactId, isPulsing}) => {
   const pulse = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, haloWidth]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.halo, pulse]} />
-      <View style={styles.halo}>
+      <View style={[styles.halo, haloWidth]}>
         <IdentityAvatar id={contactId} size={size} />
       </View>
     </View>
@@ -40,9 +44,8 @@ const CallAvatar = ({contactId, isPulsing}) => {
 };
 
 const styles = StyleSheet.create({
-  frame: {marginTop: 12, marginBottom: 20, padding: 16},
+  frame: {marginTop: 12, marginBottom: 20},
   halo: {
-    padding: 16,
     borderRadius: RADII.round,
     backgroundColor: CALL_COLORS.halo,
   },

@@ -7,12 +7,14 @@ import AppText from '../components/AppText';
 import Badge from '../components/Badge';
 import Icon from '../components/Icon';
 import RouteBadge from '../components/RouteBadge';
+import {useIsCompact} from '../hooks/useIsCompact';
 import {usePeople} from '../hooks/usePeople';
 import CallAvatar from './CallAvatar';
 import CallStatus from './CallStatus';
 
-/** Who the call is with, while no picture fills the screen. */
-const CallIdentity = ({call}) => {
+/** Who the call is with, while no picture fills the screen. With `hasPreview` it leaves room for LocalPreview. */
+const CallIdentity = ({call, hasPreview}) => {
+  const isCompact = useIsCompact();
   const name = usePeople().getName(call.contactId);
   const isOnLan = useSelector(
     state => selectLiveRoute(state, call.contactId) === 'lan',
@@ -26,6 +28,7 @@ const CallIdentity = ({call}) => {
       <CallAvatar
         contactId={call.contactId}
         isPulsing={call.state === 'ringing'}
+        isSmall={hasPreview && isCompact}
       />
       <AppText role="heading" variant="title" isCentered numberOfLines={2}>
         {name}

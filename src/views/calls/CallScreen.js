@@ -48,7 +48,7 @@ const CallScreen = ({call}) => {
         ]}>
         <CallHeader call={call} hasIdentity={video !== null} />
         <View style={styles.stage}>
-          {!video && <CallIdentity call={call} />}
+          {!video && <CallIdentity call={call} hasPreview={hasPreview} />}
           {hasPreview && <LocalPreview call={call} />}
         </View>
         {call.errorCode && <CallErrorNotice call={call} />}

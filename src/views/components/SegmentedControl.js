@@ -25,9 +25,7 @@ const SegmentedControl = ({label, options, value, style, onChange}) => {
             hitSlop={TRACK_PADDING}
             style={[styles.segment, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}>
-            {option.icon && (
-              <Icon isInline name={option.icon} size={16} color={color} />
-            )}
+            {option.icon && <Icon name={option.icon} size={16} color={color} />}
             <AppText
               variant="secondaryStrong"
               color={color}
