@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -8,17 +9,14 @@ import {scheduleOnRN} from 'react-native-worklets';
 
 import {TRANSITION_MS} from '../../assets/spacing';
 
-/** Above the platforms' scroll thresholds, so that a list among the children keeps its gesture. */
-const ACTIVATION_DISTANCE = 20;
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
 
-/** Follows a downward drag, and calls `onClose` after a long or a fast one. */
-const DragToClose = ({style, onClose, children}) => {
+/** Follows a downward drag of `grip`, and calls `onClose` after a long or a fast one. */
+const DragToClose = ({grip, style, onClose, children}) => {
   const distance = useSharedValue(0);
   const gesture = usePanGesture({
     testID: 'drag-to-close',
-    activeOffsetY: ACTIVATION_DISTANCE,
     onUpdate: ({translationY}) => {
       'worklet';
       distance.set(Math.max(translationY, 0));
@@ -40,9 +38,12 @@ const DragToClose = ({style, onClose, children}) => {
   }));
 
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View style={[style, translation]}>{children}</Animated.View>
-    </GestureDetector>
+    <Animated.View style={[style, translation]}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false}>{grip}</View>
+      </GestureDetector>
+      {children}
+    </Animated.View>
   );
 };
 

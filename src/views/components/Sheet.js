@@ -5,6 +5,7 @@ import {RADII, SCREEN_MARGIN} from '../../assets/spacing';
 import {createThemedStyles} from '../theme/themeContext';
 import AppText from './AppText';
 import DragToClose from './DragToClose';
+import Footnote from './Footnote';
 import Overlay from './Overlay';
 
 /** A bottom sheet. Pass `isScrollable={false}` when `children` hold their own list. */
@@ -19,20 +20,19 @@ const Sheet = ({
 }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const grip = (
+    <View style={[styles.grip, Boolean(message) && styles.gripAboveMessage]}>
+      <View style={styles.handle} />
+      {Boolean(title) && (
+        <AppText role="heading" variant="subtitle" style={styles.title}>
+          {title}
+        </AppText>
+      )}
+    </View>
+  );
   const content = (
     <View style={styles.content}>
-      {Boolean(title) && (
-        <View style={styles.heading}>
-          <AppText role="heading" variant="subtitle">
-            {title}
-          </AppText>
-          {Boolean(message) && (
-            <AppText variant="secondary" color="textSecondary">
-              {message}
-            </AppText>
-          )}
-        </View>
-      )}
+      {Boolean(message) && <Footnote>{message}</Footnote>}
       {children}
     </View>
   );
@@ -43,9 +43,9 @@ const Sheet = ({
       onClose={onClose}
       {...overlayProps}>
       <DragToClose
+        grip={grip}
         style={[styles.sheet, {paddingBottom: insets.bottom}]}
         onClose={onClose}>
-        <View style={styles.handle} />
         {isScrollable ? (
           <ScrollView
             alwaysBounceVertical={false}
@@ -67,11 +67,17 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
   },
+  grip: {
+    gap: 12,
+    paddingTop: 10,
+    paddingBottom: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  gripAboveMessage: {paddingBottom: 4},
   handle: {
     alignSelf: 'center',
     width: 36,
     height: 4,
-    marginTop: 10,
     borderRadius: RADII.round,
     opacity: 0.5,
     backgroundColor: colors.outline,
@@ -80,9 +86,9 @@ const useStyles = createThemedStyles(({colors}) => ({
     flexShrink: 1,
     gap: 12,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 12,
+    paddingBottom: 12,
   },
-  heading: {gap: 4, paddingHorizontal: 4},
+  title: {paddingHorizontal: 4},
 }));
 
 export default Sheet;
