@@ -2,6 +2,7 @@ import {AppError} from '../../AppError';
 import {
   addToAttachmentIndex,
   readAttachmentIndex,
+  readAttachmentIndexes,
   readAttachmentRecord,
   removeAttachmentRecord,
   removeFromAttachmentIndex,
@@ -29,17 +30,12 @@ export const createAttachmentService = async services => {
   const offers = await createOffers({...services, progress});
   const downloads = await createDownloads({...services, progress});
 
-  const listAttachments = conversationId =>
-    storage.transact(transaction =>
-      readAttachmentIndex(transaction, conversationId),
-    );
-
   const ownFiles = files.registerOwner({
     listFileIds: async () => {
-      const indexes = [];
-      for (const {id} of storage.conversations.list()) {
-        indexes.push(await listAttachments(id));
-      }
+      const conversationIds = storage.conversations.list().map(({id}) => id);
+      const indexes = await storage.transact(transaction =>
+        readAttachmentIndexes(transaction, conversationIds),
+      );
       return indexes.flat().map(({attachmentId}) => attachmentId);
     },
   });
@@ -205,7 +201,10 @@ export const createAttachmentService = async services => {
       }),
 
     /** Resolves with `[{messageId, attachmentId, kind}]` for a conversation's attachments, oldest first. */
-    list: listAttachments,
+    list: conversationId =>
+      storage.transact(transaction =>
+        readAttachmentIndex(transaction, conversationId),
+      ),
 
     start: () => {
       offers.start();

@@ -1,7 +1,7 @@
 import {sumItems} from '../../arrays';
+import {readAttachmentIndexes} from '../../storage/attachmentRepository';
 
-const measureConversation = async ({attachments, files}, conversationId) => {
-  const entries = await attachments.list(conversationId);
+const measureConversation = async (files, conversationId, entries) => {
   const sizes = await Promise.all(
     entries.map(({attachmentId}) => files.getStoredSize({id: attachmentId})),
   );
@@ -15,9 +15,13 @@ const measureConversation = async ({attachments, files}, conversationId) => {
 export const measureStorageUsage = async services => {
   const {platform, storage, files} = services;
   const {fileSystem} = platform;
+  const ids = storage.conversations.list().map(({id}) => id);
+  const entryLists = await storage.transact(transaction =>
+    readAttachmentIndexes(transaction, ids),
+  );
   const conversations = [];
-  for (const {id} of storage.conversations.list()) {
-    conversations.push(await measureConversation(services, id));
+  for (const [index, id] of ids.entries()) {
+    conversations.push(await measureConversation(files, id, entryLists[index]));
   }
   return {
     storedBytes: await fileSystem.getDirectorySize(fileSystem.dataDirectory),
