@@ -124,6 +124,23 @@ test('the viewer zooms a photo and plays the next video', async ({
   await expect(sam.page.locator('video')).toHaveJSProperty('ended', true);
 });
 
+test('a downward swipe closes the viewer', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const {sam, maya} = await openChatWithPeer(openPhone, createNodePhone);
+  await sendSample(maya.services, sam.id, await drawLandscape());
+  await sam.page.getByTestId('photo').waitFor();
+  await sam.press('View photo');
+  await sam.page.getByLabel('Photo', {exact: true}).hover();
+
+  await sam.page.mouse.down();
+  await sam.page.mouse.move(195, 720, {steps: 8});
+  await sam.page.mouse.up();
+
+  await expect(sam.getButton('Attach')).toBeVisible();
+});
+
 test('a received file is saved under its name', async ({
   openPhone,
   createNodePhone,
