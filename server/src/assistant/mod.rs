@@ -36,7 +36,7 @@ const STREAM_HEADERS: [(&str, &str); 4] = [
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-        .routes(routes!(ask_assistant))
+        .routes(routes!(create_answer))
         .layer(DefaultBodyLimit::max(limits::MAX_PROMPT_BODY_BYTES))
 }
 
@@ -47,7 +47,7 @@ pub fn router() -> OpenApiRouter<AppState> {
     request_body = Prompt,
     responses((status = 200, body = AnswerEvent, content_type = "application/x-ndjson"))
 )]
-async fn ask_assistant(
+async fn create_answer(
     State(state): State<AppState>,
     device: AuthenticatedDevice,
     Json(prompt): Json<Prompt>,

@@ -1,5 +1,5 @@
 import {AppError} from '../../AppError';
-import {askAssistant} from '../../api/generated/sdk.gen';
+import {createAnswer} from '../../api/generated/sdk.gen';
 import {zAnswerEvent} from '../../api/generated/zod.gen';
 import {SECOND_MS} from '../../durations';
 import {parseJson} from '../../text/json';
@@ -49,7 +49,7 @@ export const streamAnswer = async ({platform, api, scope, prompt, onDelta}) => {
   scope.addCleanup(() => controller.abort());
   restartIdleTimer();
   try {
-    await api.call(askAssistant, {
+    await api.call(createAnswer, {
       body: prompt,
       // With the generated 'blob', axios would not parse the JSON of an error.
       responseType: undefined,
