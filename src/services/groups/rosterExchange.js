@@ -3,6 +3,7 @@ import {z} from 'zod';
 
 import {splitIntoBatches} from '../../arrays';
 import {HOUR_MS} from '../../durations';
+import {createHourlyCounter} from '../../hourlyCounter';
 import {containsAll, listNodesAfter, listNodesUpTo} from './graph';
 import {findInviterId} from './history';
 import {
@@ -15,8 +16,10 @@ import {
 import {isFormerMember, isMember} from './roster';
 
 export const OPERATIONS_TYPE = 'rosterOperations';
-const REQUEST_TYPE = 'rosterRequest';
+export const REQUEST_TYPE = 'rosterRequest';
 
+/** For one peer and one state of a group. Otherwise small requests could fill the outbox with histories. */
+export const MAX_ANSWERS_PER_HOUR = 8;
 /** With the longest list of heads (17 KiB), a part stays under MAX_PAYLOAD_BYTES. */
 const MAX_PART_BYTES = 96 * 1024;
 const REPEAT_INTERVAL_MS = HOUR_MS;
@@ -42,6 +45,7 @@ export const createRosterExchange = ({
   state,
 }) => {
   const mismatchTimes = new LRUCache({max: CACHED_MISMATCH_COUNT});
+  const requestCounter = createHourlyCounter(clock);
 
   const enqueuePayload = (transaction, history, {type, body, recipientIds}) =>
     outbox.enqueue(transaction, {
@@ -99,6 +103,13 @@ export const createRosterExchange = ({
 
   const answerRequest = async (transaction, {sender, body}) => {
     const history = await state.readHistory(transaction, body.group.id);
+    const requestKey = [body.group.id, sender.id, history.nodes.length].join();
+    if (
+      history.nodes.length === 0 ||
+      requestCounter.addAmount(requestKey, 1) > MAX_ANSWERS_PER_HOUR
+    ) {
+      return;
+    }
     const finalHeads = repository.get(body.group.id, transaction)?.finalHeads[
       sender.id
     ];
