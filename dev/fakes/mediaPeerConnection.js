@@ -9,7 +9,7 @@ const SELECTED_CANDIDATES = {
 
 const createStatsReport = route =>
   new Map([
-    ['transport', {selectedCandidatePairId: route && 'pair'}],
+    ['transport', {selectedCandidatePairId: 'pair'}],
     ['pair', {localCandidateId: 'local', remoteCandidateId: 'remote'}],
     ['local', SELECTED_CANDIDATES.lan],
     ['remote', SELECTED_CANDIDATES[route]],
@@ -88,7 +88,7 @@ const createMediaPeerConnection = (configuration, route) => {
     setConfiguration: nextConfiguration => {
       connection.configuration = nextConfiguration;
     },
-    getStats: async () => createStatsReport(route),
+    getStats: async () => (route ? createStatsReport(route) : new Map()),
     close: () => {
       connection.connectionState = 'closed';
     },
