@@ -9,6 +9,7 @@ import {
   setCallMinimized,
 } from '../../redux/callsSlice';
 import {selectSettings} from '../../redux/settingsSlice';
+import ToastOutlet from '../components/ToastOutlet';
 import {useRunAction} from '../hooks/useRunAction';
 import {createTheme} from '../theme/createTheme';
 import {ThemeContext} from '../theme/themeContext';
@@ -26,7 +27,12 @@ const CallWindow = ({children}) => {
     Keyboard.dismiss();
   }, []);
 
-  const content = <ThemeContext value={theme}>{children}</ThemeContext>;
+  const content = (
+    <ThemeContext value={theme}>
+      {children}
+      <ToastOutlet />
+    </ThemeContext>
+  );
   // iOS does not present a Modal while another is open.
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay>{content}</FullWindowOverlay>

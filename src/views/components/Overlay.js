@@ -5,6 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {TRANSITION_MS} from '../../assets/spacing';
 import LockGate from '../security/LockGate';
 import OverlayContent from './OverlayContent';
+import ToastOutlet from './ToastOutlet';
 
 /**
  * A modal layer over a scrim. iOS presents one modal at a time, so anything that
@@ -48,6 +49,7 @@ const Overlay = ({isVisible, label, onClose, onHidden, ...contentProps}) => {
             onClose={onClose}
             {...contentProps}
           />
+          {isVisible && <ToastOutlet />}
         </LockGate>
       </GestureHandlerRootView>
     </Modal>
