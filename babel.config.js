@@ -1,8 +1,12 @@
+const {join, sep} = require('node:path');
+
 const PHONE_PLATFORMS = ['android', 'ios'];
+const SOURCE_DIRECTORY = join(__dirname, 'src', sep);
 
 /**
  * Hides regular expressions from the preset, which rewrites named groups and the `u` flag.
- * marked composes its patterns from the `source` of others, so a rewritten one breaks them.
+ * Hermes supports both. A rewritten class that matches a lone surrogate also consumes the
+ * character before it, and marked composes its patterns from the `source` of others.
  */
 const preserveRegExps = ({types}) => ({
   visitor: {
@@ -48,7 +52,9 @@ module.exports = api => {
     ],
     overrides: [
       {
-        test: filename => /node_modules[/\\]marked[/\\]/.test(filename),
+        test: filename =>
+          filename?.startsWith(SOURCE_DIRECTORY) ||
+          /node_modules[/\\]marked[/\\]/.test(filename),
         plugins: [preserveRegExps],
       },
     ],
