@@ -1,11 +1,14 @@
 import {act, renderAsync, screen} from '@testing-library/react-native';
-import jsQR from 'jsqr';
+import {NativeModules} from 'react-native';
 import {useObjectOutput} from 'react-native-vision-camera';
 
 import AndroidQrScanner from '../../src/native/AndroidQrScanner';
 import IosQrScanner from '../../src/native/IosQrScanner';
 
-jest.mock('jsqr', () => jest.fn(() => ({data: 'code'})));
+jest.mock('react-native-libsodium', () => ({
+  base64_variants: {ORIGINAL: 'base64'},
+  to_base64: (bytes, encoding) => Buffer.from(bytes).toString(encoding),
+}));
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
   useObjectOutput: jest.fn(),
@@ -22,14 +25,14 @@ describe('on Android', () => {
     height: 1800,
     cropAsync: jest.fn(async () => image),
     resizeAsync: async () => image,
-    toRawPixelDataAsync: async () => ({
-      buffer: new ArrayBuffer(4),
-      width: 1,
-      height: 1,
+    toEncodedImageDataAsync: async () => ({
+      buffer: Uint8Array.of(0xff, 0xd8).buffer,
     }),
     dispose: jest.fn(),
   };
   const takeSnapshot = jest.fn(async () => image);
+  const decodeImage = jest.fn(async () => 'code');
+  NativeModules.QrDecoder = {decodeImage};
 
   const startPreview = async () => {
     await renderAsync(<AndroidQrScanner onScan={onScan} />, {
@@ -45,6 +48,12 @@ describe('on Android', () => {
     expect(onScan).toHaveBeenCalledWith('code');
   });
 
+  test('the native decoder receives the image in base64', async () => {
+    await startPreview();
+
+    expect(decodeImage).toHaveBeenCalledWith('/9g=');
+  });
+
   test('the snapshot and both copies are freed', async () => {
     await startPreview();
 
@@ -54,7 +63,7 @@ describe('on Android', () => {
   test.each([
     ['takeSnapshot', takeSnapshot],
     ['cropAsync', image.cropAsync],
-    ['the decoder', jsQR],
+    ['decodeImage', decodeImage],
   ])('scanning continues after %s throws', async (_, failingStep) => {
     failingStep.mockImplementationOnce(() => {
       throw new Error('no frame');

@@ -1,13 +1,17 @@
-import jsQR from 'jsqr';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {NativeModules} from 'react-native';
+import * as sodium from 'react-native-libsodium';
 import {Camera} from 'react-native-vision-camera';
 
+import {toBase64} from '../crypto/encoding';
+
 const SCAN_INTERVAL_MS = 200;
-/** About five pixels a module for a contact code that fills the viewfinder. */
-const DECODE_SIZE = 540;
+/** About five pixels a module for a contact code that fills half of the viewfinder. */
+const DECODE_SIZE = 720;
+const JPEG_QUALITY = 80;
 
 /** Frees each bitmap at once, because a snapshot takes several megabytes of native memory. */
-const readCenterPixels = async camera => {
+const captureCenterJpeg = async camera => {
   let snapshot;
   let square;
   let scaled;
@@ -18,17 +22,18 @@ const readCenterPixels = async camera => {
     const top = Math.floor((snapshot.height - side) / 2);
     square = await snapshot.cropAsync(left, top, left + side, top + side);
     scaled = await square.resizeAsync(DECODE_SIZE, DECODE_SIZE);
-    return await scaled.toRawPixelDataAsync();
+    return await scaled.toEncodedImageDataAsync('jpg', JPEG_QUALITY);
   } finally {
     [snapshot, square, scaled].forEach(image => image?.dispose());
   }
 };
 
+/** Decodes natively, because a JavaScript decoder blocks Hermes for seconds on a detailed frame. */
 const decodeSnapshot = async camera => {
-  const {buffer, width, height} = await readCenterPixels(camera);
-  return jsQR(new Uint8ClampedArray(buffer), width, height, {
-    inversionAttempts: 'dontInvert',
-  })?.data;
+  const {buffer} = await captureCenterJpeg(camera);
+  return NativeModules.QrDecoder.decodeImage(
+    toBase64(sodium, new Uint8Array(buffer)),
+  );
 };
 
 /** Decodes preview snapshots, because the camera library's Android scanner sends usage metrics. */
@@ -41,7 +46,7 @@ const AndroidQrScanner = ({style, onScan, onError}) => {
     let isActive = isPreviewing;
     const scanSnapshots = async () => {
       while (isActive) {
-        // A snapshot fails while the surface has no frame; the next one is tried.
+        // This rejects while the surface has no frame, or the frame has no readable code.
         const text = await decodeSnapshot(camera.current).catch(() => null);
         if (text && isActive) {
           reportScan(text);
