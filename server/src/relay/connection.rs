@@ -13,9 +13,9 @@ use super::events::{
 };
 use super::inbox::{Inbox, PendingEvents};
 use super::mailbox::read_envelopes;
+use super::request_queue::Operation;
 use super::socket::EventSocket;
 use super::window::DeliveryWindow;
-use super::writer::Operation;
 use crate::client_id::validate_client_id;
 use crate::error::{ApiError, ApiResult};
 use crate::limits;

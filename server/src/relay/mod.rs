@@ -13,6 +13,7 @@ mod inbox;
 mod mailbox;
 mod reconcile;
 mod registry;
+mod request_queue;
 mod retention;
 mod session;
 mod socket;

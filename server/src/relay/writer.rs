@@ -1,37 +1,21 @@
 //! Group commit: each writer task commits whatever is waiting in its queue as one transaction.
 
 use std::sync::Arc;
-use std::time::Duration;
 
 use sqlx::PgPool;
 use tokio::sync::{OwnedSemaphorePermit, Semaphore, mpsc};
 use tokio::task::JoinHandle;
-use tokio::time::timeout;
-use uuid::Uuid;
 
 use super::batch::{Batch, Pair};
 use super::committer::Committer;
 use super::dispatcher::Dispatcher;
+use super::request_queue::{Operation, Request, RequestQueue};
 use crate::limits;
 use crate::metrics::Metrics;
 
 const WRITER_COUNT: usize = 4;
-const MAX_BATCH_LENGTH: usize = 4096;
 /// Charged to the queue for each request, in addition to its ciphertext.
 const REQUEST_OVERHEAD_BYTES: usize = 256;
-/// How long deletions wait for an envelope whose commit they can share. Envelopes never wait.
-const DELETION_DELAY: Duration = Duration::from_millis(10);
-
-pub enum Operation {
-    Store { id: Uuid, ciphertext: Vec<u8> },
-    Delete { sequence: i64 },
-}
-
-struct Request {
-    pair: Pair,
-    operation: Operation,
-    permit: OwnedSemaphorePermit,
-}
 
 struct Writer {
     requests: mpsc::UnboundedSender<Request>,
@@ -52,7 +36,7 @@ impl WriterPool {
             Writer {
                 requests,
                 free_bytes: Arc::new(Semaphore::new(limits::WRITER_QUEUE_BYTES)),
-                task: tokio::spawn(run_writer(receiver, committer)),
+                task: tokio::spawn(run_writer(RequestQueue::new(receiver), committer)),
             }
         });
         Self { writers }
@@ -95,8 +79,8 @@ impl Writer {
     }
 }
 
-async fn run_writer(mut receiver: mpsc::UnboundedReceiver<Request>, mut committer: Committer) {
-    while let Some(requests) = receive_requests(&mut receiver).await {
+async fn run_writer(mut queue: RequestQueue, mut committer: Committer) {
+    while let Some(requests) = queue.receive_batch().await {
         let mut batch = Batch::default();
         let mut permits = Vec::with_capacity(requests.len());
         for request in requests {
@@ -111,24 +95,4 @@ async fn run_writer(mut receiver: mpsc::UnboundedReceiver<Request>, mut committe
         committer.commit_batch(batch).await;
         drop(permits);
     }
-}
-
-async fn receive_requests(receiver: &mut mpsc::UnboundedReceiver<Request>) -> Option<Vec<Request>> {
-    let mut requests = vec![receiver.recv().await?];
-    let is_deletion = |request: &Request| matches!(request.operation, Operation::Delete { .. });
-    let wait_for_envelope = async {
-        while requests.len() < limits::DELIVERY_WINDOW
-            && requests.last().is_some_and(is_deletion)
-            && let Some(request) = receiver.recv().await
-        {
-            requests.push(request);
-        }
-    };
-    let _ = timeout(DELETION_DELAY, wait_for_envelope).await;
-    while requests.len() < MAX_BATCH_LENGTH
-        && let Ok(request) = receiver.try_recv()
-    {
-        requests.push(request);
-    }
-    Some(requests)
 }
