@@ -1,6 +1,7 @@
 import {waitUntil} from '../../dev/waitUntil';
 import {REPROBE_DELAY_MS} from '../../src/transport/direct/direct';
 import {connectDirectly, enableDirect, waitForRoute} from '../support/direct';
+import {waitForRelay} from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 import {joinWifi, leaveWifi, waitForLanLink} from '../support/wifi';
 
@@ -19,6 +20,7 @@ const getDirectState = () => alice.services.direct.getStates()[bob.id];
 test('an open chat moves to Direct when the contact leaves the Wi-Fi', async () => {
   await joinWifi(alice, bob);
   await waitForLanLink(alice, bob);
+  await waitForRelay(alice, bob);
   openChat();
 
   await leaveWifi(bob);

@@ -71,6 +71,14 @@ export const waitForEmptyOutboxes = (...phones) =>
     ),
   );
 
+/** Each network change reconnects the relay, and a signal to or from a phone that is connecting is lost. */
+export const waitForRelay = (...phones) =>
+  Promise.all(
+    phones.map(phone =>
+      waitUntil(() => phone.run(({services}) => services.relay.isConnected())),
+    ),
+  );
+
 /** `phone` scans the code of `peer`, which needs no server. */
 export const scanCode = (phone, peer) =>
   phone.services.contacts.addFromLink(peer.services.contacts.getOwnLink());
