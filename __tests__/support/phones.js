@@ -79,6 +79,17 @@ export const waitForRelay = (...phones) =>
     ),
   );
 
+/** Waits until `phones` are connected, with no outbox entry and no HTTP request in flight. */
+export const waitUntilIdle = (...phones) =>
+  waitUntil(() =>
+    phones.every(
+      ({services, platform}) =>
+        services.relay.isConnected() &&
+        services.outbox.listRecipientIds().length === 0 &&
+        !platform.network.hasPendingRequests(),
+    ),
+  );
+
 /** `phone` scans the code of `peer`, which needs no server. */
 export const scanCode = (phone, peer) =>
   phone.services.contacts.addFromLink(peer.services.contacts.getOwnLink());
@@ -88,7 +99,8 @@ export const connectPhones = async (first, second) => {
   await scanCode(first, second);
   await waitUntil(() => getContact(second, first)?.relation === 'request');
   await second.services.contacts.acceptRequest(first.id);
-  await waitForEmptyOutboxes(first, second);
+  await waitUntil(() => getContact(first, second).pinSource === 'directory');
+  await waitUntilIdle(first, second);
 };
 
 export const getContact = (phone, peer) =>

@@ -21,6 +21,7 @@ export const createFakeNetwork = ({
     ...initialState,
   });
   let openSockets = [];
+  let pendingRequestCount = 0;
 
   const assertOnline = config => {
     if (!state.get().isOnline) {
@@ -45,11 +46,15 @@ export const createFakeNetwork = ({
     },
     httpAdapter: async config => {
       assertOnline(config);
-      const response = await httpAdapter(config);
+      pendingRequestCount += 1;
+      const response = await httpAdapter(config).finally(() => {
+        pendingRequestCount -= 1;
+      });
       assertOnline(config);
       return response;
     },
 
+    hasPendingRequests: () => pendingRequestCount > 0,
     dropSockets,
     setState: changes => {
       if (changes.isOnline === false) {
