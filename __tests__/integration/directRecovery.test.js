@@ -3,7 +3,7 @@ import {REPROBE_DELAY_MS} from '../../src/transport/direct/direct';
 import {connectDirectly, enableDirect, waitForRoute} from '../support/direct';
 import {waitForRelay} from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
-import {joinWifi, leaveWifi, waitForLanLink} from '../support/wifi';
+import {connectOverLan, leaveWifi} from '../support/wifi';
 
 const context = setUpPhones();
 let alice, bob;
@@ -18,8 +18,7 @@ const findDirectLink = () => alice.services.links.find(bob.id, 'direct');
 const getDirectState = () => alice.services.direct.getStates()[bob.id];
 
 test('an open chat moves to Direct when the contact leaves the Wi-Fi', async () => {
-  await joinWifi(alice, bob);
-  await waitForLanLink(alice, bob);
+  await connectOverLan(alice, bob);
   await waitForRelay(alice, bob);
   openChat();
 

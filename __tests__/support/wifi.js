@@ -36,6 +36,20 @@ export const waitForLanLink = (first, second) =>
       (await hasLanLink(first, second)) && (await hasLanLink(second, first)),
   );
 
+/**
+ * Opens exactly one LAN link, and resolves with the Wi-Fi. When both phones
+ * dial, a second link can take over at any later moment.
+ */
+export const connectOverLan = async (dialer, listener) => {
+  const wifi = await joinWifi(listener);
+  wifi.filterMulticast(
+    await listener.run(({platform}) => platform.wifi.getHost()),
+  );
+  await addToWifi(wifi, dialer);
+  await waitForLanLink(dialer, listener);
+  return wifi;
+};
+
 export const waitForLanStatus = (phone, expectedStatus) =>
   waitUntil(() =>
     phone.run(

@@ -11,6 +11,7 @@ import {
 import {setUpPhones} from '../../support/setUpPhones';
 import {
   addToWifi,
+  connectOverLan,
   joinWifi,
   leaveWifi,
   waitForLanLink,
@@ -55,8 +56,7 @@ test('the relay delivers once when a discovered address does not answer', async 
 });
 
 test('messages take the relay while the contact is away, and LAN after it returns', async () => {
-  const wifi = await joinWifi(alice, bob);
-  await waitForLanLink(alice, bob);
+  const wifi = await connectOverLan(alice, bob);
 
   await leaveWifi(bob);
   await deliverText(alice, bob, 'away');
@@ -71,8 +71,7 @@ test('messages take the relay while the contact is away, and LAN after it return
 });
 
 test('messages take the relay while the link is silent, and LAN after the network recovers', async () => {
-  const wifi = await joinWifi(alice, bob);
-  await waitForLanLink(alice, bob);
+  const wifi = await connectOverLan(alice, bob);
   const link = alice.services.links.find(bob.id, 'lan');
   const sendEnvelopes = jest.spyOn(link, 'sendEnvelopes');
 

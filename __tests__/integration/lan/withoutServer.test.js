@@ -11,7 +11,7 @@ import {
   waitForMessage,
 } from '../../support/phones';
 import {setUpPhones} from '../../support/setUpPhones';
-import {addToWifi, joinWifi} from '../../support/wifi';
+import {addToWifi, connectOverLan, joinWifi} from '../../support/wifi';
 
 const context = setUpPhones();
 let alice, bob;
@@ -86,9 +86,7 @@ test('queued messages leave in order when the contact appears, without waiting f
 });
 
 test("both directions deliver when only one phone sees the other's record", async () => {
-  const wifi = await joinWifi(bob);
-  wifi.filterMulticast(bob.platform.wifi.getHost());
-  await addToWifi(wifi, alice);
+  await connectOverLan(alice, bob);
 
   expect(await deliverText(bob, alice, 'one')).toMatchObject({route: 'lan'});
   expect(await deliverText(alice, bob, 'two')).toMatchObject({route: 'lan'});
