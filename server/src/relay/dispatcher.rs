@@ -21,9 +21,11 @@ pub enum Notification {
         device_id: Uuid,
         frame: String,
     },
+    /// Closes an older connection once. It is neither remembered nor answered, so a node whose
+    /// clock is ahead cannot refuse the device's next connection elsewhere.
     Connected {
         device_id: Uuid,
-        connected_at: DateTime<Utc>,
+        opened_at: DateTime<Utc>,
     },
     Disconnect {
         device_id: Uuid,
@@ -73,10 +75,10 @@ fn apply_notification(registry: &Registry, notification: Notification) {
         }
         Notification::Connected {
             device_id,
-            connected_at,
+            opened_at,
         } => {
             if let Some(inbox) = registry.find_inbox(device_id)
-                && inbox.connected_at < connected_at
+                && inbox.opened_at < opened_at
             {
                 inbox.close(CloseReason::Replaced);
             }
@@ -86,5 +88,46 @@ fn apply_notification(registry: &Registry, notification: Notification) {
                 inbox.close(reason);
             }
         }
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use chrono::TimeDelta;
+    use futures_util::FutureExt;
+
+    use super::*;
+
+    const DEVICE_ID: Uuid = Uuid::nil();
+    const NOW: DateTime<Utc> = DateTime::UNIX_EPOCH;
+
+    fn connect_to_another_node(registry: &Registry, opened_at: DateTime<Utc>) {
+        let notification = Notification::Connected {
+            device_id: DEVICE_ID,
+            opened_at,
+        };
+        apply_notification(registry, notification);
+    }
+
+    #[test]
+    fn only_a_newer_connection_on_another_node_closes_the_local_one() {
+        for (offset_seconds, is_closed) in [(-1, false), (1, true)] {
+            let registry = Registry::default();
+            let local = registry.register_connection(DEVICE_ID, NOW).unwrap();
+
+            connect_to_another_node(&registry, NOW + TimeDelta::seconds(offset_seconds));
+
+            let close_reason = local.inbox.wait_for_close().now_or_never();
+            assert_eq!(close_reason.is_some(), is_closed);
+        }
+    }
+
+    #[test]
+    fn node_whose_clock_is_ahead_does_not_lock_a_device_out() {
+        let registry = Registry::default();
+
+        connect_to_another_node(&registry, NOW + TimeDelta::hours(1));
+
+        assert!(registry.register_connection(DEVICE_ID, NOW).is_ok());
     }
 }

@@ -43,16 +43,16 @@ pub struct PendingEvents {
 }
 
 pub struct Inbox {
-    pub connected_at: DateTime<Utc>,
+    pub opened_at: DateTime<Utc>,
     pending: Mutex<PendingEvents>,
     changed: Notify,
     close_reason: SetOnce<CloseReason>,
 }
 
 impl Inbox {
-    pub fn new(connected_at: DateTime<Utc>) -> Self {
+    pub fn new(opened_at: DateTime<Utc>) -> Self {
         Self {
-            connected_at,
+            opened_at,
             pending: Mutex::default(),
             changed: Notify::new(),
             close_reason: SetOnce::new(),

@@ -25,6 +25,7 @@ use std::sync::Arc;
 use axum::extract::ws::rejection::WebSocketUpgradeRejection;
 use axum::extract::{State, WebSocketUpgrade};
 use axum::response::Response;
+use chrono::Utc;
 pub use events::{ClientEvent, RefusalCode, ServerEvent};
 pub use inbox::CloseReason;
 pub use mailbox::{close_mailboxes, create_mailbox};
@@ -104,13 +105,15 @@ async fn open_relay(
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
 ) -> ApiResult<Response> {
     let tracker_token = state.relay.sockets.token();
+    // Issued before the response, so it precedes that of any socket that the client opens afterwards.
+    let opened_at = state.relay.dispatcher.registry.issue_timestamp(Utc::now());
     Ok(upgrade
         .map_err(|_| ApiError::InvalidRequest("request is not a WebSocket upgrade".into()))?
         .read_buffer_size(READ_BUFFER_BYTES)
         .max_frame_size(limits::MAX_WEBSOCKET_MESSAGE_BYTES)
         .max_message_size(limits::MAX_WEBSOCKET_MESSAGE_BYTES)
-        .on_upgrade(async move |socket| {
-            session::serve_socket(&state, &mut EventSocket(socket)).await;
+        .on_upgrade(async move |stream| {
+            session::serve_socket(&state, &mut EventSocket { stream, opened_at }).await;
             drop(tracker_token);
         }))
 }

@@ -31,11 +31,13 @@ pub async fn serve_socket(state: &AppState, socket: &mut EventSocket) {
 async fn run_session(state: &AppState, socket: &mut EventSocket) -> ApiResult<()> {
     let device_id = Box::pin(authenticate_socket(state, socket)).await?;
     let dispatcher = &state.relay.dispatcher;
-    let registration = dispatcher.registry.register_connection(device_id);
+    let registration = dispatcher
+        .registry
+        .register_connection(device_id, socket.opened_at)?;
     let inbox = &registration.inbox;
     dispatcher.broadcast_notification(Notification::Connected {
         device_id,
-        connected_at: inbox.connected_at,
+        opened_at: inbox.opened_at,
     });
     // Finds the envelopes and any revocation that committed before the registration.
     Box::pin(reconcile_devices(state, &[device_id])).await?;

@@ -1,6 +1,7 @@
 //! Events over a WebSocket.
 
 use axum::extract::ws::{Message, WebSocket};
+use chrono::{DateTime, Utc};
 use tokio::time::timeout;
 
 use super::events::{ClientEvent, IncomingEnvelope, IncomingEnvelopes, ServerEvent};
@@ -10,13 +11,16 @@ use crate::limits;
 /// A socket keeps a buffer as large as its largest frame, so only a single envelope may exceed this.
 const DELIVERY_FRAME_BYTES: usize = 4096;
 
-pub struct EventSocket(pub WebSocket);
+pub struct EventSocket {
+    pub stream: WebSocket,
+    pub opened_at: DateTime<Utc>,
+}
 
 impl EventSocket {
     /// Returns `None` when the client has closed the socket. Cancelling it loses no event.
     pub async fn receive_event(&mut self) -> ApiResult<Option<ClientEvent>> {
         loop {
-            return match self.0.recv().await {
+            return match self.stream.recv().await {
                 None | Some(Ok(Message::Close(_))) => Ok(None),
                 Some(Ok(Message::Ping(_) | Message::Pong(_))) => continue,
                 Some(Ok(message)) => serde_json::from_slice(&message.into_data())
@@ -37,7 +41,7 @@ impl EventSocket {
     pub async fn send_frame(&mut self, text: String) -> ApiResult<()> {
         match timeout(
             limits::SOCKET_WRITE_TIMEOUT,
-            self.0.send(Message::text(text)),
+            self.stream.send(Message::text(text)),
         )
         .await
         {
@@ -73,8 +77,8 @@ impl EventSocket {
             if let Some(event) = final_event {
                 let _ = self.send_event(event).await;
             }
-            let _ = self.0.send(Message::Close(None)).await;
-            while let Some(Ok(_)) = self.0.recv().await {}
+            let _ = self.stream.send(Message::Close(None)).await;
+            while let Some(Ok(_)) = self.stream.recv().await {}
         };
         let _ = timeout(limits::SOCKET_CLOSE_TIMEOUT, handshake).await;
     }

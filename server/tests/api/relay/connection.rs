@@ -28,6 +28,22 @@ async fn second_connection_replaces_the_first(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn older_socket_that_authenticates_late_does_not_replace_the_newer(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let (mut sender, recipient) = app.create_pair().await;
+    let mut older = TestSocket::open(app.address).await;
+    let mut newer = recipient.connect().await;
+
+    let answer = older.authenticate(&recipient.token).await;
+
+    assert_eq!(answer["code"], "connection_replaced", "{answer}");
+    sender
+        .send_envelopes(&build_envelopes(recipient.id, 1))
+        .await;
+    newer.receive_envelopes(1).await;
+}
+
+#[sqlx::test]
 async fn first_event_must_be_auth(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let mut socket = TestSocket::open(app.address).await;
