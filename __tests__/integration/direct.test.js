@@ -8,6 +8,7 @@ import {ACK_TIMEOUT_MS} from '../../src/transport/link/peerLink';
 import {
   connectDirectly,
   countRelayedEnvelopes,
+  dropNextSignal,
   enableDirect,
   ignoreRemoteCandidates,
   recordSignals,
@@ -76,15 +77,25 @@ describe('connecting', () => {
 
   test("a contact's probe opens a link although this phone's own probe was lost", async () => {
     const [winner, loser] = alice.id < bob.id ? [alice, bob] : [bob, alice];
-    const sendSignal = jest
-      .spyOn(winner.services.signals, 'send')
-      .mockResolvedValueOnce(true);
+    const probeLost = dropNextSignal(winner);
     openChat(winner, loser);
-    await waitUntil(() => sendSignal.mock.calls.length > 0);
+    await probeLost;
 
     await connectDirectly(loser, winner);
 
     expect(getDirectState()).toBe('connected');
+  });
+
+  test('a probe that is repeated late does not close its link', async () => {
+    const listSignals = recordSignals(alice);
+    await connectDirectly(alice, bob);
+    const link = bob.services.links.find(alice.id, 'direct');
+    const [probe] = listSignals();
+
+    await alice.services.signals.send(bob.id, probe);
+    await deliverText(alice, bob, 'hi');
+
+    expect(bob.services.links.find(alice.id, 'direct')).toBe(link);
   });
 
   test('only STUN servers are used', async () => {

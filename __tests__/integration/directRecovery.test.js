@@ -1,6 +1,11 @@
 import {waitUntil} from '../../dev/waitUntil';
 import {REPROBE_DELAY_MS} from '../../src/transport/direct/direct';
-import {connectDirectly, enableDirect, waitForRoute} from '../support/direct';
+import {
+  connectDirectly,
+  dropNextSignal,
+  enableDirect,
+  waitForRoute,
+} from '../support/direct';
 import {waitForRelay} from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 import {connectOverLan, leaveWifi} from '../support/wifi';
@@ -39,6 +44,19 @@ test('an open chat gets a new Direct link on another network', async () => {
   alice.platform.network.setState({networkId: 'cellular', hasWifi: false});
 
   expect(await waitUntil(findDirectLink)).not.toBe(oldLink);
+});
+
+test('an open chat repeats a probe that was lost after a network change', async () => {
+  await connectDirectly(alice, bob);
+  openChat();
+  const probeLost = dropNextSignal(alice);
+  alice.platform.network.setState({networkId: 'cellular', hasWifi: false});
+  await probeLost;
+
+  alice.platform.clock.advance(REPROBE_DELAY_MS);
+
+  await waitUntil(findDirectLink);
+  expect(getDirectState()).toBe('connected');
 });
 
 test('an open chat returns to Direct after being offline', async () => {

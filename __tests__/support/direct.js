@@ -35,6 +35,14 @@ export const recordSignals = phone => {
   return () => mock.calls.map(([, signal]) => signal);
 };
 
+/** Discards the next signal of a Node phone, and resolves once it has. */
+export const dropNextSignal = phone => {
+  const {mock} = jest
+    .spyOn(phone.services.signals, 'send')
+    .mockResolvedValueOnce(true);
+  return waitUntil(() => mock.calls.length > 0);
+};
+
 /** Makes every address of a Node phone's peers unusable, as a firewall does. */
 export const ignoreRemoteCandidates = ({platform: {webrtc}}) => {
   const {createPeerConnection} = webrtc;

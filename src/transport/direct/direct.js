@@ -24,6 +24,8 @@ export const createDirect = services => {
   const attempted = createEmitter();
   /** By contact id, oldest first. */
   const attempts = new Map();
+  /** By contact id. It outlives the attempt, because a repeated probe can arrive after the link opens. */
+  const newestAttemptIds = new Map();
   /** By contact id: the scope that stays open while Direct is skipped. */
   const cooldowns = new Map();
   let {networkId} = platform.network.getState();
@@ -73,6 +75,7 @@ export const createDirect = services => {
       const [oldestAttempt] = attempts.values();
       oldestAttempt.abort();
     }
+    newestAttemptIds.set(contact.id, attemptId);
     attempts.set(
       contact.id,
       startDirectAttempt(services, {
@@ -99,10 +102,20 @@ export const createDirect = services => {
   };
   const probeOpenChat = () => probeContact(conversations.getActiveId());
 
+  const reprobeOpenChat = () => {
+    const attempt = attempts.get(conversations.getActiveId());
+    // When both phones lose a network, the first probe can precede the contact's reconnection.
+    if (attempt?.isAwaitingAnswer()) {
+      attempt.repeatProbe();
+    } else {
+      probeOpenChat();
+    }
+  };
+
   const scheduleReprobe = contactId => {
     if (contactId === conversations.getActiveId()) {
       cancelReprobe?.();
-      cancelReprobe = scope.setTimeout(probeOpenChat, REPROBE_DELAY_MS);
+      cancelReprobe = scope.setTimeout(reprobeOpenChat, REPROBE_DELAY_MS);
     }
   };
 
@@ -112,7 +125,10 @@ export const createDirect = services => {
   };
 
   const handleProbe = ({sender, body}) => {
-    if (isIpAddressHidden() || findAttempt({sender, body})) {
+    if (
+      isIpAddressHidden() ||
+      newestAttemptIds.get(sender.id) === body.attemptId
+    ) {
       return;
     }
     const ownAttempt = attempts.get(sender.id);
