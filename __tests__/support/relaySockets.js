@@ -6,7 +6,7 @@ import WebSocket from 'ws';
 import {waitUntil} from '../../dev/waitUntil';
 import {createPhone} from './phones';
 
-// A socket of the phone's own could authenticate late, and replace that of the test.
+// The test's socket is then the device's only connection.
 const createUnopenedSocket = () => ({send: () => {}, close: () => {}});
 
 /** Signs a phone in, and keeps only what a raw relay socket needs. */
