@@ -12,6 +12,7 @@ import {
   scanCode,
   waitForEmptyOutboxes,
   waitForMessage,
+  waitUntilIdle,
 } from '../support/phones';
 import {getCertificate, storeTextOnRelay} from '../support/security';
 import {setUpPhones} from '../support/setUpPhones';
@@ -23,6 +24,8 @@ let bob;
 beforeEach(async () => {
   bob = await context.createPhone('Bob');
   alice = await context.createPhone('Alice');
+  // Connecting starts a prekey check, which would replenish what a test removes.
+  await waitUntilIdle(alice, bob);
 });
 
 const fetchBobStatus = () => bob.services.api.call(getPrekeyStatus);

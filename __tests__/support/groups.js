@@ -1,5 +1,5 @@
 import {waitUntil} from '../../dev/waitUntil';
-import {connectPhones, listMessages, waitForEmptyOutboxes} from './phones';
+import {connectPhones, listMessages, waitUntilIdle} from './phones';
 
 export const getGroup = (phone, groupId) =>
   phone.services.storage.conversations.get(groupId);
@@ -34,7 +34,7 @@ export const createGroup = async (admin, members, title = 'Ridge trip') => {
       ),
     ),
   );
-  await waitForEmptyOutboxes(...phones);
+  await waitUntilIdle(...phones);
   return groupId;
 };
 

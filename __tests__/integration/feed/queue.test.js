@@ -5,6 +5,7 @@ import {AppError} from '../../../src/AppError';
 import {createPost} from '../../../src/api/generated/sdk.gen';
 import {RETRY_DELAYS_MS} from '../../../src/transport/backoff';
 import {PRIVATE, PUBLIC, deliverPost, loadTexts} from '../../support/feed';
+import {waitUntilIdle} from '../../support/phones';
 import {setUpPhones} from '../../support/setUpPhones';
 
 const context = setUpPhones();
@@ -12,7 +13,7 @@ let alice;
 
 beforeEach(async () => {
   alice = await context.createPhone('Alice');
-  await waitUntil(alice.services.relay.isConnected);
+  await waitUntilIdle(alice);
 });
 
 const loadOwnTexts = () => loadTexts(alice, {authorId: alice.id});
