@@ -9,7 +9,7 @@ import {
 import {createGroup, createGroupOfThree} from '../support/groups';
 import {waitForEmptyOutboxes} from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
-import {joinWifi, leaveWifi, waitForLanLink} from '../support/wifi';
+import {connectOverLan, leaveWifi} from '../support/wifi';
 
 const context = setUpPhones();
 
@@ -30,8 +30,7 @@ describe('a removed member with an incomplete file', () => {
     const {alice, bob} = await context.createContacts();
     const groupId = await createGroup(alice, [bob]);
     alice.setOnline(false);
-    await joinWifi(alice, bob);
-    await waitForLanLink(alice, bob);
+    await connectOverLan(alice, bob);
     stallChunks(alice, 0);
     const {message} = await sendChunks(alice, groupId, 1);
     await waitForPercentage(bob, 0);

@@ -8,7 +8,7 @@ import {
   waitForMessage,
 } from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
-import {joinWifi, waitForLanLink} from '../support/wifi';
+import {connectOverLan} from '../support/wifi';
 
 const {createContacts, createPhone} = setUpPhones();
 let alice, bob;
@@ -91,8 +91,7 @@ test('cancelling keeps a group message that one member already has', async () =>
   const carol = await createPhone('Carol');
   await connectPhones(alice, carol);
   const groupId = await createGroup(alice, [bob, carol]);
-  await joinWifi(alice, bob);
-  await waitForLanLink(alice, bob);
+  await connectOverLan(alice, bob);
   const {id} = await sendOffline(groupId, 'hi');
   await waitUntil(() => listUnsent()[0].waitingRecipientIds.length === 1);
 
