@@ -13,6 +13,9 @@ import {
 import {connectPhones, waitForEmptyOutboxes} from '../../support/phones';
 import {setUpPhones} from '../../support/setUpPhones';
 
+/** Has 11 bytes. Random keys can contain the 4 bytes of a simple emoji. */
+const LONG_EMOJI = '🧑‍🚀';
+
 const context = setUpPhones();
 let alice;
 let bob;
@@ -32,7 +35,7 @@ test('the server holds nothing readable of a private post', async () => {
     photos: [await drawLandscape()],
   });
   const [post] = await loadPosts(bob, PRIVATE);
-  await bob.services.feed.react(post, '🦄');
+  await bob.services.feed.react(post, LONG_EMOJI);
   const image = await readFirstImage(bob, post);
   const [pointer] = post.images;
 
@@ -44,7 +47,7 @@ test('the server holds nothing readable of a private post', async () => {
   expect(dump).toContain(post.id);
   for (const secret of [
     'secret summit',
-    '🦄',
+    LONG_EMOJI,
     key,
     pointer.key,
     pointer.sha256,
