@@ -8,6 +8,9 @@ import {
 } from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 
+/** As in server/src/limits.rs. */
+const DELIVERY_WINDOW = 512;
+
 const context = setUpPhones();
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
@@ -60,11 +63,15 @@ test('a message arrives although the phones are never online together and everyt
 
 test('a backlog larger than the delivery window arrives in order', async () => {
   const {alice, bob} = await context.createContacts();
-  const texts = Array.from({length: 300}, (_, index) => `message ${index}`);
+  const texts = Array.from(
+    {length: DELIVERY_WINDOW + 1},
+    (_, index) => `message ${index}`,
+  );
   bob.setOnline(false);
   for (const text of texts) {
     await alice.services.messaging.sendText(bob.id, text);
   }
+  await waitForMessage(alice, bob.id, {body: texts.at(-1), status: 'sent'});
 
   bob.setOnline(true);
   await waitForEmptyOutboxes(alice, bob);
