@@ -2,8 +2,12 @@ import {randomUUID} from 'node:crypto';
 
 import fc from 'fast-check';
 
-import {PAYLOAD_VERSION} from '../../src/transport/payloads';
 import {createSchemaArbitrary} from '../support/arbitraries';
+import {
+  CIPHERTEXT,
+  encodeSignal,
+  receiveSignal,
+} from '../support/incomingSignals';
 import {setUpOfflinePhone} from '../support/offlinePhone';
 
 // Records the registrations, so that a new signal type is tested without being listed here.
@@ -17,9 +21,6 @@ jest.mock('../../src/transport/signals', () => {
     },
   };
 });
-
-/** A version byte and zeros: a message that parses. */
-const CIPHERTEXT = Buffer.from([1, ...Buffer.alloc(64)]).toString('base64');
 
 const context = setUpOfflinePhone();
 let phone;
@@ -43,16 +44,8 @@ const copyState = () => ({
   typingIndicators: phone.services.typing.list(),
 });
 
-const receivePlaintext = plaintext => {
-  jest.spyOn(phone.services.sessions, 'decrypt').mockResolvedValue(plaintext);
-  return phone.services.signals.receive('relay', {
-    fromDeviceId: sender.certificate.deviceId,
-    ciphertext: CIPHERTEXT,
-  });
-};
-
-const encodeSignal = (type, body) =>
-  JSON.stringify({version: PAYLOAD_VERSION, signal: type, body});
+const receivePlaintext = plaintext =>
+  receiveSignal(phone, sender.id, plaintext);
 
 /** Generates the plaintext of a signal of every registered type. */
 const createSignalArbitrary = createBodyArbitrary =>
