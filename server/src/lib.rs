@@ -15,6 +15,7 @@ mod error;
 mod extract;
 mod health;
 mod ice;
+mod image_signatures;
 pub mod jobs;
 pub mod limits;
 mod metrics;

@@ -6,10 +6,9 @@ use utoipa::ToSchema;
 
 use crate::binary::Base64;
 use crate::error::{ApiError, ApiResult};
+use crate::image_signatures::JPEG_SIGNATURE;
 use crate::limits::{self, require_max_items};
 use crate::text::validate_text;
-
-const JPEG_SIGNATURE: [u8; 3] = [0xFF, 0xD8, 0xFF];
 
 const SYSTEM_PROMPT: &str = "You are the assistant in Lanyard, a phone messenger. \
     Answer concisely, in the language of the question. You may use basic Markdown. \
@@ -81,7 +80,7 @@ impl Question {
                 "question has neither text nor image".into(),
             )),
             None => Ok(()),
-            Some(image) if !image.starts_with(&JPEG_SIGNATURE) => Err(ApiError::InvalidRequest(
+            Some(image) if !image.starts_with(JPEG_SIGNATURE) => Err(ApiError::InvalidRequest(
                 "question.image is not a JPEG".into(),
             )),
             Some(image) => require_max_bytes(

@@ -18,11 +18,9 @@ use crate::auth::AuthenticatedDevice;
 use crate::blobs::{get_blob_path, map_open_error};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::Path;
+use crate::image_signatures::{JPEG_SIGNATURE, PNG_SIGNATURE};
 use crate::limits::MAX_POST_IMAGE_BYTES;
 use crate::state::AppState;
-
-const JPEG_SIGNATURE: &[u8] = b"\xff\xd8\xff";
-const PNG_SIGNATURE: &[u8] = b"\x89PNG\r\n\x1a\n";
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(download_post_image))
