@@ -65,6 +65,10 @@ async fn delete_account_rows(pool: &PgPool, account_id: Uuid) -> ApiResult<Vec<U
     .execute(&mut *transaction)
     .await?;
     lock_account(&mut transaction, account_id).await?;
+    // A reaction or report belongs to two accounts, whose deletions would lock such rows in opposite orders.
+    sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtextextended('delete_account', 0))")
+        .execute(&mut *transaction)
+        .await?;
     let device_ids = sqlx::query_scalar!(
         "DELETE FROM devices WHERE account_id = $1 RETURNING id",
         account_id
@@ -79,8 +83,9 @@ async fn delete_account_rows(pool: &PgPool, account_id: Uuid) -> ApiResult<Vec<U
     Ok(device_ids)
 }
 
-/// Serializes the transactions that change an account's devices, tokens, prekeys or blobs.
-/// Each takes this lock before those rows, so none can deadlock with the account's deletion.
+/// An account's deletion takes this lock before its devices, tokens, prekeys, blobs and posts.
+/// A transaction must do the same if it inserts a row that references the account, or it can violate
+/// the foreign key, and if it locks those rows in another order than the deletion, or it can deadlock.
 pub async fn lock_account(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
         "SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE",

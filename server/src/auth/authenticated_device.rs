@@ -2,9 +2,10 @@ use axum::extract::FromRequestParts;
 use axum::http::header::AUTHORIZATION;
 use axum::http::request::Parts;
 use chrono::Utc;
-use sqlx::PgExecutor;
+use sqlx::{PgExecutor, PgPool, PgTransaction};
 use uuid::Uuid;
 
+use crate::account::lock_account;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
@@ -30,6 +31,14 @@ impl AuthenticatedDevice {
             return Err(ApiError::DeviceRevoked);
         }
         Ok(())
+    }
+
+    /// Holds the account's lock, so the device stays active until the transaction ends.
+    pub async fn begin_transaction(self, pool: &PgPool) -> ApiResult<PgTransaction<'static>> {
+        let mut transaction = pool.begin().await?;
+        lock_account(&mut transaction, self.account_id).await?;
+        self.require_active(&mut *transaction).await?;
+        Ok(transaction)
     }
 }
 

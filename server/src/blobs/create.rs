@@ -7,7 +7,6 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::{UploadStatus, compute_expiry, hash_access_key};
-use crate::account::lock_account;
 use crate::auth::AuthenticatedDevice;
 use crate::client_id::validate_client_id;
 use crate::error::{ApiError, ApiResult};
@@ -37,10 +36,8 @@ async fn create_blob(
 ) -> ApiResult<Json<UploadStatus>> {
     validate_client_id("id", id)?;
     validate_size(blob.size_bytes)?;
-    let mut transaction = state.pool.begin().await?;
-    // Without the lock, concurrent reservations could exceed the quota.
-    lock_account(&mut transaction, device.account_id).await?;
-    device.require_active(&mut *transaction).await?;
+    // Without the account's lock, concurrent reservations could exceed the quota.
+    let mut transaction = device.begin_transaction(&state.pool).await?;
     let uploaded_bytes = sqlx::query_scalar!(
         "INSERT INTO blobs (id, owner_id, access_key_hash, size_bytes, expires_at)
          VALUES ($1, $2, $3, $4, $5)

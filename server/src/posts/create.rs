@@ -47,7 +47,7 @@ async fn create_post(
         .check_key(&author_id)
         .map_err(|_| ApiError::RateLimited("posts per account"))?;
 
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = device.begin_transaction(&state.pool).await?;
     let insertion = sqlx::query!(
         "INSERT INTO posts (id, author_id, text, ciphertext) VALUES ($1, $2, $3, $4)
          ON CONFLICT (id) DO NOTHING",

@@ -5,6 +5,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
+use crate::account::lock_account;
 use crate::auth::AuthenticatedDevice;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::Path;
@@ -36,17 +37,27 @@ pub async fn delete_post_rows(
     id: Uuid,
     author_id: Option<Uuid>,
 ) -> sqlx::Result<bool> {
-    sqlx::query_scalar!(
-        r#"WITH deleted AS (
-               DELETE FROM posts WHERE id = $1 AND author_id = coalesce($2, author_id) RETURNING id
-           ), released AS (
-               UPDATE blobs SET owner_id = NULL
-               WHERE id IN (SELECT blob_id FROM post_images JOIN deleted ON deleted.id = post_id)
-           )
-           SELECT EXISTS (SELECT FROM deleted) AS "is_deleted!""#,
+    let mut transaction = pool.begin().await?;
+    let Some(author_id) = sqlx::query_scalar!(
+        "SELECT author_id FROM posts WHERE id = $1 AND author_id = coalesce($2, author_id)",
         id,
         author_id,
     )
-    .fetch_one(pool)
-    .await
+    .fetch_optional(&mut *transaction)
+    .await?
+    else {
+        return Ok(false);
+    };
+    lock_account(&mut transaction, author_id).await?;
+    sqlx::query!(
+        "UPDATE blobs SET owner_id = NULL WHERE id IN (SELECT blob_id FROM post_images WHERE post_id = $1)",
+        id
+    )
+    .execute(&mut *transaction)
+    .await?;
+    let deletion = sqlx::query!("DELETE FROM posts WHERE id = $1", id)
+        .execute(&mut *transaction)
+        .await?;
+    transaction.commit().await?;
+    Ok(deletion.rows_affected() == 1)
 }

@@ -33,7 +33,7 @@ async fn set_post_reaction(
     Path(id): Path<Uuid>,
     Json(reaction): Json<PostReaction>,
 ) -> ApiResult<StatusCode> {
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = device.begin_transaction(&state.pool).await?;
     let is_public = sqlx::query_scalar!(
         r#"SELECT text IS NOT NULL AS "is_public!" FROM posts WHERE id = $1 FOR KEY SHARE"#,
         id

@@ -39,6 +39,7 @@ async fn report_post(
     Path(id): Path<Uuid>,
     Json(report): Json<PostReport>,
 ) -> ApiResult<StatusCode> {
+    let mut transaction = device.begin_transaction(&state.pool).await?;
     sqlx::query!(
         "INSERT INTO post_reports (post_id, reporter_id, reason)
          SELECT id, $2, $3 FROM posts WHERE id = $1 AND text IS NOT NULL FOR KEY SHARE
@@ -48,8 +49,9 @@ async fn report_post(
         device.account_id,
         report.reason as ReportReason,
     )
-    .fetch_optional(&state.pool)
+    .fetch_optional(&mut *transaction)
     .await?
     .ok_or(ApiError::NotFound("public post"))?;
+    transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -6,7 +6,6 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{OneTimePrekey, SignedPrekey};
-use crate::account::lock_account;
 use crate::auth::AuthenticatedDevice;
 use crate::certificate::{DeviceCertificate, X25519_KEY_BYTES};
 use crate::directory::find_active_certificate;
@@ -60,9 +59,7 @@ pub async fn upload_prekeys(
     device: AuthenticatedDevice,
     Json(upload): Json<PrekeyUpload>,
 ) -> ApiResult<StatusCode> {
-    let mut transaction = state.pool.begin().await?;
-    lock_account(&mut transaction, device.account_id).await?;
-    device.require_active(&mut *transaction).await?;
+    let mut transaction = device.begin_transaction(&state.pool).await?;
     let certificate = find_active_certificate(&mut transaction, device.account_id)
         .await?
         .ok_or(ApiError::NotFound("device"))?;

@@ -11,18 +11,6 @@ fn build_rename(device: &TestDevice, display_name: &str) -> RequestBuilder {
         .json(&json!({"displayName": display_name}))
 }
 
-/// Deletes the account, and runs `request` while the deletion holds the account's lock.
-async fn run_during_deletion(app: &TestApp, device: &TestDevice, request: impl Future) {
-    let blocker = app.lock_rows("devices").await;
-    tokio::join!(device.delete("/account").expect_status(204), async {
-        app.wait_for_blocked_queries(1).await;
-        tokio::join!(request, async {
-            app.wait_for_blocked_queries(2).await;
-            blocker.rollback().await.unwrap();
-        });
-    });
-}
-
 #[sqlx::test]
 async fn display_name_is_trimmed(pool: PgPool) {
     let app = TestApp::start(pool).await;
@@ -171,9 +159,12 @@ async fn deletion_does_not_deadlock_with_a_sign_in(pool: PgPool) {
     let device = app.register_device().await;
     let attempt = app.request_code(&device.email).await;
 
-    let request = app.post("/auth/verify").json(&attempt);
+    let request = app
+        .post("/auth/verify")
+        .json(&attempt)
+        .expect_error(400, "code_expired");
 
-    run_during_deletion(&app, &device, request.expect_error(400, "code_expired")).await;
+    app.run_during_deletion(&device, "devices", request).await;
 }
 
 #[sqlx::test]
@@ -184,9 +175,10 @@ async fn deletion_does_not_deadlock_with_a_registration(pool: PgPool) {
 
     let request = app
         .post("/devices")
-        .json(&device.keys.build_registration(&token));
+        .json(&device.keys.build_registration(&token))
+        .expect_error(400, "code_expired");
 
-    run_during_deletion(&app, &device, request.expect_error(400, "code_expired")).await;
+    app.run_during_deletion(&device, "devices", request).await;
 }
 
 #[sqlx::test]
@@ -196,7 +188,8 @@ async fn deletion_does_not_deadlock_with_a_prekey_upload(pool: PgPool) {
 
     let request = device
         .put("/prekeys")
-        .json(&device.keys.build_prekeys(2, 1000..1001));
+        .json(&device.keys.build_prekeys(2, 1000..1001))
+        .expect_error(401, "account_deleted");
 
-    run_during_deletion(&app, &device, request.expect_error(401, "account_deleted")).await;
+    app.run_during_deletion(&device, "devices", request).await;
 }

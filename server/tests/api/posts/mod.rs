@@ -1,3 +1,4 @@
+mod concurrent_deletion;
 mod deletion;
 mod images;
 mod moderation;

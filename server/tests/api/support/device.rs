@@ -95,4 +95,21 @@ impl TestApp {
             keys,
         }
     }
+
+    /// Deletes the account, and starts `request` while the deletion is blocked at its rows in `table_name`.
+    pub async fn run_during_deletion(
+        &self,
+        device: &TestDevice,
+        table_name: &str,
+        request: impl Future,
+    ) {
+        let blocker = self.lock_rows(table_name).await;
+        tokio::join!(device.delete("/account").expect_status(204), async {
+            self.wait_for_blocked_queries(1).await;
+            tokio::join!(request, async {
+                self.wait_for_blocked_queries(2).await;
+                blocker.rollback().await.unwrap();
+            });
+        });
+    }
 }
