@@ -8,12 +8,19 @@ const ACCEPTED_TYPES = {
 
 const showFileChooser = attributes =>
   new Promise(resolve => {
+    const finishChoice = () => {
+      input.remove();
+      resolve([...input.files]);
+    };
     const input = Object.assign(document.createElement('input'), {
       ...attributes,
       type: 'file',
-      onchange: () => resolve([...input.files]),
-      oncancel: () => resolve([]),
+      hidden: true,
+      onchange: finishChoice,
+      oncancel: finishChoice,
     });
+    // A detached input can be garbage-collected while its chooser is open.
+    document.body.append(input);
     input.click();
   });
 

@@ -2,13 +2,12 @@ import {writeCacheFile} from '../fakes/cacheFiles';
 
 const VIDEO_FRAME_OPTIONS = {maxSide: 512, quality: 90, format: 'jpeg'};
 
-const loadVideo = uri =>
+// Chromium can fire `seeked` before the frame is available to `createImageBitmap`.
+const loadFirstFrame = (video, uri) =>
   new Promise((resolve, reject) => {
-    const video = document.createElement('video');
-    video.onseeked = () => resolve(video);
+    video.requestVideoFrameCallback(resolve);
     video.onerror = () => reject(new Error(video.error.message));
     video.src = uri;
-    video.currentTime = 0.001;
   });
 
 /** Processes media on a canvas, which applies the orientation and keeps no metadata. */
@@ -33,10 +32,17 @@ export const createBrowserMediaProcessor = fileSystem => {
       const response = await fetch(fileSystem.getUri(path));
       return encodeImage(await response.blob(), options);
     },
-    extractVideoFrame: async path =>
-      encodeImage(
-        await loadVideo(fileSystem.getUri(path)),
-        VIDEO_FRAME_OPTIONS,
-      ),
+    extractVideoFrame: async path => {
+      const video = document.createElement('video');
+      video.hidden = true;
+      // A detached element can be garbage-collected before its frame callback.
+      document.body.append(video);
+      try {
+        await loadFirstFrame(video, fileSystem.getUri(path));
+        return await encodeImage(video, VIDEO_FRAME_OPTIONS);
+      } finally {
+        video.remove();
+      }
+    },
   };
 };
