@@ -15,6 +15,16 @@ const PACKING_LIST = {
 const waitForCallState = (phone, state) =>
   waitUntil(() => phone.calls.getCall()?.state === state);
 
+const waitForDownloads = async ({storage, messaging}) => {
+  for (const {id} of storage.conversations.list()) {
+    await waitUntil(async () =>
+      (await messaging.listBefore(id, {count: Infinity})).every(
+        ({attachment}) => attachment?.status !== 'pending',
+      ),
+    );
+  }
+};
+
 /** The server keeps the posts of an earlier run. */
 const removeOwnPosts = async ({feed, selfId}) => {
   const {posts} = await feed.loadPage({authorId: selfId});
@@ -28,6 +38,8 @@ const createActions = (phones, clock) => {
       phones.every(phone => phone.outbox.listRecipientIds().length === 0),
     );
     clock.advance(durationMs);
+    // The jump times out a socket that awaits a heartbeat's response, and a call needs both sockets.
+    await waitUntil(() => phones.every(phone => phone.relay.isConnected()));
   };
 
   return {
@@ -169,4 +181,5 @@ export const playSampleHistory = async (phonesByName, clock) => {
   await sendSampleVoice(maya, sam.selfId, 19);
   await sendText(maya, sam.selfId, 'Found you. No signal here at all');
   await sendText(sam, maya.selfId, 'And it still works 🙌');
+  await Promise.all(phones.map(waitForDownloads));
 };
