@@ -106,8 +106,7 @@ test('typing shows in the chat list and in the header', async ({
   await expectWhileTyping(sam.getButton(/^Connection:.*typing…/));
 });
 
-test('a draft survives a restart', async ({phones: {sam, maya}}) => {
-  await maya.services.messaging.sendText(sam.id, 'Dinner?');
+test('a draft survives a restart', async ({phones: {sam}}) => {
   await sam.openChat('Maya Okafor');
   await sam.getField('Message').fill('Yes, around');
   await sam.press('Back');

@@ -8,7 +8,9 @@ const chooseFromMenu = async (phone, text, action) => {
   await phone.longPress(
     phone.getMessage(text).filter({hasNot: phone.page.getByTestId('quote')}),
   );
-  await phone.press(action);
+  await phone.pressInDialog(action);
+  // The menu traps the keyboard focus until it has closed.
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
 };
 
 test('acceptance 9: a reply shows its quote, and only the second reaction remains', async ({
@@ -29,6 +31,7 @@ test('acceptance 9: a reply shows its quote, and only the second reaction remain
   await jonas.openChat('Ridge trip');
 
   await chooseFromMenu(maya, 'Meet at the hut?', 'Reply');
+  await maya.getButton('Cancel reply').waitFor();
   await maya.sendText('On my way');
   // Each change moves Maya's messages, so it must show before the next long press.
   await maya.getMessage('On my way').waitFor();
@@ -72,6 +75,7 @@ test('an admin renames, adds, promotes and removes in Group Info', async ({
   await sam.pressInDialog('Make admin');
   await sam.getText('Make Jonas Berg an admin?').waitFor();
   await sam.pressInDialog('Make admin');
+  await sam.getButton('Jonas Berg, Admin').waitFor();
   await sam.press('Maya Okafor');
   await sam.pressInDialog('Remove from group');
   await sam.pressInDialog('Remove');

@@ -1,8 +1,18 @@
+import {waitForRoute} from '../__tests__/support/direct';
+import {waitForLanLink} from '../__tests__/support/wifi';
 import {REPROBE_DELAY_MS} from '../src/transport/direct/direct';
 import {expect, test} from './support/fixtures';
+import {createPhoneDriver} from './support/phoneDriver';
 
-const getSwitch = (page, name) =>
-  page.getByRole('form', {name: 'Left phone'}).getByLabel(name, {exact: true});
+const getSwitch = (page, phoneTitle, name) =>
+  page.getByRole('form', {name: phoneTitle}).getByLabel(name, {exact: true});
+
+const createFrameDriver = async (frame, gracePeriodMs) => {
+  const phone = createPhoneDriver(frame);
+  phone.id = await phone.run(({services}) => services.selfId);
+  await phone.setGracePeriod(gracePeriodMs);
+  return phone;
+};
 
 test.beforeEach(async ({page, failOnConsole}) => {
   failOnConsole(page);
@@ -18,39 +28,32 @@ test("the preview's switches take the test logins through LAN, Direct, Relay and
   await expect(page.getByRole('status')).toHaveText('Ready.', {
     timeout: 180_000,
   });
-  const [sam, maya] = page.mainFrame().childFrames();
-  for (const frame of [sam, maya]) {
-    await frame.evaluate(
-      durationMs => window.phone.platform.clock.setGracePeriod(durationMs),
-      gracePeriodMs,
-    );
-  }
-  const getRouteButton = route =>
-    sam.getByRole('button', {name: `Connection: ${route}`});
+  const [sam, maya] = await Promise.all(
+    page
+      .mainFrame()
+      .childFrames()
+      .map(frame => createFrameDriver(frame, gracePeriodMs)),
+  );
   const expectRoute = async (route, expectedMark = `${route}, Delivered`) => {
-    await getRouteButton(route).waitFor();
-    await sam.getByRole('textbox', {name: 'Message'}).fill(`sent by ${route}`);
-    await sam.getByRole('button', {name: 'Send', exact: true}).click();
+    await sam.getButton(new RegExp(`^Connection: ${route}`)).waitFor();
+    await sam.sendText(`sent by ${route}`);
     await expect(
-      sam
-        .getByTestId('message')
-        .filter({hasText: `sent by ${route}`})
-        .getByRole('img', {name: expectedMark}),
+      sam.getMessage(`sent by ${route}`).getByRole('img', {name: expectedMark}),
     ).toBeVisible();
   };
 
-  await sam.getByRole('button', {name: /^Maya Okafor,/}).click();
+  await waitForLanLink(sam, maya);
+  await sam.openChat('Maya Okafor');
   await expectRoute('LAN');
-  await getSwitch(page, 'Wi-Fi').uncheck();
-  await expect(getRouteButton('LAN')).toBeHidden();
-  await sam.evaluate(
-    durationMs => window.phone.platform.clock.advance(durationMs),
-    REPROBE_DELAY_MS,
-  );
+  // Sam's own switch would reconnect his relay, which probes before Maya has seen the link close.
+  await getSwitch(page, 'Right phone', 'Wi-Fi').uncheck();
+  await waitForRoute(sam, maya, 'relay');
+  await waitForRoute(maya, sam, 'relay');
+  await sam.advanceClock(REPROBE_DELAY_MS);
   await expectRoute('Direct');
-  await getSwitch(page, 'Direct').uncheck();
+  await getSwitch(page, 'Left phone', 'Direct').uncheck();
   await expectRoute('Relay');
-  await getSwitch(page, 'Internet').uncheck();
+  await getSwitch(page, 'Left phone', 'Internet').uncheck();
   await expectRoute('Queued', 'Queued');
 });
 

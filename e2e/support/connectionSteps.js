@@ -2,6 +2,6 @@ export const openConnectionSheet = phone => phone.press(/^Connection:/);
 
 export const openMessageInfo = async (phone, text) => {
   await phone.longPress(phone.getMessage(text));
-  await phone.press('Info');
+  await phone.pressInDialog('Info');
   await phone.getText('Message Info').waitFor();
 };

@@ -72,10 +72,7 @@ export const test = baseTest.extend({
         await phone.launch(
           `${backend.previewUrl}/phone.html?phone=${randomUUID()}`,
         );
-        await phone.run(
-          ({platform}, durationMs) => platform.clock.setGracePeriod(durationMs),
-          gracePeriodMs,
-        );
+        await phone.setGracePeriod(gracePeriodMs);
         if (displayName) {
           await phone.signIn(displayName);
         }

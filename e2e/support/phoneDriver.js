@@ -3,6 +3,15 @@ import {PNG} from 'pngjs';
 
 import {waitUntil} from '../../dev/waitUntil';
 
+/** Runs in the page. A detached `element` has no computed opacity, so its result is false. */
+const hasOpaqueAncestors = element => {
+  let ancestor = element.parentElement;
+  while (ancestor && getComputedStyle(ancestor).opacity === '1') {
+    ancestor = ancestor.parentElement;
+  }
+  return ancestor === null;
+};
+
 /** Operates one phone in Chromium. Its locators skip screens that lie beneath the top one. */
 export const createPhoneDriver = (page, email) => {
   /** Runs `task({client, platform, services}, argument)` in the page. A Node phone has the same method. */
@@ -39,6 +48,11 @@ export const createPhoneDriver = (page, email) => {
       ),
     advanceClock: durationMs =>
       runTask(({platform}, value) => platform.clock.advance(value), durationMs),
+    setGracePeriod: durationMs =>
+      runTask(
+        ({platform}, value) => platform.clock.setGracePeriod(value),
+        durationMs,
+      ),
     updateSettings: changes =>
       runTask(({client}, value) => client.updateSettings(value), changes),
 
@@ -48,8 +62,14 @@ export const createPhoneDriver = (page, email) => {
     getMessage: text =>
       page.getByTestId('message').filter({hasText: text, visible: true}),
     press: name => phone.getButton(name).click(),
-    pressInDialog: name =>
-      page.getByRole('dialog').getByRole('button', {name, exact: true}).click(),
+    /** Waits for the fade-in, during which the button can move between mousedown and mouseup. */
+    pressInDialog: async name => {
+      const button = page
+        .getByRole('dialog')
+        .getByRole('button', {name, exact: true});
+      await waitUntil(() => button.evaluate(hasOpaqueAncestors));
+      await button.click();
+    },
     toggleSwitch: name => page.getByRole('switch', {name}).click(),
     openTab: name => page.getByRole('tab', {name}).click(),
     openChat: title => phone.press(new RegExp(`^${title},`)),

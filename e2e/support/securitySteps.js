@@ -1,3 +1,5 @@
+import {waitUntil} from '../../dev/waitUntil';
+
 export const openContactDetail = async (phone, name) => {
   await phone.openTab('Contacts');
   await phone.press(new RegExp(`^${name}, (Not verified|Verified|Safety)`));
@@ -24,4 +26,7 @@ export const lockApp = async phone => {
   await setKeychainUser(phone, {passesPrompt: false});
   await setForeground(phone, false);
   await setForeground(phone, true);
+  await waitUntil(() =>
+    phone.run(({platform}) => platform.keychain.promptTitles.length > 0),
+  );
 };
