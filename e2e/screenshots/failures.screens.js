@@ -1,5 +1,9 @@
+import {ringPhone} from '../../__tests__/support/calls';
+import {MINUTE_MS} from '../../src/durations';
 import {captureScreen} from '../support/captureScreen';
+import {openConnectionSheet} from '../support/connectionSteps';
 import {test} from '../support/fixtures';
+import {exchangeLinks} from '../support/phoneDriver';
 
 /** Makes the next call of `platform[capability][method]` reject. */
 const failNextCall = (phone, names) =>
@@ -35,6 +39,33 @@ test('an unreadable store and a failed wipe', async ({openPhone}) => {
   await phone.pressInDialog('Erase');
   await phone.getText("Couldn't finish erasing").waitFor();
   await captureScreen(phone, 'wipe-failed');
+});
+
+test('a toast above a call and a sheet', async ({
+  openPhone,
+  createNodePhone,
+}) => {
+  const sam = await openPhone('Sam Rivera');
+  const maya = await createNodePhone('Maya Okafor');
+  await exchangeLinks(sam, maya);
+  // Keeps each toast on screen for its captures.
+  await sam.setGracePeriod(MINUTE_MS);
+  const toast = sam.page.getByRole('dialog').getByRole('alert');
+
+  await failNextCall(sam, ['keyguard', 'requestDismiss']);
+  await ringPhone(sam, maya);
+  await sam.press('Minimise call');
+  await toast.waitFor();
+  await captureScreen(sam, 'toast-above-call');
+  await sam.press('End call');
+
+  await sam.setPermission('localNetwork', 'denied');
+  await failNextCall(sam, ['permissions', 'openSettings']);
+  await sam.openChat('Maya Okafor');
+  await openConnectionSheet(sam);
+  await sam.pressInDialog('Allow');
+  await toast.waitFor();
+  await captureScreen(sam, 'toast-above-sheet');
 });
 
 test('a render error', async ({openPhone}) => {

@@ -49,7 +49,7 @@ const Overlay = ({isVisible, label, onClose, onHidden, ...contentProps}) => {
             onClose={onClose}
             {...contentProps}
           />
-          {isVisible && <ToastOutlet />}
+          {isVisible && <ToastOutlet isAtTop />}
         </LockGate>
       </GestureHandlerRootView>
     </Modal>

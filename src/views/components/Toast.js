@@ -9,14 +9,18 @@ import AppText from './AppText';
 /** Clears the tab bar with its floating button, or a footer of two buttons. */
 const BOTTOM_CLEARANCE = 144;
 
-/** Sits above the controls at the bottom of a screen, and rises with the keyboard. */
-const Toast = ({text}) => {
+/** Unless `isAtTop`, it sits above the controls at the bottom of a screen, and rises with the keyboard. */
+const Toast = ({text, isAtTop}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const position = isAtTop
+    ? {top: insets.top + 8}
+    : {bottom: insets.bottom + BOTTOM_CLEARANCE};
   return (
     <KeyboardStickyView
+      enabled={!isAtTop}
       offset={{opened: insets.bottom + BOTTOM_CLEARANCE / 2}}
-      style={[styles.frame, {bottom: insets.bottom + BOTTOM_CLEARANCE}]}>
+      style={[styles.frame, position]}>
       <Animated.View
         role="alert"
         entering={FadeIn.duration(TRANSITION_MS)}

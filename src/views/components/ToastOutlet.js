@@ -4,7 +4,7 @@ import {ToastContext} from '../hooks/useToastState';
 import Toast from './Toast';
 
 /** Shows toasts inside a modal window, which would otherwise cover them. */
-const ToastOutlet = () => {
+const ToastOutlet = ({isAtTop}) => {
   const id = useId();
   const {text, outletId, addOutlet, removeOutlet} = useContext(ToastContext);
 
@@ -13,7 +13,7 @@ const ToastOutlet = () => {
     return () => removeOutlet(id);
   }, [id, addOutlet, removeOutlet]);
 
-  return outletId === id ? <Toast text={text} /> : null;
+  return outletId === id ? <Toast text={text} isAtTop={isAtTop} /> : null;
 };
 
 export default ToastOutlet;

@@ -2,6 +2,7 @@ import {createContext, useEffect, useMemo, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
 import {SECOND_MS} from '../../durations';
+import {usePlatform} from './usePlatform';
 
 const TOAST_DURATION_MS = 4 * SECOND_MS;
 
@@ -13,6 +14,7 @@ export const ToastContext = createContext(null);
  * `outletId` is undefined if there was none, or once that one has unmounted.
  */
 export const useToastState = () => {
+  const {clock} = usePlatform();
   const [{toast, outletIds}, setState] = useState({toast: null, outletIds: []});
 
   const actions = useMemo(
@@ -37,9 +39,9 @@ export const useToastState = () => {
 
   useEffect(() => {
     const hideToast = () => setState(state => ({...state, toast: null}));
-    const timer = toast && setTimeout(hideToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+    const timer = toast && clock.setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clock.clearTimeout(timer);
+  }, [toast, clock]);
 
   return {
     ...actions,
