@@ -1,4 +1,4 @@
-import {randomBytes} from 'node:crypto';
+import {createHash} from 'node:crypto';
 import {stat} from 'node:fs/promises';
 import sharp from 'sharp';
 
@@ -22,13 +22,17 @@ const findLocations = bytes =>
     bytes.includes(text),
   );
 
+/** Returns bytes that do not compress, and are the same in every run. */
+const createNoise = byteCount =>
+  createHash('shake256', {outputLength: byteCount}).digest();
+
 const createGeotaggedPhoto = async (
   format,
   {width = 48, height = 32, ...options} = {},
 ) => ({
   name: `Photo.${format}`,
   mime: `image/${format}`,
-  bytes: await sharp(randomBytes(width * height * 3), {
+  bytes: await sharp(createNoise(width * height * 3), {
     raw: {width, height, channels: 3},
   })
     .withExif({IFD3: {GPSMapDatum: EXIF_LOCATION}})
@@ -112,7 +116,7 @@ test("a motion photo loses its video's location", async () => {
 
 test('an animated GIF loses its comment and nothing else', async () => {
   const raw = {width: 32, height: 64, channels: 3, pageHeight: 32};
-  const gif = await sharp(randomBytes(32 * 64 * 3), {raw})
+  const gif = await sharp(createNoise(32 * 64 * 3), {raw})
     .gif({loop: 3})
     .toBuffer();
   const comment = Buffer.from([
