@@ -11,6 +11,7 @@ import {
   deliverText,
   listTexts,
   waitForEmptyOutboxes,
+  waitForRelay,
 } from '../support/phones';
 import {
   getCertificate,
@@ -73,7 +74,7 @@ describe('a phone whose store was rolled back', () => {
   });
 
   test('starts a new session at an undecryptable signal', async () => {
-    await waitUntil(() => bob.services.relay.isConnected());
+    await waitForRelay(bob);
 
     await alice.services.signals.send(bob.id, {
       event: 'presence',

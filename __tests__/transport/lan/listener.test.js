@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 
 import fc from 'fast-check';
 
-import {TIMEOUT_GRACE_PERIOD_MS} from '../../../dev/fakes/clock';
 import {waitUntil} from '../../../dev/waitUntil';
 import {generateLocalDevice} from '../../../src/crypto/certificate';
 import {
@@ -32,7 +31,6 @@ const waitForListenCount = count =>
 
 // The listener starts with the first contact.
 beforeEach(async () => {
-  context.phone.platform.clock.setGracePeriod(TIMEOUT_GRACE_PERIOD_MS);
   await context.phone.addContact('Maya');
   await waitForListenCount(1);
 });
