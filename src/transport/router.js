@@ -26,14 +26,15 @@ export const createRouter = ({platform, scope, relay, links}) => {
       isRelayConnected: relay.isConnected(),
     });
 
+  // A peer that takes the relay no longer uses its links, and neither should the reply.
+  const skipSenderLinks = ({fromDeviceId}) => links.skipSilent(fromDeviceId);
+
   scope.addCleanup(links.subscribe(changed.emit));
   scope.addCleanup(relay.subscribe(() => changed.emit(null)));
-  // A peer that takes the relay has given up its links, and so should the receipt.
   scope.addCleanup(
-    relay.onEnvelopes(envelopes =>
-      envelopes.forEach(({fromDeviceId}) => links.skipSilent(fromDeviceId)),
-    ),
+    relay.onEnvelopes(envelopes => envelopes.forEach(skipSenderLinks)),
   );
+  scope.addCleanup(relay.onSignal(skipSenderLinks));
 
   return {
     getRoute,

@@ -48,7 +48,7 @@ test('an arbitrary header of the declared length gives a typed error', () => {
 });
 
 test('every truncation of a header gives a typed error', () => {
-  const bytes = encodeFrame({type: 'signal', ciphertext: 'AAAA'});
+  const bytes = encodeFrame({type: 'signal', requestId: 1, ciphertext: 'AAAA'});
 
   bytes.forEach((_, length) => expectCryptoError(bytes.subarray(0, length)));
 });

@@ -22,7 +22,7 @@ const requestId = z.int();
 
 export const headerSchema = z.discriminatedUnion('type', [
   createHeaderSchema('heartbeat', {isReplyRequested: z.boolean().optional()}),
-  createHeaderSchema('signal', {ciphertext: z.string()}),
+  createHeaderSchema('signal', {requestId, ciphertext: z.string()}),
   createHeaderSchema('envelope', {
     requestId,
     envelopes: z
@@ -43,6 +43,7 @@ export const headerSchema = z.discriminatedUnion('type', [
 
 export const RESPONSE_TYPES = {
   envelope: 'ack',
+  signal: 'ack',
   prekeyRequest: 'prekeyBundle',
   chunkRequest: 'chunk',
 };

@@ -1,3 +1,4 @@
+import {ignoreTransientError} from '../../api/createApi';
 import {AppError} from '../../AppError';
 import {splitIntoBatches} from '../../arrays';
 import {SECOND_MS} from '../../durations';
@@ -40,7 +41,7 @@ const splitIntoFrames = envelopes =>
 /**
  * Speaks peer link frames over `channel`, as a Transport that lives as long as
  * `scope`. `handleFrame(link, frame)` returns the fields of the response.
- * An unacknowledged envelope calls `onAckLate`, and at its timeout `onAckMissed`.
+ * An unacknowledged envelope or signal calls `onAckLate`, and at its timeout `onAckMissed`.
  */
 export const createPeerLink = ({
   platform: {clock, sodium},
@@ -124,13 +125,10 @@ export const createPeerLink = ({
     }
   };
 
-  const sendEnvelopeFrame = async envelopes => {
+  const sendAndWaitForAck = async frame => {
     const cancelTimer = scope.setTimeout(onAckLate, LATE_ACK_MS);
     try {
-      await sendRequest({
-        type: 'envelope',
-        envelopes: envelopes.map(({id, ciphertext}) => ({id, ciphertext})),
-      });
+      await sendRequest(frame);
     } catch (error) {
       if (error.code === 'timeout') {
         onAckMissed();
@@ -162,11 +160,20 @@ export const createPeerLink = ({
     sendRequest,
     sendEnvelopes: async envelopes => {
       for (const batch of splitIntoFrames(envelopes)) {
-        await sendEnvelopeFrame(batch);
+        await sendAndWaitForAck({
+          type: 'envelope',
+          envelopes: batch.map(({id, ciphertext}) => ({id, ciphertext})),
+        });
       }
       return [];
     },
-    sendSignal: ({ciphertext}) => sendFrame({type: 'signal', ciphertext}),
+    /** A lost signal is not sent again, but its timeout moves the next one to another route. */
+    sendSignal: ({ciphertext}) =>
+      scope.runTask(() =>
+        sendAndWaitForAck({type: 'signal', ciphertext}).catch(
+          ignoreTransientError,
+        ),
+      ),
     claimBundles: async () => ({
       bundles: [(await sendRequest({type: 'prekeyRequest'})).bundle],
       refusals: [],
