@@ -96,6 +96,20 @@ describe.each([PRIVATE, PUBLIC])('a $visibility post', filter => {
     expect(await readStoreContents(bob)).not.toContain(post.id);
   });
 
+  test('is not cached again by a page that was loading during its deletion', async () => {
+    const {api, feed} = alice.services;
+    const {call: callApi} = api;
+    jest.spyOn(api, 'call').mockImplementationOnce(async (...request) => {
+      const stalePage = await callApi(...request);
+      await feed.remove(post);
+      return stalePage;
+    });
+
+    await feed.loadPage(filter);
+
+    expect(await feed.listCached(filter)).toEqual([]);
+  });
+
   test('leaves nothing on the phone of the author who deletes it', async () => {
     const {fileSystem} = alice.platform;
 

@@ -46,9 +46,13 @@ export const createFeedService = async services => {
     isPostVisible(post, storage.contacts.get(post.authorId), selfId);
 
   const loadPage = async (filter, cursor) => {
+    const changeCountAtRequest = cache.getChangeCount();
     const {posts, nextCursor} = await fetchPage(filter, cursor);
     const visiblePosts = posts.filter(isVisible);
-    await cache.savePage(filter, visiblePosts, !cursor);
+    await cache.savePage(filter, visiblePosts, {
+      isFirstPage: !cursor,
+      changeCountAtRequest,
+    });
     return visiblePosts.length === 0 && nextCursor
       ? loadPage(filter, nextCursor)
       : {posts: visiblePosts, nextCursor};

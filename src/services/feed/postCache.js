@@ -10,6 +10,8 @@ export const createPostCache = ({storage, selfId}) => {
     {visibility: 'public'},
     {authorId: selfId},
   ];
+  let changeCount = 0;
+
   const isCached = ({visibility, authorId}) =>
     Boolean(visibility) || authorId === selfId;
 
@@ -29,10 +31,15 @@ export const createPostCache = ({storage, selfId}) => {
         ]).filter(post => matchesFilter(post, filter));
       }),
 
-    /** A first page replaces the list, which drops deleted posts. */
-    savePage: (filter, posts, isFirstPage) =>
+    getChangeCount: () => changeCount,
+
+    /**
+     * A first page replaces the list, which drops deleted posts. A page that was
+     * requested before the latest change is not saved, because it could undo that change.
+     */
+    savePage: (filter, posts, {isFirstPage, changeCountAtRequest}) =>
       storage.transact(async transaction => {
-        if (isCached(filter)) {
+        if (isCached(filter) && changeCountAtRequest === changeCount) {
           const earlierPosts = isFirstPage
             ? []
             : await readCachedPosts(transaction, filter);
@@ -45,6 +52,7 @@ export const createPostCache = ({storage, selfId}) => {
       }),
 
     applyChange: async (transaction, change) => {
+      changeCount += 1;
       for (const filter of cachedFilters) {
         const cachedPosts = await readCachedPosts(transaction, filter);
         const [posts] = applyPostChange([cachedPosts], filter, change);
