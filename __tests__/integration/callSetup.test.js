@@ -23,6 +23,7 @@ import {
   scanCode,
   waitForEmptyOutboxes,
   waitForMessage,
+  waitForRelay,
 } from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 
@@ -135,7 +136,7 @@ test('a callee who comes online during the call rings', async () => {
   await initiateCall(alice, bob);
 
   await bob.restart();
-  await waitUntil(bob.services.relay.isConnected);
+  await waitForRelay(bob);
   // The caller repeats the invitation at this interval.
   alice.platform.clock.advance(2 * SECOND_MS);
 

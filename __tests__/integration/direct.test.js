@@ -22,6 +22,7 @@ import {
   scanCode,
   waitForEmptyOutboxes,
   waitForMessage,
+  waitForRelay,
 } from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 
@@ -183,7 +184,7 @@ describe('when no address connects', () => {
     openChat(alice, bob);
 
     alice.platform.network.setState({networkId: 'office'});
-    await waitUntil(alice.services.relay.isConnected);
+    await waitForRelay(alice);
 
     expect(getDirectState()).toBe('connecting');
   });

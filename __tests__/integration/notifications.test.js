@@ -1,4 +1,3 @@
-import {waitUntil} from '../../dev/waitUntil';
 import {
   createCallingContacts,
   createCallingPhone,
@@ -16,6 +15,7 @@ import {
   deliverText,
   waitForEmptyOutboxes,
   waitForMessage,
+  waitForRelay,
 } from '../support/phones';
 import {setUpPhones} from '../support/setUpPhones';
 
@@ -201,8 +201,9 @@ describe('the PushGateway', () => {
   test.each(['emitMessage', 'emitMissedCall'])(
     '%s connects without waiting for the backoff',
     async methodName => {
-      const {platform, services} = await createCallingPhone(context, 'Bob');
-      await waitUntil(services.relay.isConnected);
+      const bob = await createCallingPhone(context, 'Bob');
+      const {platform, services} = bob;
+      await waitForRelay(bob);
       const disconnected = new Promise(services.relay.subscribe);
       platform.network.dropSockets();
       await disconnected;
